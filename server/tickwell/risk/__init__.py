@@ -1,0 +1,1 @@
+"""Decision format, parser and limit checks. Pure functions on Decimal, without I/O."""
