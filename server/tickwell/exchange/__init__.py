@@ -1,0 +1,1 @@
+"""Hyperliquid perpetuals: value types, rounding, signing, HTTP client and rate limiter."""
