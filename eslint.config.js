@@ -1,0 +1,55 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
+const universeNative = require('eslint-config-universe/flat/native');
+const globals = require('globals');
+
+module.exports = defineConfig([
+  globalIgnores([
+    '**/.expo/',
+    '**/dist/',
+    '**/playwright-report/',
+    '**/storybook-static/',
+    '**/test-results/',
+    '**/*.d.ts',
+    'captures/',
+    'packages/app/android/',
+    'packages/app/ios/',
+    'server/'
+  ]),
+  universeNative,
+  {
+    rules: {
+      'import/no-unresolved': 'error',
+      'prettier/prettier': 'error'
+    }
+  },
+  {
+    files: ['packages/app/{App.jsx,index.js}', 'packages/*/src/**'],
+    ignores: ['**/*.test.{js,jsx}', '**/__tests__/**'],
+    rules: {
+      'import/no-restricted-paths': [
+        'error',
+        {
+          basePath: __dirname,
+          zones: [{ target: 'packages', from: 'packages/app/dev' }]
+        }
+      ]
+    }
+  },
+  {
+    files: [
+      '**/*.config.{js,cjs,mjs}',
+      '**/{scripts,plugins,.storybook}/**',
+      'e2e/**',
+      'packages/desktop/**'
+    ],
+    languageOptions: { globals: globals.node }
+  },
+  {
+    files: [
+      '**/*.test.{js,jsx}',
+      '**/{__tests__,__mocks__,jest,test,tests,testing}/**',
+      '**/jest.*.js'
+    ],
+    languageOptions: { globals: { ...globals.node, ...globals.jest } }
+  }
+]);
