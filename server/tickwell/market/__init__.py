@@ -1,0 +1,1 @@
+"""Market data, indicators and feeds, fetched once and shared by all bots through Redis."""
