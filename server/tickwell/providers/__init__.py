@@ -1,0 +1,28 @@
+"""HTTP clients for the model providers. Imports neither Flask nor the database."""
+
+from tickwell.providers.client import ProviderClient
+from tickwell.providers.errors import FailureReason, ProviderError
+from tickwell.providers.types import (
+    DEFAULT_BASE_URLS,
+    Generation,
+    GenerationRequest,
+    ModelInfo,
+    ModelPrice,
+    Provider,
+    ReasoningEffort,
+    Usage,
+)
+
+__all__ = [
+    "DEFAULT_BASE_URLS",
+    "FailureReason",
+    "Generation",
+    "GenerationRequest",
+    "ModelInfo",
+    "ModelPrice",
+    "Provider",
+    "ProviderClient",
+    "ProviderError",
+    "ReasoningEffort",
+    "Usage",
+]

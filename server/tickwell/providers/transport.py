@@ -1,0 +1,95 @@
+"""HTTP with a total deadline, a response size limit and no redirects."""
+
+import ssl
+import time
+from concurrent.futures import ThreadPoolExecutor
+from dataclasses import dataclass
+from http.cookiejar import DefaultCookiePolicy
+from typing import Any
+
+import certifi
+import requests
+import urllib3
+from requests.adapters import HTTPAdapter
+
+from tickwell.providers.errors import FailureReason
+from tickwell.providers.types import JsonObject
+
+CHUNK_BYTES = 64 * 1024
+CONNECTIONS_PER_HOST = 100
+
+
+class TransportError(Exception):
+    def __init__(self, reason: FailureReason) -> None:
+        super().__init__(reason)
+        self.reason = reason
+
+
+@dataclass(frozen=True)
+class HttpResponse:
+    status_code: int
+    has_retry_after: bool
+    content: bytes
+
+
+class _SharedTlsContextAdapter(HTTPAdapter):
+    """Loads the CA bundle once. By default each connection loads it, at about 10 ms and 700 KiB."""
+
+    def init_poolmanager(self, *args: Any, **kwargs: Any) -> None:
+        ssl_context = ssl.create_default_context(cafile=certifi.where())
+        super().init_poolmanager(*args, ssl_context=ssl_context, **kwargs)
+
+    def cert_verify(self, conn: Any, url: str, verify: Any, cert: Any) -> None:
+        conn.cert_reqs = "CERT_REQUIRED"
+
+
+_session = requests.Session()
+_session.mount("https://", _SharedTlsContextAdapter(pool_maxsize=CONNECTIONS_PER_HOST))
+# All owners share the session, so it must not store cookies.
+_session.cookies.set_policy(DefaultCookiePolicy(allowed_domains=[]))
+
+
+def send_request(
+    url: str, headers: dict[str, str], body: JsonObject | None, *, deadline: float, max_bytes: int
+) -> HttpResponse:
+    """POST `body`, or GET if it is None. `deadline` is a time.monotonic() value."""
+    timeout_seconds = deadline - time.monotonic()
+    if timeout_seconds <= 0:
+        raise TransportError(FailureReason.TIMEOUT)
+
+    def fetch_response() -> HttpResponse:
+        with _session.request(
+            "GET" if body is None else "POST",
+            url,
+            headers=headers,
+            json=body,
+            timeout=timeout_seconds,
+            allow_redirects=False,
+            stream=True,
+        ) as response:
+            content = _read_content(response, deadline, max_bytes)
+            return HttpResponse(response.status_code, "Retry-After" in response.headers, content)
+
+    # The timeout of requests applies to each socket read, so keep-alive bytes reset it. Waiting on
+    # a thread (a greenlet under gevent) bounds the whole call, DNS lookup and headers included.
+    executor = ThreadPoolExecutor(max_workers=1)
+    try:
+        return executor.submit(fetch_response).result(timeout_seconds)
+    except (TimeoutError, requests.Timeout, urllib3.exceptions.ReadTimeoutError):
+        raise TransportError(FailureReason.TIMEOUT) from None
+    except (requests.RequestException, urllib3.exceptions.HTTPError):
+        raise TransportError(FailureReason.UNREACHABLE) from None
+    finally:
+        executor.shutdown(wait=False)
+
+
+def _read_content(response: requests.Response, deadline: float, max_bytes: int) -> bytes:
+    content = bytearray()
+    # read1 returns as soon as any byte arrives; iter_content would block for a full chunk.
+    while chunk := response.raw.read1(CHUNK_BYTES, decode_content=True):
+        content += chunk
+        if len(content) > max_bytes:
+            raise TransportError(FailureReason.RESPONSE_TOO_LARGE)
+        if time.monotonic() > deadline:
+            raise TransportError(FailureReason.TIMEOUT)
+    return bytes(content)
