@@ -1,0 +1,54 @@
+// `npm run dev`: starts the server stack, then Expo, and ends both when either ends.
+// Arguments go to the server stack; see `npm run dev -- --help`.
+import { spawn } from 'node:child_process';
+import { existsSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import { fileURLToPath } from 'node:url';
+
+const SERVER_DIRECTORY = fileURLToPath(new URL('../server', import.meta.url));
+const APP_DIRECTORY = fileURLToPath(
+  new URL('../packages/app', import.meta.url)
+);
+const PYTHON = `${SERVER_DIRECTORY}/.venv/bin/python`;
+const EXPO_CLI = createRequire(import.meta.url).resolve('expo/bin/cli');
+const READY_FILE_DESCRIPTOR = 3;
+
+if (!existsSync(PYTHON)) {
+  console.error('server/.venv is missing. Run: poetry -C server install');
+  process.exit(1);
+}
+
+const children = [];
+
+const stopChildren = () => children.forEach(child => child.kill('SIGTERM'));
+
+const startChild = (command, args, options) => {
+  const child = spawn(command, args, options);
+  children.push(child);
+  child.once('exit', exitCode => {
+    process.exitCode ??= exitCode ?? 0;
+    stopChildren();
+  });
+  return child;
+};
+
+for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
+  process.on(signal, stopChildren);
+}
+
+const server = startChild(
+  PYTHON,
+  [
+    ...['-m', 'dev', '--lan', `--ready-fd=${READY_FILE_DESCRIPTOR}`],
+    ...process.argv.slice(2)
+  ],
+  { cwd: SERVER_DIRECTORY, stdio: ['ignore', 'inherit', 'inherit', 'pipe'] }
+);
+
+// Expo starts second, so that a start-up error of the server is the last line shown.
+server.stdio[READY_FILE_DESCRIPTOR].once('data', () =>
+  startChild(process.execPath, [EXPO_CLI, 'start', 'dev'], {
+    cwd: APP_DIRECTORY,
+    stdio: 'inherit'
+  })
+);

@@ -1,0 +1,96 @@
+"""Child processes of the development stack."""
+
+import contextlib
+import socket
+import subprocess
+import time
+from collections.abc import Callable, Mapping, Sequence
+from dataclasses import dataclass, field
+from pathlib import Path
+
+import psutil
+
+SERVER_DIRECTORY = Path(__file__).resolve().parent.parent
+START_TIMEOUT_SECONDS = 120
+STOP_TIMEOUT_SECONDS = 5
+POLL_INTERVAL_SECONDS = 0.1
+
+
+class StackError(Exception):
+    """The stack cannot run. The message is one line that says what to do."""
+
+
+def find_free_port() -> int:
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        return listener.getsockname()[1]
+
+
+def is_port_open(port: int) -> bool:
+    with socket.socket() as client:
+        return client.connect_ex(("127.0.0.1", port)) == 0
+
+
+@dataclass
+class ManagedProcess:
+    """A command that can be started, stopped and started again. It inherits stdout and stderr."""
+
+    name: str
+    command: Sequence[str]
+    environment: Mapping[str, str]
+    is_ready: Callable[[], bool] = lambda: True
+    _process: subprocess.Popen[bytes] | None = field(default=None, init=False)
+
+    @property
+    def pid(self) -> int | None:
+        return self._process.pid if self._process else None
+
+    @property
+    def has_crashed(self) -> bool:
+        """Whether the process ended without a call to `stop` or `kill`."""
+        return self._process is not None and self._process.poll() is not None
+
+    def spawn(self) -> None:
+        if self._process is None:
+            self._process = subprocess.Popen(
+                self.command, cwd=SERVER_DIRECTORY, env=self.environment, stdin=subprocess.DEVNULL
+            )
+
+    def wait_until_ready(self) -> None:
+        deadline = time.monotonic() + START_TIMEOUT_SECONDS
+        while not self.is_ready():
+            if self.has_crashed:
+                raise StackError(f"Process {self.name!r} exited during start-up; see its output.")
+            if time.monotonic() > deadline:
+                raise StackError(f"Process {self.name!r} not ready in {START_TIMEOUT_SECONDS} s.")
+            time.sleep(POLL_INTERVAL_SECONDS)
+
+    def start(self) -> None:
+        self.spawn()
+        self.wait_until_ready()
+
+    def stop(self) -> None:
+        """Send SIGTERM, then SIGKILL to whatever remains after STOP_TIMEOUT_SECONDS."""
+        self._end(STOP_TIMEOUT_SECONDS)
+
+    def kill(self) -> None:
+        """Send SIGKILL to the process and its children, as a machine failure would."""
+        self._end(grace_seconds=0)
+
+    def restart(self) -> None:
+        self.stop()
+        self.start()
+
+    def _end(self, grace_seconds: float) -> None:
+        process, self._process = self._process, None
+        if process is None or process.poll() is not None:
+            return
+        children = psutil.Process(process.pid).children(recursive=True)
+        if grace_seconds:
+            process.terminate()
+            with contextlib.suppress(subprocess.TimeoutExpired):
+                process.wait(grace_seconds)
+        process.kill()
+        for child in children:
+            with contextlib.suppress(psutil.NoSuchProcess):
+                child.kill()
+        process.wait()
