@@ -1,11 +1,11 @@
-"""Inputs of validation: the owner's limits and the account as one bot sees it."""
+"""Inputs of validation: the owner's limits, the account as one bot sees it, and prices."""
 
 from collections.abc import Mapping
 from dataclasses import dataclass, field
 from datetime import datetime
 from decimal import Decimal
 
-BASE_TAKER_FEE_RATE = Decimal("0.00045")
+from tickwell.exchange.types import BASE_FEE_RATES, Market
 
 
 @dataclass(frozen=True)
@@ -35,6 +35,7 @@ class OpenPosition:
     size: Decimal
     entry_price: Decimal
     stop_price: Decimal | None
+    margin_usd: Decimal = Decimal(0)
 
 
 @dataclass(frozen=True)
@@ -44,6 +45,7 @@ class RestingEntry:
     is_long: bool
     size: Decimal
     price: Decimal
+    margin_usd: Decimal = Decimal(0)
 
 
 @dataclass(frozen=True)
@@ -60,4 +62,13 @@ class AccountState:
     unavailable_symbols: frozenset[str] = frozenset()
     last_closed_at: Mapping[str, datetime] = field(default_factory=dict)
     is_daily_loss_reached: bool = False
-    taker_fee_rate: Decimal = BASE_TAKER_FEE_RATE
+    taker_fee_rate: Decimal = BASE_FEE_RATES.taker_rate
+
+
+@dataclass(frozen=True)
+class MarketState:
+    """`markets` includes every symbol that the bot holds, also one that left its list."""
+
+    markets: Mapping[str, Market]
+    now: datetime
+    stale_symbols: frozenset[str] = frozenset()
