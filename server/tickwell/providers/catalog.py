@@ -15,7 +15,7 @@ DEEPSEEK_PEAK_HOURS_UTC = {1, 2, 3, 6, 7, 8, 9}
 _SNAPSHOT_SUFFIX = re.compile(r"-(\d{4}-\d{2}-\d{2}|\d{8})$")
 _WORD_SPELLINGS = {"gpt": "GPT", "deepseek": "DeepSeek", "chatgpt": "ChatGPT"}
 
-# USD per million tokens, standard tier, short context. Source: models.dev, January 2027.
+# USD per million tokens, standard tier, short context. Source: models.dev (MIT), January 2027.
 with Path(__file__).with_name("catalog.csv").open(encoding="utf-8") as _catalog_file:
     _ROWS = {(row["provider"], row["model"]): row for row in csv.DictReader(_catalog_file)}
 

@@ -19,10 +19,11 @@ XAI_PRICE_UNITS_PER_USD = 10_000
 # GPT-4 predate structured output.
 _OPENAI_EXCLUDED_IDS = re.compile(
     r"embedding|tts|whisper|transcribe|audio|realtime|image|dall-e|sora|moderation|search"
-    r"|instruct|davinci|babbage|computer-use|^gpt-3\.5|^gpt-4(-|$)|^gpt-4o-2024-05-13$"
+    r"|instruct|davinci|babbage|computer-use|-live-|^gpt-3\.5|^gpt-4(-|$)|^gpt-4o-2024-05-13$"
 )
 _GEMINI_EXCLUDED_IDS = re.compile(
-    r"tts|image|banana|lyria|omni|robotics|deep-research|computer-use|antigravity"
+    r"tts|image|banana|lyria|omni|robotics|deep-research|computer-use|antigravity|transcribe"
+    r"|genie"
 )
 
 

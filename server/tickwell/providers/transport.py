@@ -43,7 +43,14 @@ class _SharedTlsContextAdapter(HTTPAdapter):
         conn.cert_reqs = "CERT_REQUIRED"
 
 
-_session = requests.Session()
+class _NoRedirectSession(requests.Session):
+    """A redirect would forward the API key. allow_redirects=False still reads its body in full."""
+
+    def get_redirect_target(self, resp: requests.Response) -> None:
+        return None
+
+
+_session = _NoRedirectSession()
 _session.mount("https://", _SharedTlsContextAdapter(pool_maxsize=CONNECTIONS_PER_HOST))
 # All owners share the session, so it must not store cookies.
 _session.cookies.set_policy(DefaultCookiePolicy(allowed_domains=[]))
@@ -64,7 +71,6 @@ def send_request(
             headers=headers,
             json=body,
             timeout=timeout_seconds,
-            allow_redirects=False,
             stream=True,
         ) as response:
             content = _read_content(response, deadline, max_bytes)

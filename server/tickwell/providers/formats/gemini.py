@@ -39,6 +39,7 @@ def build_request(request: GenerationRequest) -> tuple[str, JsonObject]:
 
 
 def parse_reply(body: JsonObject) -> Reply:
+    parts: list[JsonObject]
     failure: FailureReason | None
     if (body.get("promptFeedback") or {}).get("blockReason"):
         parts, failure = [], FailureReason.REFUSED

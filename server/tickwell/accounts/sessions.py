@@ -1,0 +1,58 @@
+"""Session tokens: signed references to a row that expires unless it is used."""
+
+from datetime import timedelta
+
+import jwt
+from sqlalchemy import ColumnElement, delete, select
+
+from tickwell.accounts.models import SessionSocket, User, UserSession
+from tickwell.config import get_settings
+from tickwell.database import utc_now
+from tickwell.extensions import db, socketio
+
+IDLE_LIFETIME = timedelta(days=30)
+RENEWAL_INTERVAL = timedelta(hours=1)
+ALGORITHM = "HS256"
+
+
+def create_session_token(user: User) -> str:
+    session = UserSession(user=user, expires_at=utc_now() + IDLE_LIFETIME)
+    db.session.add(session)
+    db.session.commit()
+    return jwt.encode({"sid": session.id}, get_settings().session_secret, ALGORITHM)
+
+
+def resume_session(token: str) -> UserSession | None:
+    """Return the session of `token` and extend it, or None if it is invalid, revoked or expired."""
+    try:
+        claims = jwt.decode(
+            token, get_settings().session_secret, [ALGORITHM], options={"require": ["sid"]}
+        )
+    except jwt.InvalidTokenError:
+        return None
+    now = utc_now()
+    session = db.session.get(UserSession, claims["sid"])
+    if session is None or session.expires_at <= now:
+        return None
+    if session.expires_at < now + IDLE_LIFETIME - RENEWAL_INTERVAL:
+        session.expires_at = now + IDLE_LIFETIME
+        db.session.commit()
+    return session
+
+
+def revoke_session(session: UserSession) -> None:
+    revoke_sessions(UserSession.id == session.id)
+
+
+def revoke_user_sessions(user: User) -> None:
+    revoke_sessions(UserSession.user_id == user.id)
+
+
+def revoke_sessions(condition: ColumnElement[bool]) -> None:
+    socket_ids = db.session.scalars(
+        select(SessionSocket.socket_id).join(UserSession).where(condition)
+    ).all()
+    db.session.execute(delete(UserSession).where(condition))
+    db.session.commit()
+    for socket_id in socket_ids:
+        socketio.server.disconnect(socket_id)

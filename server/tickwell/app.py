@@ -1,0 +1,116 @@
+"""The application factory."""
+
+import logging
+from pathlib import Path
+from urllib.parse import urlsplit
+
+from flask import Flask, Response
+from flask_cors import CORS
+from redis import BlockingConnectionPool, Redis
+from sqlalchemy import make_url
+from werkzeug.middleware.proxy_fix import ProxyFix
+
+from tickwell import health
+from tickwell.accounts import routes as account_routes
+from tickwell.accounts.sockets import register_socket_handlers
+from tickwell.api import Api
+from tickwell.bots import routes as bot_routes
+from tickwell.config import Settings
+from tickwell.errors import register_error_handlers
+from tickwell.extensions import db, limiter, migrate, socketio
+from tickwell.worker import create_celery
+
+BLUEPRINTS = [
+    health.blueprint,
+    account_routes.blueprint,
+    bot_routes.blueprint,
+]
+
+MAX_BODY_BYTES = 512 * 1024
+REDIS_POOL_SIZE = 50
+DESKTOP_ORIGIN = "app://localhost"
+MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
+
+
+def create_app(settings: Settings) -> Flask:
+    logging.basicConfig(level=settings.log_level)
+    app = Flask("tickwell", static_folder=None)
+    app.extensions["settings"] = settings
+    configure_storage(app, settings)
+    configure_api(app, settings)
+    configure_sockets(app, settings)
+    app.extensions["celery"] = create_celery(app, settings)
+    if settings.trusted_proxy_count:
+        app.wsgi_app = ProxyFix(app.wsgi_app, x_for=settings.trusted_proxy_count)  # type: ignore[method-assign]
+    return app
+
+
+def configure_storage(app: Flask, settings: Settings) -> None:
+    app.config["SQLALCHEMY_DATABASE_URI"] = settings.database_url
+    app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
+        # Each statement sees the latest commit, which claims and locks rely on.
+        "isolation_level": "READ COMMITTED",
+        "pool_size": settings.database_pool_size,
+        "pool_pre_ping": True,
+        # Keeps ciphertexts and e-mail addresses out of exception messages.
+        "hide_parameters": True,
+    }
+    db.init_app(app)
+    migrate.init_app(app, db, directory=str(MIGRATIONS_DIRECTORY))
+    pool = BlockingConnectionPool.from_url(
+        settings.redis_url, max_connections=REDIS_POOL_SIZE, socket_timeout=5
+    )
+    app.extensions["redis"] = Redis(connection_pool=pool)
+
+
+def configure_api(app: Flask, settings: Settings) -> None:
+    app.config.update(
+        MAX_CONTENT_LENGTH=MAX_BODY_BYTES,
+        API_TITLE="Tickwell API",
+        API_VERSION="0.1.0",
+        OPENAPI_VERSION="3.1.0",
+        RATELIMIT_STORAGE_URI=settings.redis_url,
+        RATELIMIT_STORAGE_OPTIONS={"connection_pool": app.extensions["redis"].connection_pool},
+        RATELIMIT_APPLICATION=settings.request_rate_limit,
+        # Stop must work while Redis is down.
+        RATELIMIT_IN_MEMORY_FALLBACK_ENABLED=True,
+    )
+    limiter.init_app(app)
+    CORS(app, origins=get_allowed_origins(settings), max_age=7200)
+    api = Api(app)
+    api.spec.components.security_scheme("sessionToken", {"type": "http", "scheme": "bearer"})
+    for blueprint in BLUEPRINTS:
+        api.register_blueprint(blueprint)
+    register_error_handlers(app)
+    app.after_request(add_security_headers)
+
+
+def configure_sockets(app: Flask, settings: Settings) -> None:
+    socketio.init_app(
+        app,
+        async_mode="gevent",
+        transports=["websocket"],
+        message_queue=settings.redis_url,
+        # Redis channels span its numbered databases, so the name separates installations.
+        channel=f"tickwell:{make_url(settings.database_url).database}",
+        # A socket is authorized by its session token, never by a cookie, and phones send an
+        # Origin header of their own.
+        cors_allowed_origins="*",
+    )
+    register_socket_handlers()
+
+
+def get_allowed_origins(settings: Settings) -> list[str]:
+    web_app = urlsplit(settings.web_app_url)
+    return [f"{web_app.scheme}://{web_app.netloc}", DESKTOP_ORIGIN, *settings.extra_allowed_origins]
+
+
+def add_security_headers(response: Response) -> Response:
+    response.headers.setdefault("Cache-Control", "no-store")
+    response.headers.setdefault(
+        "Content-Security-Policy",
+        "default-src 'none'; style-src 'unsafe-inline'; frame-ancestors 'none'",
+    )
+    response.headers["X-Content-Type-Options"] = "nosniff"
+    response.headers["Referrer-Policy"] = "no-referrer"
+    return response

@@ -1,0 +1,60 @@
+from typing import Any
+
+from tickwell.accounts.authentication import get_current_user, require_sign_in
+from tickwell.api import Blueprint, create_list_schema
+from tickwell.bots import service
+from tickwell.bots.models import Bot
+from tickwell.bots.schemas import (
+    BotSchema,
+    BotSettingsSchema,
+    BotVersionSchema,
+    IdempotencyHeaderSchema,
+)
+from tickwell.bots.settings import BotSettings
+from tickwell.paging import Page, PageQuerySchema
+
+blueprint = Blueprint("bots", __name__)
+
+
+@blueprint.route("/bots")
+@require_sign_in
+@blueprint.response(200, create_list_schema(BotSchema))
+def list_bots() -> Page:
+    """List the user's bots."""
+    return Page(service.list_bots(get_current_user()))
+
+
+@blueprint.route("/bots", methods=["POST"])
+@require_sign_in
+@blueprint.arguments(BotSettingsSchema)
+@blueprint.arguments(IdempotencyHeaderSchema, location="headers", as_kwargs=True)
+@blueprint.response(201, BotSchema)
+def create_bot(body: dict[str, Any], idempotency_key: str | None) -> Bot:
+    """Create a bot. An omitted limit takes its Cautious value."""
+    return service.create_bot(get_current_user(), BotSettings(**body), idempotency_key)
+
+
+@blueprint.route("/bots/<bot_id>")
+@require_sign_in
+@blueprint.response(200, BotSchema)
+def get_bot(bot_id: str) -> Bot:
+    """Get one of the user's bots."""
+    return service.get_owned_bot(get_current_user(), bot_id)
+
+
+@blueprint.route("/bots/<bot_id>/copy", methods=["POST"])
+@require_sign_in
+@blueprint.arguments(IdempotencyHeaderSchema, location="headers", as_kwargs=True)
+@blueprint.response(201, BotSchema)
+def copy_bot(bot_id: str, idempotency_key: str | None) -> Bot:
+    """Copy an own or public bot into a private draft."""
+    return service.copy_bot(get_current_user(), bot_id, idempotency_key)
+
+
+@blueprint.route("/bots/<bot_id>/versions")
+@require_sign_in
+@blueprint.arguments(PageQuerySchema, location="query", as_kwargs=True)
+@blueprint.response(200, create_list_schema(BotVersionSchema))
+def list_versions(bot_id: str, cursor: str | None, limit: int) -> Page:
+    """List a bot's saved settings."""
+    return service.list_versions(service.get_owned_bot(get_current_user(), bot_id), cursor, limit)

@@ -1,0 +1,131 @@
+"""Stored bots and their versions. Starting, stopping and deleting belong to `trading`."""
+
+from dataclasses import asdict, replace
+from typing import Any
+
+from sqlalchemy import func, select
+
+from tickwell.accounts.models import User
+from tickwell.bots.models import Bot, BotState, BotVersion
+from tickwell.bots.schemas import BotSettingsSchema
+from tickwell.bots.settings import BotSettings, find_changed_settings
+from tickwell.bots.validation import validate_settings
+from tickwell.config import get_settings
+from tickwell.database import utc_now
+from tickwell.errors import ApiError
+from tickwell.extensions import db
+from tickwell.paging import Page, fetch_page
+
+settings_schema = BotSettingsSchema()
+
+
+def get_owned_bot(user: User, bot_id: str, *, include_deleted: bool = False) -> Bot:
+    bot = db.session.get(Bot, bot_id)
+    if bot is None or bot.user_id != user.id or (bot.deleted_at and not include_deleted):
+        raise ApiError.for_missing("bot")
+    return bot
+
+
+def list_bots(user: User) -> list[Bot]:
+    query = select(Bot).where(Bot.user_id == user.id, Bot.deleted_at.is_(None))
+    return sorted(db.session.scalars(query), key=lambda bot: bot.created_at, reverse=True)
+
+
+def create_bot(user: User, settings: BotSettings, idempotency_key: str | None = None) -> Bot:
+    validate_settings(user.id, settings)
+    return insert_bot(user, Bot(**asdict(settings), state=BotState.STOPPED), idempotency_key)
+
+
+def copy_bot(user: User, source_id: str, idempotency_key: str | None = None) -> Bot:
+    """Copy an own or public bot's settings into a private draft with no key and no host."""
+    source = db.session.get(Bot, source_id)
+    if source is None or source.deleted_at or not (source.is_public or source.user_id == user.id):
+        raise ApiError.for_missing("bot")
+    settings = replace(source.settings, provider_key_id=None, is_public=False)
+    bot = Bot(
+        **asdict(settings),
+        state=BotState.DRAFT,
+        copied_from_bot_id=source.id,
+        copied_from_name=source.name,
+    )
+    return insert_bot(user, bot, idempotency_key)
+
+
+def insert_bot(user: User, bot: Bot, idempotency_key: str | None) -> Bot:
+    # Locking the user's row serializes concurrent repeats and the count check.
+    db.session.execute(select(User.id).where(User.id == user.id).with_for_update())
+    if idempotency_key is not None:
+        existing = db.session.scalar(
+            select(Bot).where(Bot.user_id == user.id, Bot.idempotency_key == idempotency_key)
+        )
+        if existing is not None:
+            return existing
+    validate_bot_count(user)
+    bot.user_id = user.id
+    bot.idempotency_key = idempotency_key
+    db.session.add(bot)
+    db.session.flush()
+    record_version(bot)
+    db.session.commit()
+    return bot
+
+
+def validate_bot_count(user: User) -> None:
+    max_bot_count = get_settings().max_bots_per_user
+    bot_count = db.session.execute(
+        select(func.count()).where(Bot.user_id == user.id, Bot.deleted_at.is_(None))
+    ).scalar_one()
+    if bot_count >= max_bot_count:
+        raise ApiError(
+            422, "too_many_bots", f"You can have up to {max_bot_count} bots. Delete one first."
+        )
+
+
+def update_bot(bot: Bot, base_version: int, changes: dict[str, Any]) -> set[str]:
+    """Apply `changes` as a new version and return the names of the settings that changed.
+
+    The bot's row stays locked and the caller commits, so that it can stop a running bot in the
+    same transaction.
+    """
+    db.session.refresh(bot, with_for_update=True)
+    if bot.version != base_version:
+        raise ApiError(409, "version_conflict", "This bot was changed on another device.")
+    validate_settings(bot.user_id, replace(bot.settings, **changes))
+    changed_names = find_changed_settings(bot.settings, changes)
+    if bot.state == BotState.DRAFT:
+        bot.state = BotState.STOPPED
+    if changed_names:
+        for name in changed_names:
+            setattr(bot, name, changes[name])
+        bot.version += 1
+        bot.updated_at = utc_now()
+        record_version(bot)
+    return changed_names
+
+
+def record_version(bot: Bot) -> None:
+    settings_json = settings_schema.dump(bot)
+    db.session.add(BotVersion(bot_id=bot.id, version=bot.version, settings_json=settings_json))
+
+
+def load_version_settings(version: BotVersion) -> BotSettings:
+    return BotSettings(**settings_schema.load(version.settings_json))
+
+
+def get_version(bot: Bot, version_number: int) -> BotVersion:
+    version = db.session.scalar(
+        select(BotVersion).where(BotVersion.bot_id == bot.id, BotVersion.version == version_number)
+    )
+    if version is None:
+        raise ApiError.for_missing("version")
+    return version
+
+
+def list_versions(bot: Bot, cursor: str | None, limit: int) -> Page:
+    query = select(BotVersion).where(BotVersion.bot_id == bot.id)
+    page = fetch_page(query, BotVersion.created_at, cursor, limit)
+    items = [
+        {**asdict(load_version_settings(row)), "version": row.version, "created_at": row.created_at}
+        for row in page.items
+    ]
+    return Page(items, page.next_cursor)

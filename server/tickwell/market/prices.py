@@ -1,0 +1,72 @@
+"""Mark prices and the asset list: one exchange request every 10 s while anything reads them."""
+
+from datetime import timedelta
+from decimal import Decimal
+from typing import Any
+
+from tickwell.database import utc_now
+from tickwell.exchange.errors import NotSentError, RateLimitedError
+from tickwell.exchange.types import Asset, MarginTier, Market, MarketSnapshot
+from tickwell.market.exchange_client import get_exchange_client
+from tickwell.market.shared_cache import SharedCache
+
+REFRESH_INTERVAL = timedelta(seconds=10)
+STALE_AGE = timedelta(seconds=30)
+
+
+class PricesUnavailableError(NotSentError):
+    """The exchange gave no prices and Redis holds no earlier copy."""
+
+
+def get_market_snapshot(max_age: timedelta = REFRESH_INTERVAL) -> MarketSnapshot:
+    """Return prices at most max_age old or, if the refresh fails, the last copy.
+
+    Check is_snapshot_stale before opening a position. Raises ExchangeError without any copy.
+    """
+    # Stops and closes are priced from this request, so it may use the reserved budget.
+    client = get_exchange_client().with_priority()
+    lookup = _cache.get_value(
+        client.network,
+        is_current=lambda snapshot: abs(utc_now() - snapshot.fetched_at) < max_age,
+        fetch=lambda _: client.fetch_market_snapshot(),
+    )
+    if lookup.value:
+        return lookup.value
+    if lookup.is_rate_limited:
+        raise RateLimitedError(_cache.retry_delay.total_seconds())
+    raise PricesUnavailableError("The exchange gave no prices and none are cached")
+
+
+def is_snapshot_stale(snapshot: MarketSnapshot) -> bool:
+    return utc_now() - snapshot.fetched_at > STALE_AGE
+
+
+def list_active_markets(max_age: timedelta = REFRESH_INTERVAL) -> list[Market]:
+    """Return the markets that are not delisted, by descending 24-hour volume."""
+    markets = get_market_snapshot(max_age).markets.values()
+    active_markets = [market for market in markets if not market.asset.is_delisted]
+    return sorted(active_markets, key=lambda market: market.volume_24h_usd, reverse=True)
+
+
+def _encode_market(market: Market) -> dict[str, Any]:
+    tiers = [(str(tier.lower_bound_usd), tier.max_leverage) for tier in market.asset.margin_tiers]
+    amounts = {name: str(value) for name, value in vars(market).items() if name != "asset"}
+    return {"asset": {**vars(market.asset), "margin_tiers": tiers}, "amounts": amounts}
+
+
+def _decode_market(row: Any) -> Market:
+    tiers = tuple(MarginTier(Decimal(usd), limit) for usd, limit in row["asset"]["margin_tiers"])
+    amounts = {name: Decimal(value) for name, value in row["amounts"].items()}
+    return Market(Asset(**{**row["asset"], "margin_tiers": tiers}), **amounts)
+
+
+def _encode_snapshot(snapshot: MarketSnapshot) -> list[Any]:
+    return [snapshot.fetched_at, [_encode_market(m) for m in snapshot.markets.values()]]
+
+
+def _decode_snapshot(payload: Any) -> MarketSnapshot:
+    fetched_at, rows = payload
+    return MarketSnapshot({m.asset.symbol: m for m in map(_decode_market, rows)}, fetched_at)
+
+
+_cache = SharedCache("prices", _encode_snapshot, _decode_snapshot, timedelta(seconds=2))

@@ -1,0 +1,43 @@
+"""The Celery application: task modules and the beat schedule."""
+
+from typing import Any
+
+from celery import Celery, Task
+from celery.schedules import crontab
+from flask import Flask
+
+from tickwell.config import Settings
+
+TASK_MODULES = [
+    "tickwell.accounts.tasks",
+]
+
+BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
+    "purge-expired-sign-ins": {
+        "task": "tickwell.accounts.tasks.purge_expired_sign_ins",
+        "schedule": crontab(hour=3, minute=10),
+    },
+}
+
+
+def create_celery(app: Flask, settings: Settings) -> Celery:
+    class AppContextTask(Task):
+        def __call__(self, *args: Any, **kwargs: Any) -> Any:
+            with app.app_context():
+                return self.run(*args, **kwargs)
+
+    celery = Celery("tickwell", task_cls=AppContextTask, include=TASK_MODULES)
+    celery.conf.update(
+        broker_url=settings.redis_url,
+        broker_connection_retry_on_startup=True,
+        broker_connection_max_retries=None,
+        task_ignore_result=True,
+        # Without it, each gevent task rescans the installed packages' entry points.
+        result_backend_thread_safe=True,
+        worker_prefetch_multiplier=1,
+        worker_hijack_root_logger=False,
+        timezone="UTC",
+        beat_schedule=BEAT_SCHEDULE,
+    )
+    celery.set_default()
+    return celery
