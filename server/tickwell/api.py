@@ -3,7 +3,7 @@
 import re
 from decimal import Decimal
 from functools import cache
-from typing import Any, ClassVar
+from typing import Any
 
 import flask_smorest
 import marshmallow
@@ -54,7 +54,7 @@ class Token(Text):
 class Number(fields.Decimal):
     """A Decimal in Python and a number in JSON."""
 
-    default_error_messages: ClassVar[dict[str, str]] = {  # type: ignore[misc]
+    default_error_messages = {  # noqa: RUF012
         "invalid": "Enter a number, such as 2.5",
         "special": "Enter a number, such as 2.5",
     }
@@ -66,7 +66,7 @@ class Number(fields.Decimal):
 class WholeNumber(fields.Integer):
     """An integer. Unlike `fields.Integer`, it refuses 2.5 instead of truncating it."""
 
-    default_error_messages: ClassVar[dict[str, str]] = {  # type: ignore[misc]
+    default_error_messages = {  # noqa: RUF012
         "invalid": "Enter a whole number"
     }
 

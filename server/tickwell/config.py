@@ -8,6 +8,8 @@ from typing import Any, Self
 from cryptography.fernet import Fernet
 from flask import current_app
 
+from tickwell.providers import DEFAULT_BASE_URLS, Provider
+
 MIN_SECRET_LENGTH = 32
 
 
@@ -54,12 +56,12 @@ class Settings:
     exchange_weight_limit: int = 1200
     egress_name: str = "default"
 
-    openai_url: str = "https://api.openai.com/v1"
-    anthropic_url: str = "https://api.anthropic.com/v1"
-    gemini_url: str = "https://generativelanguage.googleapis.com/v1beta"
-    deepseek_url: str = "https://api.deepseek.com"
-    xai_url: str = "https://api.x.ai/v1"
-    openrouter_url: str = "https://openrouter.ai/api/v1"
+    openai_url: str = DEFAULT_BASE_URLS[Provider.OPENAI]
+    anthropic_url: str = DEFAULT_BASE_URLS[Provider.ANTHROPIC]
+    gemini_url: str = DEFAULT_BASE_URLS[Provider.GEMINI]
+    deepseek_url: str = DEFAULT_BASE_URLS[Provider.DEEPSEEK]
+    xai_url: str = DEFAULT_BASE_URLS[Provider.XAI]
+    openrouter_url: str = DEFAULT_BASE_URLS[Provider.OPENROUTER]
 
     news_feed_urls: tuple[str, ...] = ()
     calendar_feed_urls: tuple[str, ...] = ()
@@ -101,14 +103,7 @@ class Settings:
 
     @property
     def provider_urls(self) -> dict[str, str]:
-        return {
-            "openai": self.openai_url,
-            "anthropic": self.anthropic_url,
-            "gemini": self.gemini_url,
-            "deepseek": self.deepseek_url,
-            "xai": self.xai_url,
-            "openrouter": self.openrouter_url,
-        }
+        return {provider: getattr(self, f"{provider}_url") for provider in Provider}
 
 
 def validate_choice(name: str, value: str, choices: tuple[str, ...]) -> None:
