@@ -3,6 +3,7 @@
 from collections.abc import Mapping
 from http import HTTPStatus
 from http.server import BaseHTTPRequestHandler, HTTPServer
+from threading import Thread
 
 from dev.processes import ManagedProcess
 
@@ -14,7 +15,7 @@ ACTIONS = {
 }
 
 
-def create_control_server(processes: Mapping[str, ManagedProcess], port: int) -> HTTPServer:
+def start_control_server(processes: Mapping[str, ManagedProcess], port: int) -> None:
     """Serve `POST /<process name>/<action>` on loopback. It answers once the action is done."""
 
     class ControlHandler(BaseHTTPRequestHandler):
@@ -27,4 +28,5 @@ def create_control_server(processes: Mapping[str, ManagedProcess], port: int) ->
             self.send_response(HTTPStatus.NO_CONTENT)
             self.end_headers()
 
-    return HTTPServer(("127.0.0.1", port), ControlHandler)
+    server = HTTPServer(("127.0.0.1", port), ControlHandler)
+    Thread(target=server.serve_forever, daemon=True).start()

@@ -1,6 +1,8 @@
 """Alembic environment, run by `flask db`."""
 
 from collections.abc import Iterator
+from importlib import import_module
+from pathlib import Path
 from typing import Any, Literal
 
 from alembic import context
@@ -27,16 +29,20 @@ def render_item(kind: str, item: Any, autogen_context: AutogenContext) -> str | 
 
 
 def extract_cyclic_foreign_keys(operations: list[ops.MigrateOperation]) -> Iterator[Any]:
-    """Remove each `use_alter` foreign key from its CREATE TABLE and yield it as an ALTER TABLE.
+    """Remove the foreign keys of a cycle from CREATE TABLE and yield them as ALTER TABLE.
 
-    SQLAlchemy omits such a key from CREATE TABLE, and Alembic does not add it afterwards.
+    These are keys to a table that is created later, and `use_alter` keys, which SQLAlchemy omits
+    from CREATE TABLE and Alembic does not add afterwards.
     """
-    for operation in operations:
-        if isinstance(operation, ops.CreateTableOp):
-            for item in list(operation.columns):
-                if isinstance(item, ForeignKeyConstraint) and item.use_alter:
-                    operation.columns = [other for other in operation.columns if other is not item]
-                    yield ops.CreateForeignKeyOp.from_constraint(item)
+    creations = [op for op in operations if isinstance(op, ops.CreateTableOp)]
+    for index, creation in enumerate(creations):
+        later_tables = {later.table_name for later in creations[index + 1 :]}
+        for item in list(creation.columns):
+            if isinstance(item, ForeignKeyConstraint) and (
+                item.use_alter or item.referred_table.name in later_tables
+            ):
+                creation.columns = [other for other in creation.columns if other is not item]
+                yield ops.CreateForeignKeyOp.from_constraint(item)
 
 
 def process_revision_directives(_context: Any, _revision: Any, scripts: list[Any]) -> None:
@@ -54,6 +60,14 @@ def process_revision_directives(_context: Any, _revision: Any, scripts: list[Any
     ]
 
 
+def import_models() -> None:
+    """Register every table, including those that only Celery tasks use."""
+    for path in Path(current_app.root_path).rglob("models.py"):
+        parts = path.relative_to(current_app.root_path).with_suffix("").parts
+        import_module(".".join(("tickwell", *parts)))
+
+
+import_models()
 with db.engine.connect() as connection:
     context.configure(
         connection=connection,

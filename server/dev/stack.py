@@ -1,0 +1,152 @@
+"""The whole server, run from the production entry against the stand-ins."""
+
+import shutil
+import subprocess
+import sys
+import tempfile
+from collections.abc import Mapping
+from contextlib import ExitStack
+from dataclasses import dataclass, field
+from typing import Self
+
+import requests
+
+from dev.databases import create_database, drop_database, replace_database_name
+from dev.prerequisites import check_mysql, check_ports_free, check_redis
+from dev.processes import SERVER_DIRECTORY, ManagedProcess, StackError, find_free_port, is_port_open
+from dev.settings import read_environment
+from dev.standins.environment import build_environment
+
+LOOPBACK = "127.0.0.1"
+WORKER_CONCURRENCY = 500
+
+
+@dataclass(kw_only=True)
+class StackOptions:
+    """The defaults give a loopback-only stack on free ports."""
+
+    api_port: int = field(default_factory=find_free_port)
+    standins_port: int = field(default_factory=find_free_port)
+    smtp_port: int = field(default_factory=find_free_port)
+    web_port: int = 8081
+    # This machine's address for phones. When set, the API and stand-ins listen on all interfaces.
+    lan_address: str | None = None
+    # Replaces the database name of DATABASE_URL.
+    database_name: str | None = None
+    has_fresh_database: bool = False
+    has_private_redis: bool = False
+    worker_count: int = 1
+    # Environment variables that take precedence over all others.
+    overrides: Mapping[str, str] = field(default_factory=dict)
+
+
+class DevelopmentStack:
+    """A context manager that migrates the database, starts every process and stops them on exit.
+
+    `processes` maps "standins", "api", "beat", "worker" ("worker2", ...) and, with a private
+    Redis, "redis" to processes that can be stopped, killed and started singly.
+    """
+
+    def __init__(self, options: StackOptions) -> None:
+        self.options = options
+        self.api_url = f"http://{LOOPBACK}:{options.api_port}"
+        self.standins_url = f"http://{LOOPBACK}:{options.standins_port}"
+        self.processes: dict[str, ManagedProcess] = {}
+        self._redis_port = find_free_port()
+        self._cleanup = ExitStack()
+        self.environment = self._build_environment()
+
+    def __enter__(self) -> Self:
+        with self._cleanup as cleanup:
+            self._check_prerequisites()
+            state_directory = cleanup.enter_context(tempfile.TemporaryDirectory())
+            self.processes = {
+                process.name: process for process in self._define_processes(state_directory)
+            }
+            self._migrate_database()
+            for process in self.processes.values():
+                cleanup.callback(process.stop)
+                process.spawn()
+            for process in self.processes.values():
+                process.wait_until_ready()
+            self._cleanup = cleanup.pop_all()
+        return self
+
+    def __exit__(self, *exception_info: object) -> None:
+        self._cleanup.close()
+
+    def _build_environment(self) -> dict[str, str]:
+        options = self.options
+        public_host = options.lan_address or LOOPBACK
+        environment = {
+            **read_environment(),
+            **build_environment(self.standins_url, options.smtp_port),
+            "API_URL": f"http://{public_host}:{options.api_port}",
+            "WEB_APP_URL": f"http://localhost:{options.web_port}",
+            "EXTRA_ALLOWED_ORIGINS": ",".join(
+                f"http://{host}:{options.web_port}" for host in (LOOPBACK, public_host)
+            ),
+            "PYTHONUNBUFFERED": "1",
+        }
+        if options.database_name:
+            environment["DATABASE_URL"] = replace_database_name(
+                environment["DATABASE_URL"], options.database_name
+            )
+        if options.has_private_redis:
+            environment["REDIS_URL"] = f"redis://{LOOPBACK}:{self._redis_port}/0"
+        return {**environment, **options.overrides}
+
+    def _check_prerequisites(self) -> None:
+        check_mysql(self.environment["DATABASE_URL"])
+        if not self.options.has_private_redis:
+            check_redis(self.environment["REDIS_URL"])
+        elif not shutil.which("redis-server"):
+            raise StackError("redis-server is not on PATH. Install Redis.")
+        check_ports_free(self.options.api_port, self.options.standins_port)
+
+    def _migrate_database(self) -> None:
+        if self.options.has_fresh_database:
+            drop_database(self.environment["DATABASE_URL"])
+        create_database(self.environment["DATABASE_URL"])
+        # A child process, because create_app rebinds the global extensions of a test process.
+        command = [sys.executable, "-m", "flask", "--app", "tickwell.wsgi:app", "db", "upgrade"]
+        if subprocess.run(command, cwd=SERVER_DIRECTORY, env=self.environment).returncode:
+            raise StackError("The migration failed. To discard the database, pass --fresh.")
+
+    def _define_processes(self, state_directory: str) -> list[ManagedProcess]:
+        options, environment = self.options, self.environment
+        bind_host = "0.0.0.0" if options.lan_address else LOOPBACK
+        python = [sys.executable, "-m"]
+        celery = [*python, "celery", "--quiet", "--app=tickwell.wsgi:celery"]
+
+        redis = ["redis-server", "--bind", LOOPBACK, "--port", str(self._redis_port)]
+        redis += ["--save", "", "--dir", state_directory, "--logfile", "redis.log"]
+        standins = [*python, "dev.standins", f"--host={bind_host}"]
+        standins += [f"--port={options.standins_port}", f"--smtp-port={options.smtp_port}"]
+        api = [*python, "gunicorn", "--worker-class=gevent", "--log-level=warning"]
+        api += [f"--bind={bind_host}:{options.api_port}", "--graceful-timeout=1"]
+        api += ["tickwell.wsgi:app"]
+        worker = [*celery, "worker", "--pool=gevent", f"--concurrency={WORKER_CONCURRENCY}"]
+        worker += ["--without-gossip", "--without-mingle", "--without-heartbeat"]
+        beat = [*celery, "beat", f"--schedule={state_directory}/beat"]
+
+        processes = []
+        if options.has_private_redis:
+            processes.append(
+                ManagedProcess("redis", redis, environment, lambda: is_port_open(self._redis_port))
+            )
+        processes += [
+            ManagedProcess(
+                "standins", standins, environment, lambda: is_port_open(options.standins_port)
+            ),
+            ManagedProcess("api", api, environment, self._is_api_healthy),
+        ]
+        for name in ["worker", *(f"worker{n}" for n in range(2, options.worker_count + 1))]:
+            processes.append(ManagedProcess(name, [*worker, f"--hostname={name}@%h"], environment))
+        return [*processes, ManagedProcess("beat", beat, environment)]
+
+    def _is_api_healthy(self) -> bool:
+        try:
+            return requests.get(f"{self.api_url}/health", timeout=5).ok
+        except requests.RequestException:
+            return False
