@@ -1,0 +1,22 @@
+"""Column types that the ledger's models share."""
+
+from decimal import Decimal
+from typing import Annotated
+
+from sqlalchemy import ForeignKey, String
+from sqlalchemy.orm import mapped_column
+
+from tickwell.database import ID_LENGTH
+
+Symbol = Annotated[str, mapped_column(String(32))]
+Total = Annotated[Decimal, mapped_column(default=Decimal(0))]
+Count = Annotated[int, mapped_column(default=0)]
+AccountId = Annotated[
+    str, mapped_column(String(ID_LENGTH), ForeignKey("trading_accounts.id", ondelete="CASCADE"))
+]
+LedgerId = Annotated[
+    str, mapped_column(String(ID_LENGTH), ForeignKey("ledgers.id", ondelete="CASCADE"))
+]
+TradeId = Annotated[
+    str, mapped_column(String(ID_LENGTH), ForeignKey("trades.id", ondelete="CASCADE"))
+]
