@@ -16,14 +16,18 @@ from tickwell.accounts.sockets import register_socket_handlers
 from tickwell.api import Api
 from tickwell.bots import routes as bot_routes
 from tickwell.config import Settings
+from tickwell.credentials import routes as credential_routes
 from tickwell.errors import register_error_handlers
 from tickwell.extensions import db, limiter, migrate, socketio
+from tickwell.market import routes as market_routes
 from tickwell.worker import create_celery
 
 BLUEPRINTS = [
     health.blueprint,
     account_routes.blueprint,
     bot_routes.blueprint,
+    market_routes.blueprint,
+    credential_routes.blueprint,
 ]
 
 MAX_BODY_BYTES = 512 * 1024

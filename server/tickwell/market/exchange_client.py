@@ -1,6 +1,7 @@
 """The process's exchange client, configured from the settings."""
 
 from functools import lru_cache
+from typing import cast
 
 from redis import Redis
 
@@ -8,6 +9,7 @@ from tickwell.config import get_settings
 from tickwell.exchange.client import ExchangeClient
 from tickwell.exchange.rate_limiter import RateLimiter
 from tickwell.exchange.transport import Transport
+from tickwell.exchange.types import Network
 from tickwell.extensions import get_redis
 
 
@@ -16,7 +18,7 @@ def get_exchange_client() -> ExchangeClient:
     transport = _get_transport(
         get_redis(), settings.exchange_url, settings.egress_name, settings.exchange_weight_limit
     )
-    return ExchangeClient(transport, settings.exchange_network)
+    return ExchangeClient(transport, cast(Network, settings.exchange_network))
 
 
 @lru_cache(maxsize=1)

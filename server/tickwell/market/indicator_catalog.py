@@ -5,6 +5,7 @@ from dataclasses import dataclass
 
 MIN_PERIOD = 2
 MAX_PERIOD = 200
+MOVING_AVERAGE_NAMES = ("ema", "sma")
 
 
 @dataclass(frozen=True)
@@ -51,15 +52,24 @@ def validate_periods(name: str, periods: Sequence[int]) -> None:
         raise ValueError(f"{label} takes {_describe_period_count(indicator)}.")
     if any(type(period) is not int or not lowest <= period <= highest for period in periods):
         raise ValueError(f"{label} periods must be whole numbers from {lowest} to {highest}.")
-    if name in ("ema", "sma") and len(set(periods)) < len(periods):
+    if name in MOVING_AVERAGE_NAMES and len(set(periods)) < len(periods):
         raise ValueError(f"Each {label} period must be different.")
     if name == "macd" and periods[0] >= periods[1]:
         raise ValueError("The fast MACD period must be shorter than the slow one.")
 
 
-def get_periods(name: str, periods_by_name: Mapping[str, Sequence[int]]) -> tuple[int, ...]:
-    """Return a bot's periods for the indicator name, or the defaults if it has set none."""
-    return tuple(periods_by_name.get(name) or INDICATORS[name].default_periods)
+def expand_indicators(
+    names: Sequence[str], periods_by_name: Mapping[str, Sequence[int]]
+) -> list[tuple[str, tuple[int, ...]]]:
+    """Return (name, periods) with defaults applied, and one item per moving average period."""
+    items: list[tuple[str, tuple[int, ...]]] = []
+    for name in names:
+        periods = tuple(periods_by_name.get(name) or INDICATORS[name].default_periods)
+        if name in MOVING_AVERAGE_NAMES:
+            items.extend((name, (period,)) for period in periods)
+        else:
+            items.append((name, periods))
+    return items
 
 
 def _describe_period_count(indicator: Indicator) -> str:

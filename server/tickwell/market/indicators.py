@@ -31,7 +31,7 @@ _ROUNDERS: dict[str, Callable[[float], float]] = {
 
 
 def get_indicator_lines(series: CandleSeries, name: str, periods: tuple[int, ...]) -> Lines:
-    """Return the last RECENT_VALUE_COUNT values of each line. Callers must not modify them."""
+    """Return the latest values of one item of expand_indicators. Callers must not modify them."""
     if (name, periods) not in series.indicator_cache:
         round_value = _ROUNDERS.get(name, round_price)
         series.indicator_cache[name, periods] = {
@@ -48,9 +48,9 @@ def _compute_lines(rows: Rows, name: str, periods: tuple[int, ...]) -> dict[str,
     high, low, close, volume = (rows[:, column].copy() for column in (HIGH, LOW, CLOSE, VOLUME))
     match name:
         case "ema":
-            return {str(period): talib.EMA(close, period) for period in periods}
+            return {"value": talib.EMA(close, periods[0])}
         case "sma":
-            return {str(period): talib.SMA(close, period) for period in periods}
+            return {"value": talib.SMA(close, periods[0])}
         case "rsi":
             return {"value": talib.RSI(close, periods[0])}
         case "macd":

@@ -41,9 +41,9 @@ def is_snapshot_stale(snapshot: MarketSnapshot) -> bool:
     return utc_now() - snapshot.fetched_at > STALE_AGE
 
 
-def list_active_markets(max_age: timedelta = REFRESH_INTERVAL) -> list[Market]:
+def list_active_markets() -> list[Market]:
     """Return the markets that are not delisted, by descending 24-hour volume."""
-    markets = get_market_snapshot(max_age).markets.values()
+    markets = get_market_snapshot().markets.values()
     active_markets = [market for market in markets if not market.asset.is_delisted]
     return sorted(active_markets, key=lambda market: market.volume_24h_usd, reverse=True)
 

@@ -1,5 +1,6 @@
 """Candle timeframes. Candles are aligned to the Unix epoch, so a day opens at 00:00 UTC."""
 
+from collections.abc import Iterable
 from datetime import datetime, timedelta
 
 from tickwell.exchange.timestamps import EPOCH
@@ -16,3 +17,7 @@ TIMEFRAMES: dict[str, timedelta] = {
 
 def get_last_close_time(timeframe: str, now: datetime) -> datetime:
     return now - (now - EPOCH) % TIMEFRAMES[timeframe]
+
+
+def sort_timeframes(timeframes: Iterable[str]) -> list[str]:
+    return sorted(timeframes, key=lambda timeframe: TIMEFRAMES[timeframe])
