@@ -4,6 +4,7 @@ from tickwell.providers.client import ProviderClient
 from tickwell.providers.errors import FailureReason, ProviderError
 from tickwell.providers.types import (
     DEFAULT_BASE_URLS,
+    PROVIDER_NAMES,
     Generation,
     GenerationRequest,
     ModelInfo,
@@ -15,6 +16,7 @@ from tickwell.providers.types import (
 
 __all__ = [
     "DEFAULT_BASE_URLS",
+    "PROVIDER_NAMES",
     "FailureReason",
     "Generation",
     "GenerationRequest",
