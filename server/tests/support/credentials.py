@@ -1,0 +1,51 @@
+"""Exchange connections and AI keys that the stand-ins accept."""
+
+from itertools import count
+
+import pytest
+import requests
+
+from tickwell.config import get_settings
+from tickwell.credentials import exchange_connections, provider_keys
+from tickwell.credentials.models import ProviderKeyStatus
+from tickwell.extensions import db
+
+
+@pytest.fixture
+def create_exchange_account(app):
+    """Fund a stand-in account. Returns the body for PUT /exchange-connection."""
+
+    def create(equity_usd=10_000):
+        url = f"{get_settings().exchange_url}/control/accounts"
+        account = requests.post(url, json={"equityUsd": equity_usd}, timeout=5).json()
+        return {name: account[name] for name in ("accountAddress", "apiWalletPrivateKey")}
+
+    return create
+
+
+@pytest.fixture
+def connect_exchange(user, create_exchange_account):
+    """Connect `owner` to a new funded account, or to `account`. Returns the ExchangeConnection."""
+
+    def connect(owner=user, equity_usd=10_000, account=None):
+        account = account or create_exchange_account(equity_usd)
+        return exchange_connections.save_connection(
+            owner.id, account["accountAddress"], account["apiWalletPrivateKey"]
+        )
+
+    return connect
+
+
+@pytest.fixture
+def add_provider_key(user):
+    """Store a ProviderKey with `status`, without a provider call. Pass `key` to queue replies."""
+    numbers = count(1)
+
+    def add(owner=user, provider="openai", key=None, label="", status=ProviderKeyStatus.OK):
+        key = key or f"dev-test-key-{next(numbers):04}"
+        provider_key = provider_keys.create_provider_key(owner.id, provider, label, key)
+        provider_key.status = status
+        db.session.commit()
+        return provider_key
+
+    return add
