@@ -51,5 +51,10 @@ module.exports = defineConfig([
       '**/jest.*.js'
     ],
     languageOptions: { globals: { ...globals.node, ...globals.jest } }
+  },
+  {
+    // Playwright fixtures destructure their first parameter and call a function named `use`.
+    files: ['e2e/**'],
+    rules: { 'no-empty-pattern': 'off', 'react-hooks/rules-of-hooks': 'off' }
   }
 ]);

@@ -1,0 +1,52 @@
+import { test as base, expect } from '@playwright/test';
+
+import { addresses, usesRunningApp } from './addresses.js';
+import { connectOwner, createOwner, requestSignInToken } from './owners.js';
+
+export { expect };
+
+export const test = base.extend({
+  // Push a pattern for each error that a test provokes, such as /status of 422/.
+  expectedConsoleErrors: ({}, use) => use([]),
+
+  // Returns the page of a new browser profile, which acts as another device.
+  openDevice: async ({ browser, expectedConsoleErrors }, use) => {
+    const contexts = [];
+    const errors = [];
+    await use(async contextOptions => {
+      const context = await browser.newContext(contextOptions);
+      contexts.push(context);
+      context.on('weberror', webError => errors.push(webError.error().stack));
+      context.on('console', message => {
+        if (message.type() === 'error') {
+          errors.push(`${message.text()} (${message.location().url})`);
+        }
+      });
+      if (usesRunningApp) {
+        await context.addInitScript(
+          url => globalThis.localStorage.setItem('tickwell.devApiUrl', url),
+          addresses.api
+        );
+      }
+      return context.newPage();
+    });
+    await Promise.all(contexts.map(context => context.close()));
+    const unexpectedErrors = errors.filter(
+      error => !expectedConsoleErrors.some(pattern => pattern.test(error))
+    );
+    expect(unexpectedErrors, 'console errors').toEqual([]);
+  },
+
+  page: async ({ openDevice }, use) => use(await openDevice()),
+
+  owner: async ({}, use) => use(await createOwner()),
+
+  connectedOwner: async ({ owner }, use) => use(await connectOwner(owner))
+});
+
+/** Signs the page in with a mailed link and waits for the first signed-in screen. */
+export const signIn = async (page, owner) => {
+  const token = await requestSignInToken(owner.email);
+  await page.goto(`/sign-in?token=${token}`);
+  await expect(page).not.toHaveURL(/sign-in/);
+};
