@@ -1,0 +1,21 @@
+import { fileURLToPath } from 'node:url';
+import tailwindcss from 'tailwindcss';
+import { mergeConfig } from 'vite';
+
+const tailwindConfig = fileURLToPath(
+  new URL('../tailwind.config.js', import.meta.url)
+);
+
+export default {
+  stories: ['../stories/**/*.stories.jsx'],
+  core: { disableTelemetry: true, disableWhatsNewNotifications: true },
+  typescript: { reactDocgen: false },
+  framework: {
+    name: '@storybook/react-native-web-vite',
+    options: { pluginReactOptions: { jsxImportSource: 'nativewind' } }
+  },
+  viteFinal: config =>
+    mergeConfig(config, {
+      css: { postcss: { plugins: [tailwindcss(tailwindConfig)] } }
+    })
+};

@@ -1,0 +1,46 @@
+import './global.css';
+
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, useState } from 'react';
+
+import { AppProviders } from './src/AppProviders';
+import { setApiUrl } from './src/api/client';
+import { createQueryClient } from './src/api/queryClient';
+import { useServerConnection } from './src/api/useServerConnection';
+import { AppNavigator } from './src/navigation/AppNavigator';
+import { usePreferences } from './src/store/preferences';
+import { restoreSession } from './src/store/session';
+import { useAppFonts } from './src/theme/useAppFonts';
+
+SplashScreen.preventAutoHideAsync();
+
+const queryClient = createQueryClient();
+
+const ConnectedApp = () => {
+  useServerConnection();
+  useEffect(() => SplashScreen.hide(), []);
+  return <AppNavigator />;
+};
+
+/** @param {{services: import('./src/services').Services}} props */
+export const App = ({ services }) => {
+  const areFontsReady = useAppFonts();
+  const [isRestored, setIsRestored] = useState(false);
+
+  useEffect(() => {
+    setApiUrl(services.apiUrl);
+    // Unreadable storage leaves the defaults: signed out, system theme.
+    Promise.allSettled([
+      restoreSession(),
+      usePreferences.persist.rehydrate()
+    ]).then(() => setIsRestored(true));
+  }, [services]);
+
+  if (!areFontsReady || !isRestored) return null;
+
+  return (
+    <AppProviders services={services} queryClient={queryClient}>
+      <ConnectedApp />
+    </AppProviders>
+  );
+};

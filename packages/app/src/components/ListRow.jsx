@@ -1,0 +1,66 @@
+import { View } from 'react-native';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+import { mergeClasses } from '../theme/classes';
+
+/** `left`, `badge` (beside the title) and `right` take elements; `value` is text before the chevron. */
+export const ListRow = ({
+  title,
+  subtitle,
+  icon,
+  iconTone = 'secondary',
+  tone,
+  titleWeight = subtitle ? 'semibold' : 'normal',
+  left,
+  badge,
+  value,
+  right,
+  onPress,
+  hasChevron = Boolean(onPress),
+  className,
+  ...props
+}) => {
+  const Container = onPress ? Touchable : View;
+  return (
+    <Container
+      className={mergeClasses(
+        'min-h-12 flex-row items-center gap-2.5 px-3.5 py-3',
+        onPress &&
+          'hover:bg-background hover:opacity-100 active:bg-fill active:opacity-100',
+        className
+      )}
+      {...(onPress && { onPress })}
+      {...props}
+    >
+      {left}
+      {icon && <Icon name={icon} tone={tone ?? iconTone} />}
+      <View className="flex-1">
+        <View className="flex-row flex-wrap items-center gap-x-1.5">
+          <Text weight={titleWeight} tone={tone} className="max-w-full shrink">
+            {title}
+          </Text>
+          {badge}
+        </View>
+        {Boolean(subtitle) && (
+          <Text variant="small" tone="secondary">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {value != null && (
+        <Text
+          variant="small"
+          tone="secondary"
+          numberOfLines={2}
+          className="max-w-[50%] text-right"
+        >
+          {value}
+        </Text>
+      )}
+      {right}
+      {hasChevron && <Icon name="chevron-right" tone="secondary" />}
+    </Container>
+  );
+};

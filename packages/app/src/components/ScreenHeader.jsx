@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+export const ScreenHeader = ({
+  title,
+  subtitle,
+  isLarge,
+  hasBack = !isLarge,
+  onBack,
+  left,
+  right
+}) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const goBack = () =>
+    navigation.canGoBack()
+      ? navigation.goBack()
+      : navigation.reset({ routes: [{ name: 'Tabs' }] });
+
+  return (
+    <View className="min-h-14 flex-row items-center gap-2 py-1.5">
+      {hasBack && (
+        <IconButton
+          icon="chevron-left"
+          label={t('common.back')}
+          iconSize={26}
+          className="-ml-2.5 -mr-1.5"
+          onPress={onBack ?? goBack}
+        />
+      )}
+      {left}
+      <View className="flex-1">
+        {Boolean(title) && (
+          <Text
+            role="heading"
+            aria-level={1}
+            variant={isLarge ? 'title' : 'heading'}
+            numberOfLines={1}
+          >
+            {title}
+          </Text>
+        )}
+        {Boolean(subtitle) && (
+          <Text variant="caption" tone="secondary" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {Boolean(right) && (
+        <View className="flex-row items-center gap-2">{right}</View>
+      )}
+    </View>
+  );
+};

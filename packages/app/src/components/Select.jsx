@@ -1,0 +1,109 @@
+import { View } from 'react-native';
+import SelectDropdown from 'react-native-select-dropdown';
+
+import { Field } from './Field';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { useTheme } from '../theme/useTheme';
+
+// The dropdown copies these rows' props onto its own touchable, which ignores `className`.
+const ROW_STYLE = {
+  minHeight: 46,
+  flexDirection: 'row',
+  alignItems: 'center',
+  gap: 8,
+  paddingHorizontal: 12
+};
+const FRAME_STYLE = { borderWidth: 1, borderTopWidth: 1, borderRadius: 8 };
+
+const OptionLabel = ({ option, tone }) => (
+  <Text weight="medium" tone={tone} numberOfLines={1} className="flex-1">
+    {option.label}
+    {Boolean(option.detail) && <Text tone="secondary"> {option.detail}</Text>}
+  </Text>
+);
+
+/** `options` are `{value, label, detail?}`. `right` is an element before the chevron. Takes Field's props. */
+export const Select = ({
+  options,
+  value,
+  onChange,
+  placeholder,
+  icon,
+  right,
+  disabled,
+  ...fieldProps
+}) => {
+  const { colors } = useTheme();
+  const selected = options.find(option => option.value === value);
+  const frameStyle = {
+    ...FRAME_STYLE,
+    borderColor: colors.border,
+    backgroundColor: colors.surface
+  };
+
+  const renderButton = (_, isOpen) => (
+    <View
+      role="button"
+      aria-expanded={isOpen}
+      aria-label={[fieldProps.label, selected?.label ?? placeholder]
+        .filter(Boolean)
+        .join(': ')}
+      style={[
+        ROW_STYLE,
+        frameStyle,
+        isOpen && { borderColor: colors.primary },
+        fieldProps.error && { borderColor: colors.loss }
+      ]}
+    >
+      {icon && <Icon name={icon} size={16} tone="secondary" />}
+      {selected ? (
+        <OptionLabel option={selected} />
+      ) : (
+        <Text tone="secondary" numberOfLines={1} className="flex-1">
+          {placeholder}
+        </Text>
+      )}
+      {right}
+      <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} />
+    </View>
+  );
+
+  const renderItem = option => {
+    const isSelected = option.value === value;
+    return (
+      <View
+        role="menuitem"
+        style={[
+          ROW_STYLE,
+          isSelected && { backgroundColor: colors.primaryTint }
+        ]}
+      >
+        <OptionLabel
+          option={option}
+          tone={isSelected ? 'primary' : 'foreground'}
+        />
+        {isSelected && <Icon name="check" size={16} tone="primary" />}
+      </View>
+    );
+  };
+
+  return (
+    <Field {...fieldProps}>
+      <SelectDropdown
+        data={options}
+        disabled={disabled}
+        disableAutoScroll
+        statusBarTranslucent
+        dropdownStyle={{
+          ...frameStyle,
+          height: options.length * ROW_STYLE.minHeight + 2
+        }}
+        dropdownOverlayColor="transparent"
+        renderButton={renderButton}
+        renderItem={renderItem}
+        onSelect={option => onChange(option.value)}
+      />
+    </Field>
+  );
+};

@@ -1,0 +1,53 @@
+import { Text as NativeText } from 'react-native';
+
+import { mergeClasses } from '../theme/classes';
+
+const VARIANT_CLASSES = {
+  figure: 'text-figure font-bold tracking-[-0.8px]',
+  title: 'text-title font-bold tracking-[-0.4px]',
+  subtitle: 'text-subtitle font-bold',
+  heading: 'text-heading font-semibold',
+  body: 'text-body font-normal',
+  small: 'text-small font-normal',
+  caption: 'text-caption font-normal'
+};
+
+const WEIGHT_CLASSES = {
+  normal: 'font-normal',
+  medium: 'font-medium',
+  semibold: 'font-semibold',
+  bold: 'font-bold'
+};
+
+const TONE_CLASSES = {
+  foreground: 'text-foreground',
+  secondary: 'text-secondary',
+  primary: 'text-primary',
+  onPrimary: 'text-on-primary',
+  surface: 'text-surface',
+  gain: 'text-gain',
+  loss: 'text-loss',
+  warning: 'text-warning'
+};
+
+/** A nested Text inherits nothing: repeat its `variant` and `tone`. */
+export const Text = ({
+  variant = 'body',
+  weight,
+  tone = 'foreground',
+  className,
+  ...props
+}) => (
+  <NativeText
+    maxFontSizeMultiplier={
+      variant === 'figure' || variant === 'title' ? 1.4 : 2
+    }
+    className={mergeClasses(
+      VARIANT_CLASSES[variant],
+      WEIGHT_CLASSES[weight],
+      TONE_CLASSES[tone],
+      className
+    )}
+    {...props}
+  />
+);

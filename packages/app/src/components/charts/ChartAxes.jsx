@@ -1,0 +1,48 @@
+import { Text as SvgText } from 'react-native-svg';
+
+import { formatDate, formatTime } from '../../format';
+import tokens from '../../theme/tokens.json';
+import { useTheme } from '../../theme/useTheme';
+
+const TWO_DAYS_MS = 2 * 24 * 60 * 60 * 1000;
+const TIME_LABELS = [
+  { fraction: 0, anchor: 'start' },
+  { fraction: 1 / 3, anchor: 'middle' },
+  { fraction: 2 / 3, anchor: 'middle' },
+  { fraction: 1, anchor: 'end' }
+];
+
+export const ChartAxes = ({ layout: { x, y, right, bottom }, formatTick }) => {
+  const { colors } = useTheme();
+  const textProps = {
+    fill: colors.secondary,
+    fontFamily: tokens.fonts.normal,
+    fontSize: tokens.typeScale.caption.size
+  };
+  const [start, end] = x.domain();
+  const formatTimeLabel =
+    end - start > TWO_DAYS_MS
+      ? time => formatDate(time).split(',')[0]
+      : formatTime;
+
+  return (
+    <>
+      {y.ticks(4).map(value => (
+        <SvgText key={value} x={right + 10} y={y(value) + 4} {...textProps}>
+          {formatTick(value)}
+        </SvgText>
+      ))}
+      {TIME_LABELS.map(({ fraction, anchor }) => (
+        <SvgText
+          key={fraction}
+          x={right * fraction}
+          y={bottom + 18}
+          textAnchor={anchor}
+          {...textProps}
+        >
+          {formatTimeLabel(x.invert(right * fraction))}
+        </SvgText>
+      ))}
+    </>
+  );
+};

@@ -1,0 +1,59 @@
+import { scaleLinear, scaleTime } from 'd3-scale';
+import { area, line } from 'd3-shape';
+
+import { getSignTone } from '../../theme/classes';
+
+const EDGE_PADDING = 6;
+const Y_AXIS_WIDTH = 64;
+const X_AXIS_HEIGHT = 22;
+
+export const toEpochMs = time => new Date(time).getTime();
+
+const getExtent = values => [Math.min(...values), Math.max(...values)];
+
+export const findNearestPoint = (points, time) =>
+  points.reduce((nearest, point) =>
+    Math.abs(point.time - time) < Math.abs(nearest.time - time)
+      ? point
+      : nearest
+  );
+
+/** Scales and SVG paths for `series`, each of which has at least one point. */
+export const computeChartLayout = ({
+  series,
+  baseline,
+  width,
+  height,
+  hasAxes
+}) => {
+  const right = width - (hasAxes ? Y_AXIS_WIDTH : EDGE_PADDING);
+  const bottom = height - (hasAxes ? X_AXIS_HEIGHT : EDGE_PADDING);
+  const timedSeries = series.map(entry => ({
+    ...entry,
+    points: entry.points.map(point => ({ ...point, time: toEpochMs(point.at) }))
+  }));
+  const allPoints = timedSeries.flatMap(({ points }) => points);
+  const baselineValue = baseline ?? allPoints[0].value;
+
+  const x = scaleTime(getExtent(allPoints.map(({ time }) => time)), [1, right]);
+  const y = scaleLinear(
+    getExtent([baselineValue, ...allPoints.map(({ value }) => value)]),
+    [bottom, EDGE_PADDING]
+  );
+  const getX = ({ time }) => x(time);
+  const getY = ({ value }) => y(value);
+
+  const lines = timedSeries.map(({ points, tone, label }) => {
+    const lastPoint = points[points.length - 1];
+    return {
+      points,
+      label,
+      lastPoint,
+      tone: tone ?? getSignTone(lastPoint.value - baselineValue),
+      path: line(getX, getY)(points),
+      areaAbovePath: area(getX, () => 0, getY)(points)
+    };
+  });
+
+  return { x, y, right, bottom, lines, baselineY: y(baselineValue) };
+};

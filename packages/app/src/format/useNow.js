@@ -1,0 +1,13 @@
+import { useEffect, useState } from 'react';
+
+/** The current epoch milliseconds, refreshed every `intervalMs`. */
+export const useNow = (intervalMs = 10000) => {
+  const [now, setNow] = useState(Date.now);
+
+  useEffect(() => {
+    const timer = setInterval(() => setNow(Date.now()), intervalMs);
+    return () => clearInterval(timer);
+  }, [intervalMs]);
+
+  return now;
+};

@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Icon, Logo, Text, Touchable } from '../components';
+import { mergeClasses } from '../theme/classes';
+
+/** Takes the place of the tab bar in the wide layout. */
+export const Sidebar = ({ tabs, activeName, onSelect }) => {
+  const { t } = useTranslation();
+  const { top } = useSafeAreaInsets();
+
+  return (
+    <View
+      role="navigation"
+      className="w-56 border-r border-border bg-surface px-3"
+      style={{ paddingTop: top }}
+    >
+      <View className="flex-row items-center gap-2.5 px-3 pb-6 pt-7">
+        <Logo size={30} />
+        <Text variant="heading">{t('common.appName')}</Text>
+      </View>
+      <View role="tablist" aria-orientation="vertical" className="gap-1">
+        {tabs.map(({ name, icon }) => {
+          const isActive = name === activeName;
+          const tone = isActive ? 'primary' : 'secondary';
+          return (
+            <Touchable
+              key={name}
+              role="tab"
+              aria-selected={isActive}
+              className={mergeClasses(
+                'min-h-11 flex-row items-center gap-2.5 rounded-control px-3',
+                isActive && 'bg-primary-tint'
+              )}
+              onPress={() => onSelect(name)}
+            >
+              <Icon name={icon} tone={tone} />
+              <Text weight="medium" tone={tone}>
+                {t(`common.tabs.${name}`)}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+};

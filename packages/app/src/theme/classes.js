@@ -1,0 +1,34 @@
+import { extendTailwindMerge } from 'tailwind-merge';
+
+import tokens from './tokens.json';
+
+/** Joins class names, skipping falsy values. Of two conflicting classes, the later one wins. */
+export const mergeClasses = extendTailwindMerge({
+  extend: {
+    classGroups: {
+      'font-size': [{ text: Object.keys(tokens.typeScale) }],
+      rounded: [{ rounded: ['card', 'control'] }]
+    }
+  }
+});
+
+export const TINT_CLASSES = {
+  secondary: 'bg-fill',
+  primary: 'bg-primary-tint',
+  gain: 'bg-gain-tint',
+  loss: 'bg-loss-tint',
+  warning: 'bg-warning-tint'
+};
+
+export const SOLID_CLASSES = {
+  secondary: 'bg-secondary',
+  primary: 'bg-primary',
+  gain: 'bg-gain',
+  loss: 'bg-loss',
+  warning: 'bg-warning'
+};
+
+export const getSignTone = value => {
+  if (value > 0) return 'gain';
+  return value < 0 ? 'loss' : 'secondary';
+};

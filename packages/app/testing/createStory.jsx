@@ -1,0 +1,16 @@
+import { useState } from 'react';
+
+import { createHarness } from './harness';
+
+export { errorReply, networkErrorReply, pendingReply } from './mockApi';
+
+const HarnessedScreen = ({ Component, options }) => {
+  const [{ element }] = useState(() => createHarness(Component, options));
+  return element;
+};
+
+/** Builds a story from the options of `createHarness`, plus Storybook's `play`. */
+export const createStory = (Component, { play, ...options } = {}) => ({
+  render: () => <HarnessedScreen Component={Component} options={options} />,
+  play
+});

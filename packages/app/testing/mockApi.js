@@ -1,0 +1,47 @@
+import MockAdapter from 'axios-mock-adapter';
+
+import { apiClient } from '../src/api/client';
+
+const REPLY = Symbol('reply');
+
+const createReply = register => ({ [REPLY]: register });
+
+/** A request that never settles, for loading states. */
+export const pendingReply = createReply(handler =>
+  handler.reply(() => new Promise(() => {}))
+);
+
+/** A request that does not reach the server. */
+export const networkErrorReply = createReply(handler => handler.networkError());
+
+export const errorReply = (
+  status,
+  reason,
+  { code = 'error', ...details } = {}
+) =>
+  createReply(handler => handler.reply(status, { code, reason, ...details }));
+
+const REGISTER_METHODS = {
+  GET: 'onGet',
+  POST: 'onPost',
+  PUT: 'onPut',
+  PATCH: 'onPatch',
+  DELETE: 'onDelete'
+};
+
+/**
+ * Answers the app's requests from `replies`, such as `{'GET /bots': {items: []}}`.
+ * A value is a 200 body, one of the replies above, or `config => [status, body]`.
+ * Any other request gets a 404.
+ */
+export const mockApi = replies => {
+  const adapter = new MockAdapter(apiClient);
+  for (const [request, reply] of Object.entries(replies)) {
+    const [method, path] = request.split(' ');
+    const handler = adapter[REGISTER_METHODS[method]](path);
+    if (typeof reply === 'function') handler.reply(reply);
+    else if (reply?.[REPLY]) reply[REPLY](handler);
+    else handler.reply(200, reply);
+  }
+  return adapter;
+};

@@ -1,0 +1,19 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+
+import { createHarness } from './harness';
+
+export { errorReply, networkErrorReply, pendingReply } from './mockApi';
+
+/**
+ * Renders a screen for Jest; `createHarness` lists the options. Returns `api` (the mock adapter,
+ * with `history`), `queryClient` and `navigations` (each `{name, params}` that the screen opened).
+ */
+export const renderScreen = (Component, options) => {
+  const { element, ...harness } = createHarness(Component, options);
+  render(element);
+  return harness;
+};
+
+/** Presses an option of the open confirmation or menu. */
+export const chooseMenuOption = async name =>
+  fireEvent.press(await screen.findByRole('menuitem', { name }));
