@@ -40,6 +40,7 @@ def upgrade() -> None:
         sa.Column("account_address", sa.String(length=42), nullable=False),
         sa.Column("api_wallet_address", sa.String(length=42), nullable=False),
         sa.Column("api_wallet_key_cipher", sa.Text(), nullable=False),
+        sa.Column("api_wallet_expires_at", mysql.DATETIME(fsp=6), nullable=True),
         sa.Column(
             "status",
             sa.Enum(
@@ -47,8 +48,11 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("checks", sa.JSON(), nullable=False),
         sa.Column("last_error", sa.Text(), nullable=True),
         sa.Column("equity_usd", sa.Numeric(precision=30, scale=12), nullable=True),
+        sa.Column("taker_fee_rate", sa.Numeric(precision=30, scale=12), nullable=False),
+        sa.Column("maker_fee_rate", sa.Numeric(precision=30, scale=12), nullable=False),
         sa.Column("verified_at", mysql.DATETIME(fsp=6), nullable=True),
         sa.ForeignKeyConstraint(
             ["user_id"],
@@ -115,7 +119,21 @@ def upgrade() -> None:
         "provider_keys",
         sa.Column("id", sa.String(length=32), nullable=False),
         sa.Column("user_id", sa.String(length=32), nullable=False),
-        sa.Column("provider", sa.String(length=32), nullable=False),
+        sa.Column(
+            "provider",
+            sa.Enum(
+                "openai",
+                "anthropic",
+                "gemini",
+                "deepseek",
+                "xai",
+                "openrouter",
+                name="provider",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
         sa.Column("label", sa.String(length=40), nullable=False),
         sa.Column("key_cipher", sa.Text(), nullable=False),
         sa.Column("last4", sa.String(length=4), nullable=False),
@@ -126,6 +144,30 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column(
+            "failure_reason",
+            sa.Enum(
+                "invalid_key",
+                "no_credit",
+                "forbidden",
+                "rate_limited",
+                "overloaded",
+                "model_not_found",
+                "bad_request",
+                "refused",
+                "truncated",
+                "empty",
+                "timeout",
+                "unreachable",
+                "response_too_large",
+                "invalid_response",
+                name="failurereason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("tested_at", mysql.DATETIME(fsp=6), nullable=True),
         sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_provider_keys_user_id"), ondelete="CASCADE"
@@ -270,9 +312,167 @@ def upgrade() -> None:
         ["bot_id", "created_at"],
         unique=False,
     )
+    op.create_table(
+        "decisions",
+        sa.Column("id", sa.String(length=32), nullable=False),
+        sa.Column("user_id", sa.String(length=32), nullable=False),
+        sa.Column("bot_id", sa.String(length=32), nullable=True),
+        sa.Column("bot_version", sa.Integer(), nullable=True),
+        sa.Column("at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("dry_run", sa.Boolean(), nullable=False),
+        sa.Column(
+            "event",
+            sa.Enum(
+                "entryFilled",
+                "stopHit",
+                "takeProfit",
+                "liquidation",
+                "manualClose",
+                "ownerClose",
+                "protectiveClose",
+                "halt",
+                "skippedTick",
+                "hostTakeover",
+                name="timelineevent",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("symbol", sa.String(length=32), nullable=True),
+        sa.Column("tick_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("run_id", sa.String(length=32), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "completed",
+                "failed",
+                "skipped",
+                name="decisionstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "stage",
+            sa.Enum(
+                "queued",
+                "readingMarket",
+                "askingModel",
+                "checkingLimits",
+                "placingOrders",
+                name="decisionstage",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("claim_expires_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("failure_reason", sa.String(length=32), nullable=True),
+        sa.Column("failure_message", sa.Text(), nullable=True),
+        sa.Column("next_step", sa.Text(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "pending",
+                "trade",
+                "hold",
+                "rejected",
+                "error",
+                "notice",
+                name="decisionkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "validation",
+            sa.Enum(
+                "accepted", "trimmed", "rejected", name="validation", native_enum=False, length=32
+            ),
+            nullable=True,
+        ),
+        sa.Column("summary", sa.Text(), nullable=True),
+        sa.Column("action", sa.JSON(), nullable=False),
+        sa.Column("checks", sa.JSON(), nullable=False),
+        sa.Column("notes", sa.JSON(), nullable=False),
+        sa.Column("hold_count", sa.Integer(), nullable=False),
+        sa.Column("holding_since", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("is_collapsed", sa.Boolean(), nullable=False),
+        sa.Column("provider", sa.String(length=32), nullable=True),
+        sa.Column("model", sa.String(length=200), nullable=True),
+        sa.Column("served_model", sa.String(length=200), nullable=True),
+        sa.Column("input_tokens", sa.Integer(), nullable=True),
+        sa.Column("output_tokens", sa.Integer(), nullable=True),
+        sa.Column("cost_usd", sa.Numeric(precision=30, scale=12), nullable=True),
+        sa.Column("latency_ms", sa.Integer(), nullable=True),
+        sa.Column("planned_orders", sa.JSON(), nullable=False),
+        sa.Column("example_balance_usd", sa.Numeric(precision=30, scale=12), nullable=True),
+        sa.Column("replayed_decision_id", sa.String(length=32), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["bot_id"], ["bots.id"], name=op.f("fk_decisions_bot_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_decisions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_decisions")),
+        sa.UniqueConstraint("bot_id", "tick_at", name=op.f("uq_decisions_bot_id_tick_at")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        op.f("ix_decisions_bot_id_dry_run_at"),
+        "decisions",
+        ["bot_id", "dry_run", "at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_decisions_bot_id_dry_run_is_collapsed_at"),
+        "decisions",
+        ["bot_id", "dry_run", "is_collapsed", "at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_decisions_bot_id_dry_run_kind_at"),
+        "decisions",
+        ["bot_id", "dry_run", "kind", "at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_decisions_bot_id_dry_run_validation_at"),
+        "decisions",
+        ["bot_id", "dry_run", "validation", "at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_decisions_claim_expires_at_bot_id_run_id"),
+        "decisions",
+        ["claim_expires_at", "bot_id", "run_id"],
+        unique=False,
+    )
+    op.create_table(
+        "decision_snapshots",
+        sa.Column("decision_id", sa.String(length=32), nullable=False),
+        sa.Column("compressed_input", mysql.MEDIUMBLOB(), nullable=False),
+        sa.Column("compressed_output", mysql.MEDIUMBLOB(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["decision_id"],
+            ["decisions.id"],
+            name=op.f("fk_decision_snapshots_decision_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("decision_id", name=op.f("pk_decision_snapshots")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("decision_snapshots")
+    op.drop_table("decisions")
     op.drop_table("bot_versions")
     op.drop_table("session_sockets")
     op.drop_table("bots")
