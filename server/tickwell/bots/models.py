@@ -22,6 +22,7 @@ from tickwell.live import Change, LiveResource
 MAX_NAME_LENGTH = 40
 MAX_MODEL_LENGTH = 200
 MAX_IDEMPOTENCY_KEY_LENGTH = 64
+NEW_BOT_DRAFT_KEY = "new"
 
 
 class BotState(StrEnum):
@@ -123,3 +124,24 @@ class BotVersion(Model):
     version: Mapped[int]
     settings_json: Mapped[dict[str, Any]] = mapped_column(JSON)
     created_at: Mapped[CreatedAt]
+
+
+class Draft(LiveResource, Model):
+    """Unsaved edits of one bot. The row outlives a Save, so that `revision` never repeats."""
+
+    __tablename__ = "drafts"
+    resource_name = "draft"
+
+    user_id: Mapped[UserId] = mapped_column(primary_key=True)
+    # The bot's id, or NEW_BOT_DRAFT_KEY.
+    key: Mapped[Identifier] = mapped_column("draft_key", primary_key=True)
+    bot_id: Mapped[BotId | None]
+    revision: Mapped[int]
+    base_version: Mapped[int | None]
+    # The edited fields only, by camelCase name, as typed and unvalidated.
+    values: Mapped[dict[str, Any]] = mapped_column("form_values", JSON)
+    # The bot that the last Save of a new bot's draft created.
+    created_bot_id: Mapped[Identifier | None]
+
+    def describe_change(self) -> Change:
+        return Change(self.user_id, self.resource_name, self.key, self.bot_id)

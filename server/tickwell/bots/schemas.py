@@ -1,4 +1,5 @@
 from collections.abc import Sequence
+from dataclasses import asdict
 from decimal import Decimal
 from typing import Any
 
@@ -12,7 +13,7 @@ from tickwell.bots.models import (
     BotState,
     HostType,
 )
-from tickwell.bots.settings import FREQUENCIES_MIN, ORDER_TYPES, TIMEFRAMES, SizingMode
+from tickwell.bots.settings import FREQUENCIES_MIN, ORDER_TYPES, RISK_FIELDS, TIMEFRAMES, SizingMode
 from tickwell.market.indicator_catalog import INDICATORS, validate_periods
 
 MIN_PROMPT_LENGTH = 20
@@ -81,7 +82,11 @@ class BotSettingsSchema(Schema):
         TIMEFRAMES, validate=validate.Length(min=1, error="Choose at least one timeframe")
     )
     indicators = ChoiceList(tuple(INDICATORS))
-    indicator_periods = fields.Dict(LowercaseToken(), fields.List(WholeNumber()))
+    indicator_periods = fields.Dict(
+        LowercaseToken(),
+        fields.List(WholeNumber()),
+        metadata={"x_indicators": [asdict(indicator) for indicator in INDICATORS.values()]},
+    )
     use_news = fields.Boolean()
     use_calendar = fields.Boolean()
     use_funding = fields.Boolean()
@@ -131,13 +136,24 @@ class BotSettingsSchema(Schema):
                 raise ValidationError(str(error)) from error
 
 
-class BotUpdateSchema(BotSettingsSchema):
+class BotCreateSchema(BotSettingsSchema):
+    draft_revision = WholeNumber(
+        metadata={"description": "Clears the draft, if it is still at this revision."}
+    )
+
+
+class BotUpdateSchema(BotCreateSchema):
     """Any of the settings, and the version that the edit is based on."""
 
     version = WholeNumber(required=True)
 
     def __init__(self, **kwargs: Any) -> None:
         super().__init__(**{"partial": ("name", "prompt", "symbols"), **kwargs})
+
+    def on_bind_field(self, field_name: str, field_obj: fields.Field) -> None:
+        super().on_bind_field(field_name, field_obj)
+        if field_name in RISK_FIELDS:
+            field_obj.metadata = {**field_obj.metadata, "x_stops_running_bot": True}
 
 
 class BotSchema(BotSettingsSchema):

@@ -6,14 +6,16 @@ from typing import Any
 from sqlalchemy import func, select
 
 from tickwell.accounts.models import User
-from tickwell.bots.models import Bot, BotState, BotVersion
+from tickwell.bots import drafts
+from tickwell.bots.models import NEW_BOT_DRAFT_KEY, Bot, BotState, BotVersion, Draft
 from tickwell.bots.schemas import BotSettingsSchema
 from tickwell.bots.settings import BotSettings, find_changed_settings
-from tickwell.bots.validation import validate_settings
+from tickwell.bots.validation import resolve_symbols, validate_settings, validate_version
 from tickwell.config import get_settings
 from tickwell.database import utc_now
 from tickwell.errors import ApiError
 from tickwell.extensions import db
+from tickwell.live import Change, publish_after_commit
 from tickwell.paging import Page, fetch_page
 
 settings_schema = BotSettingsSchema()
@@ -26,14 +28,24 @@ def get_owned_bot(user: User, bot_id: str, *, include_deleted: bool = False) -> 
     return bot
 
 
+def get_draft_bot(user: User, draft_key: str) -> Bot | None:
+    return None if draft_key == NEW_BOT_DRAFT_KEY else get_owned_bot(user, draft_key)
+
+
 def list_bots(user: User) -> list[Bot]:
     query = select(Bot).where(Bot.user_id == user.id, Bot.deleted_at.is_(None))
     return sorted(db.session.scalars(query), key=lambda bot: bot.created_at, reverse=True)
 
 
-def create_bot(user: User, settings: BotSettings, idempotency_key: str | None = None) -> Bot:
+def create_bot(
+    user: User,
+    settings: BotSettings,
+    idempotency_key: str | None = None,
+    draft_revision: int | None = None,
+) -> Bot:
     validate_settings(user.id, settings)
-    return insert_bot(user, Bot(**asdict(settings), state=BotState.STOPPED), idempotency_key)
+    bot = Bot(**asdict(settings), state=BotState.STOPPED)
+    return insert_bot(user, bot, idempotency_key, draft_revision)
 
 
 def copy_bot(user: User, source_id: str, idempotency_key: str | None = None) -> Bot:
@@ -51,7 +63,9 @@ def copy_bot(user: User, source_id: str, idempotency_key: str | None = None) -> 
     return insert_bot(user, bot, idempotency_key)
 
 
-def insert_bot(user: User, bot: Bot, idempotency_key: str | None) -> Bot:
+def insert_bot(
+    user: User, bot: Bot, idempotency_key: str | None, draft_revision: int | None = None
+) -> Bot:
     # Locking the user's row serializes concurrent repeats and the count check.
     db.session.execute(select(User.id).where(User.id == user.id).with_for_update())
     if idempotency_key is not None:
@@ -66,6 +80,7 @@ def insert_bot(user: User, bot: Bot, idempotency_key: str | None) -> Bot:
     db.session.add(bot)
     db.session.flush()
     record_version(bot)
+    drafts.clear_saved_draft(bot, NEW_BOT_DRAFT_KEY, draft_revision)
     db.session.commit()
     return bot
 
@@ -85,11 +100,14 @@ def update_bot(bot: Bot, base_version: int, changes: dict[str, Any]) -> set[str]
     """Apply `changes` as a new version and return the names of the settings that changed.
 
     The bot's row stays locked and the caller commits, so that it can stop a running bot in the
-    same transaction.
+    same transaction. `changes` is what BotUpdateSchema loads, without `version`.
     """
+    changes = dict(changes)
+    draft_revision = changes.pop("draft_revision", None)
+    if changes.get("symbols", bot.symbols) != bot.symbols:
+        changes["symbols"] = resolve_symbols(changes["symbols"], current_symbols=bot.symbols)
     db.session.refresh(bot, with_for_update=True)
-    if bot.version != base_version:
-        raise ApiError(409, "version_conflict", "This bot was changed on another device.")
+    validate_version(bot, base_version)
     validate_settings(bot.user_id, replace(bot.settings, **changes))
     changed_names = find_changed_settings(bot.settings, changes)
     if bot.state == BotState.DRAFT:
@@ -100,6 +118,9 @@ def update_bot(bot: Bot, base_version: int, changes: dict[str, Any]) -> set[str]
         bot.version += 1
         bot.updated_at = utc_now()
         record_version(bot)
+        # The draft's answer includes the saved settings.
+        publish_after_commit(Change(bot.user_id, Draft.resource_name, bot.id, bot.id))
+    drafts.clear_saved_draft(bot, bot.id, draft_revision)
     return changed_names
 
 
