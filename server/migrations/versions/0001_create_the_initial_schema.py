@@ -454,6 +454,25 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "drafts",
+        sa.Column("user_id", sa.String(length=32), nullable=False),
+        sa.Column("draft_key", sa.String(length=32), nullable=False),
+        sa.Column("bot_id", sa.String(length=32), nullable=True),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("base_version", sa.Integer(), nullable=True),
+        sa.Column("form_values", sa.JSON(), nullable=False),
+        sa.Column("created_bot_id", sa.String(length=32), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["bot_id"], ["bots.id"], name=op.f("fk_drafts_bot_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_drafts_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "draft_key", name=op.f("pk_drafts")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
         "decision_snapshots",
         sa.Column("decision_id", sa.String(length=32), nullable=False),
         sa.Column("compressed_input", mysql.MEDIUMBLOB(), nullable=False),
@@ -472,6 +491,7 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_table("decision_snapshots")
+    op.drop_table("drafts")
     op.drop_table("decisions")
     op.drop_table("bot_versions")
     op.drop_table("session_sockets")
