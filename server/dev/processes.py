@@ -7,6 +7,7 @@ import time
 from collections.abc import Callable, Mapping, Sequence
 from dataclasses import dataclass, field
 from pathlib import Path
+from typing import TypeVar
 
 import psutil
 
@@ -15,9 +16,21 @@ START_TIMEOUT_SECONDS = 120
 STOP_TIMEOUT_SECONDS = 5
 POLL_INTERVAL_SECONDS = 0.1
 
+Result = TypeVar("Result")
+
 
 class StackError(Exception):
     """The stack cannot run. The message is one line that says what to do."""
+
+
+def wait_until(get_result: Callable[[], Result], timeout_seconds: float = 60) -> Result:
+    """Poll `get_result` and return its first truthy result."""
+    deadline = time.monotonic() + timeout_seconds
+    while not (result := get_result()):
+        if time.monotonic() > deadline:
+            raise TimeoutError(f"{get_result.__qualname__} was falsy for {timeout_seconds} s")
+        time.sleep(POLL_INTERVAL_SECONDS)
+    return result
 
 
 def find_free_port() -> int:
@@ -56,13 +69,9 @@ class ManagedProcess:
             )
 
     def wait_until_ready(self) -> None:
-        deadline = time.monotonic() + START_TIMEOUT_SECONDS
-        while not self.is_ready():
-            if self.has_crashed:
-                raise StackError(f"Process {self.name!r} exited during start-up; see its output.")
-            if time.monotonic() > deadline:
-                raise StackError(f"Process {self.name!r} not ready in {START_TIMEOUT_SECONDS} s.")
-            time.sleep(POLL_INTERVAL_SECONDS)
+        wait_until(lambda: self.has_crashed or self.is_ready(), START_TIMEOUT_SECONDS)
+        if self.has_crashed:
+            raise StackError(f"Process {self.name!r} exited during start-up; see its output above.")
 
     def start(self) -> None:
         self.spawn()

@@ -60,7 +60,7 @@ def test_production_entry_loads_with_only_the_required_settings():
     assert result.returncode == 0, result.stderr
 
 
-@pytest.mark.parametrize("name", ["SESSION_SECRET", "ENCRYPTION_KEYS", "DATABASE_URL", "REDIS_URL"])
+@pytest.mark.parametrize("name", sorted(SECRETS))
 def test_production_entry_refuses_to_start_without_a_secret(name):
     environment = {key: value for key, value in REQUIRED_SETTINGS.items() if key != name}
 
