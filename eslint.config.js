@@ -17,8 +17,13 @@ module.exports = defineConfig([
   ]),
   universeNative,
   {
+    // React Native provides these too.
+    languageOptions: {
+      globals: { AbortController: false, URL: false, URLSearchParams: false }
+    },
     rules: {
-      'import/no-unresolved': 'error',
+      // The resolver does not read `exports`, the only entry that these packages declare.
+      'import/no-unresolved': ['error', { ignore: ['^vite$', '^@?storybook'] }],
       'prettier/prettier': 'error'
     }
   },

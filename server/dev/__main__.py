@@ -69,8 +69,9 @@ def run_stack(
     """Run the stand-ins, API, worker and beat until Ctrl-C or SIGTERM."""
     for stop_signal in STOP_SIGNALS:
         signal.signal(stop_signal, handle_stop_signal)
+    lan_address = find_lan_address() if lan else None
     stack = DevelopmentStack(
-        StackOptions(lan_address=find_lan_address() if lan else None, **options)
+        StackOptions(lan_address=lan_address, keeps_exchange_state=True, **options)
     )
     settings = Settings.from_environment(stack.environment)
     with contextlib.suppress(KeyboardInterrupt), stack:

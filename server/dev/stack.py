@@ -7,9 +7,11 @@ import tempfile
 from collections.abc import Mapping
 from contextlib import ExitStack
 from dataclasses import dataclass, field
+from pathlib import Path
 from typing import Self
 
 import requests
+from sqlalchemy import make_url
 
 from dev.databases import create_database, drop_database, replace_database_name
 from dev.prerequisites import check_mysql, check_ports_free, check_redis
@@ -19,6 +21,7 @@ from dev.standins.environment import build_environment
 
 LOOPBACK = "127.0.0.1"
 WORKER_CONCURRENCY = 500
+EXCHANGE_STATE_DIRECTORY = SERVER_DIRECTORY / ".exchange-state"
 
 
 @dataclass(kw_only=True)
@@ -35,6 +38,8 @@ class StackOptions:
     database_name: str | None = None
     has_fresh_database: bool = False
     has_private_redis: bool = False
+    # Keeps the exchange stand-in's accounts for the next stack that uses the same database.
+    keeps_exchange_state: bool = False
     worker_count: int = 1
     # Environment variables that take precedence over all others.
     overrides: Mapping[str, str] = field(default_factory=dict)
@@ -63,6 +68,8 @@ class DevelopmentStack:
             self.processes = {
                 process.name: process for process in self._define_processes(state_directory)
             }
+            if self.options.has_fresh_database:
+                self._discard_data()
             self._migrate_database()
             for process in self.processes.values():
                 cleanup.callback(process.stop)
@@ -104,9 +111,14 @@ class DevelopmentStack:
             raise StackError("redis-server is not on PATH. Install Redis.")
         check_ports_free(self.options.api_port, self.options.standins_port)
 
+    def _get_exchange_state_path(self) -> Path:
+        return EXCHANGE_STATE_DIRECTORY / str(make_url(self.environment["DATABASE_URL"]).database)
+
+    def _discard_data(self) -> None:
+        drop_database(self.environment["DATABASE_URL"])
+        self._get_exchange_state_path().unlink(missing_ok=True)
+
     def _migrate_database(self) -> None:
-        if self.options.has_fresh_database:
-            drop_database(self.environment["DATABASE_URL"])
         create_database(self.environment["DATABASE_URL"])
         # A child process, because create_app rebinds the global extensions of a test process.
         command = [sys.executable, "-m", "flask", "--app", "tickwell.wsgi:app", "db", "upgrade"]
@@ -123,6 +135,9 @@ class DevelopmentStack:
         redis += ["--save", "", "--dir", state_directory, "--logfile", "redis.log"]
         standins = [*python, "dev.standins", f"--host={bind_host}"]
         standins += [f"--port={options.standins_port}", f"--smtp-port={options.smtp_port}"]
+        if options.keeps_exchange_state:
+            EXCHANGE_STATE_DIRECTORY.mkdir(exist_ok=True)
+            standins += [f"--state-file={self._get_exchange_state_path()}"]
         api = [*python, "gunicorn", "--worker-class=gevent", "--log-level=warning"]
         api += [f"--bind={bind_host}:{options.api_port}", "--graceful-timeout=1"]
         api += ["tickwell.wsgi:app"]
