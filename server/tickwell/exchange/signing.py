@@ -50,7 +50,7 @@ def sign_action(
     body = {
         "action": action,
         "nonce": nonce,
-        "signature": _sign_hash(action_hash, private_key, network),
+        "signature": sign_hash(action_hash, private_key, network),
         "expiresAfter": expires_after,
     }
     return json.dumps(body, separators=(",", ":"))
@@ -67,7 +67,7 @@ def hash_action(
     return keccak(data)
 
 
-def _sign_hash(action_hash: bytes, private_key: str, network: Network) -> dict[str, str | int]:
+def sign_hash(action_hash: bytes, private_key: str, network: Network) -> dict[str, str | int]:
     agent = {"source": _SOURCE_BY_NETWORK[network], "connectionId": action_hash}
     signed = Account.sign_message(encode_typed_data(_DOMAIN, _MESSAGE_TYPES, agent), private_key)
     return {"r": hex(signed.r), "s": hex(signed.s), "v": signed.v}

@@ -9,7 +9,7 @@ from typing import Any
 from marshmallow import Schema, fields, validate
 
 
-def _define(name: str, **schema_fields: Any) -> type[Schema]:
+def _define(name: str, /, **schema_fields: Any) -> type[Schema]:
     return Schema.from_dict(schema_fields, name=f"Context{name}Schema")
 
 

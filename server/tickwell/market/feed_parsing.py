@@ -54,7 +54,7 @@ def parse_calendar(document: bytes) -> list[FeedItem]:
     try:
         events = icalendar.Calendar.from_ical(document).walk("VEVENT")
         return [
-            _build_event(str(event["SUMMARY"]), event["DTSTART"].dt)
+            _build_event(str(event["SUMMARY"]), event.decoded("DTSTART"))
             for event in events
             if "SUMMARY" in event and event.get("STATUS") != "CANCELLED"
         ]

@@ -11,7 +11,7 @@ def round_significant(value: float | Decimal, digit_count: int) -> float:
 
 def round_price(value: float | Decimal) -> float:
     """Round to the exchange's precision: five significant digits, but every integer digit."""
-    return round(value) if abs(value) >= 10_000 else round_significant(value, 5)
+    return round(value) if abs(float(value)) >= 10_000 else round_significant(value, 5)
 
 
 def round_decimals(value: float | Decimal, decimal_count: int) -> float:
