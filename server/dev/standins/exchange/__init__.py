@@ -1,0 +1,1 @@
+"""A Hyperliquid simulator. It imports nothing from `tickwell`, so it checks the real client."""

@@ -1,0 +1,1 @@
+"""Six model providers over their four wire formats."""
