@@ -24,11 +24,12 @@ from .units import Number, parse_decimal
 class Exchange(AccountControls):
     def __init__(self) -> None:
         self.lock = threading.RLock()
+        self.default_options = Options()
         self.reset()
 
     def reset(self) -> None:
         with self.lock:
-            self.state = State()
+            self.state = State(options=self.default_options)
             self.gateway = Gateway(self.state)
 
     def set_options(self, **changes: Any) -> Options:

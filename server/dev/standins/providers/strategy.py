@@ -79,7 +79,7 @@ def _open_position(candidates: list[Quote], situation: Situation, style: Style) 
     action = _build_action(
         f"open_{side}",
         quote.symbol,
-        f"{observation}. Exit at a {target_pct:.1f}% gain, or if the trend turns against the trade.",
+        f"{observation}. Exit at a {target_pct:.1f}% gain, or if the trend turns.",
         order_type="market",
         leverage=min(style.leverage, situation.max_leverage),
     )
