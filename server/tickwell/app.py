@@ -17,6 +17,7 @@ from tickwell.api import Api
 from tickwell.bots import routes as bot_routes
 from tickwell.config import Settings
 from tickwell.credentials import routes as credential_routes
+from tickwell.decisions import routes as decision_routes
 from tickwell.errors import register_error_handlers
 from tickwell.extensions import db, limiter, migrate, socketio
 from tickwell.market import routes as market_routes
@@ -28,6 +29,7 @@ BLUEPRINTS = [
     bot_routes.blueprint,
     market_routes.blueprint,
     credential_routes.blueprint,
+    decision_routes.blueprint,
 ]
 
 MAX_BODY_BYTES = 512 * 1024

@@ -1,6 +1,6 @@
 """Inputs of validation: the owner's limits, the account as one bot sees it, and prices."""
 
-from collections.abc import Mapping
+from collections.abc import Collection, Mapping
 from dataclasses import dataclass, field
 from datetime import datetime
 from decimal import Decimal
@@ -10,9 +10,9 @@ from tickwell.exchange.types import BASE_FEE_RATES, Market
 
 @dataclass(frozen=True)
 class RiskLimits:
-    """The bot settings that bind a decision. Field names match those of `Bot`."""
+    """The bot settings that bind a decision. Field names match those of `BotSettings`."""
 
-    symbols: tuple[str, ...]
+    symbols: Collection[str]
     sizing_mode: str
     sizing_value: Decimal
     max_leverage: int
@@ -22,7 +22,7 @@ class RiskLimits:
     max_open_positions: int
     allow_long: bool
     allow_short: bool
-    allowed_order_types: tuple[str, ...]
+    allowed_order_types: Collection[str]
     max_slippage_pct: Decimal
     reentry_cooldown_min: int
 
