@@ -22,6 +22,35 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_bin",
     )
     op.create_table(
+        "trading_accounts",
+        sa.Column("id", sa.String(length=32), nullable=False),
+        sa.Column("address", sa.String(length=42), nullable=False),
+        sa.Column("network", sa.String(length=16), nullable=False),
+        sa.Column("lock_token", sa.String(length=32), nullable=True),
+        sa.Column("lock_expires_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("last_nonce", sa.BigInteger(), nullable=False),
+        sa.Column("equity_usd", sa.Numeric(precision=30, scale=12), nullable=False),
+        sa.Column("state_read_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("open_orders_read_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("fills_cursor", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("funding_cursor", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("transfers_cursor", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("remaining_action_count", sa.BigInteger(), nullable=False),
+        sa.Column("action_allowance_read_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("next_check_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("next_sweep_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_trading_accounts")),
+        sa.UniqueConstraint("address", "network", name=op.f("uq_trading_accounts_address_network")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        op.f("ix_trading_accounts_next_check_at"),
+        "trading_accounts",
+        ["next_check_at"],
+        unique=False,
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.String(length=32), nullable=False),
         sa.Column("email", sa.String(length=254), nullable=False),
@@ -173,6 +202,26 @@ def upgrade() -> None:
             ["user_id"], ["users.id"], name=op.f("fk_provider_keys_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_provider_keys")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
+        "transfers",
+        sa.Column("id", sa.String(length=32), nullable=False),
+        sa.Column("account_id", sa.String(length=32), nullable=False),
+        sa.Column("exchange_key", sa.String(length=64), nullable=False),
+        sa.Column("amount_usd", sa.Numeric(precision=30, scale=12), nullable=False),
+        sa.Column("at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"],
+            ["trading_accounts.id"],
+            name=op.f("fk_transfers_account_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_transfers")),
+        sa.UniqueConstraint(
+            "account_id", "exchange_key", name=op.f("uq_transfers_account_id_exchange_key")
+        ),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_bin",
     )
@@ -473,6 +522,52 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_bin",
     )
     op.create_table(
+        "ledgers",
+        sa.Column("id", sa.String(length=32), nullable=False),
+        sa.Column("user_id", sa.String(length=32), nullable=False),
+        sa.Column("bot_id", sa.String(length=32), nullable=False),
+        sa.Column("account_id", sa.String(length=32), nullable=False),
+        sa.Column("address", sa.String(length=42), nullable=False),
+        sa.Column("network", sa.String(length=16), nullable=False),
+        sa.Column("started_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("closed_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("starting_equity_usd", sa.Numeric(precision=30, scale=12), nullable=False),
+        sa.Column("realized_pnl_usd", sa.Numeric(precision=30, scale=12), nullable=False),
+        sa.Column("unrealized_pnl_usd", sa.Numeric(precision=30, scale=12), nullable=False),
+        sa.Column("fees_usd", sa.Numeric(precision=30, scale=12), nullable=False),
+        sa.Column("funding_usd", sa.Numeric(precision=30, scale=12), nullable=False),
+        sa.Column("volume_usd", sa.Numeric(precision=30, scale=12), nullable=False),
+        sa.Column("transfers_usd", sa.Numeric(precision=30, scale=12), nullable=False),
+        sa.Column("trade_count", sa.Integer(), nullable=False),
+        sa.Column("win_count", sa.Integer(), nullable=False),
+        sa.Column("day_started_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("day_start_pnl_usd", sa.Numeric(precision=30, scale=12), nullable=False),
+        sa.Column("day_start_transfers_usd", sa.Numeric(precision=30, scale=12), nullable=False),
+        sa.Column(
+            "day_start_account_equity_usd", sa.Numeric(precision=30, scale=12), nullable=False
+        ),
+        sa.Column("last_point_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("last_point_pnl_usd", sa.Numeric(precision=30, scale=12), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"],
+            ["trading_accounts.id"],
+            name=op.f("fk_ledgers_account_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["bot_id"], ["bots.id"], name=op.f("fk_ledgers_bot_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_ledgers_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ledgers")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        op.f("ix_ledgers_bot_id_closed_at"), "ledgers", ["bot_id", "closed_at"], unique=False
+    )
+    op.create_table(
         "decision_snapshots",
         sa.Column("decision_id", sa.String(length=32), nullable=False),
         sa.Column("compressed_input", mysql.MEDIUMBLOB(), nullable=False),
@@ -487,18 +582,327 @@ def upgrade() -> None:
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_bin",
     )
+    op.create_table(
+        "equity_points",
+        sa.Column("id", sa.String(length=32), nullable=False),
+        sa.Column("ledger_id", sa.String(length=32), nullable=False),
+        sa.Column("at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("pnl_usd", sa.Numeric(precision=30, scale=12), nullable=False),
+        sa.Column("transfers_usd", sa.Numeric(precision=30, scale=12), nullable=False),
+        sa.Column("volume_usd", sa.Numeric(precision=30, scale=12), nullable=False),
+        sa.Column("trade_count", sa.Integer(), nullable=False),
+        sa.Column("account_equity_usd", sa.Numeric(precision=30, scale=12), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["ledger_id"],
+            ["ledgers.id"],
+            name=op.f("fk_equity_points_ledger_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_equity_points")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        op.f("ix_equity_points_ledger_id_at"), "equity_points", ["ledger_id", "at"], unique=False
+    )
+    op.create_table(
+        "trades",
+        sa.Column("id", sa.String(length=32), nullable=False),
+        sa.Column("user_id", sa.String(length=32), nullable=False),
+        sa.Column("bot_id", sa.String(length=32), nullable=False),
+        sa.Column("ledger_id", sa.String(length=32), nullable=False),
+        sa.Column("account_id", sa.String(length=32), nullable=False),
+        sa.Column("bot_version", sa.Integer(), nullable=False),
+        sa.Column("symbol", sa.String(length=32), nullable=False),
+        sa.Column("asset_index", sa.Integer(), nullable=False),
+        sa.Column("size_decimals", sa.Integer(), nullable=False),
+        sa.Column(
+            "side",
+            sa.Enum("long", "short", name="tradeside", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("leverage", sa.Integer(), nullable=False),
+        sa.Column("entry_reason", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "open",
+                "closed",
+                "cancelled",
+                name="tradestatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("opening_decision_id", sa.String(length=32), nullable=True),
+        sa.Column("closing_decision_id", sa.String(length=32), nullable=True),
+        sa.Column(
+            "close_cause",
+            sa.Enum(
+                "decision",
+                "owner",
+                "stop",
+                "takeProfit",
+                "protective",
+                "manual",
+                "liquidation",
+                name="closecause",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("opened_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("closed_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("size", sa.Numeric(precision=30, scale=12), nullable=False),
+        sa.Column("closed_size", sa.Numeric(precision=30, scale=12), nullable=False),
+        sa.Column("entry_price", sa.Numeric(precision=30, scale=12), nullable=False),
+        sa.Column("exit_price", sa.Numeric(precision=30, scale=12), nullable=True),
+        sa.Column("mark_price", sa.Numeric(precision=30, scale=12), nullable=False),
+        sa.Column("day_start_mark_price", sa.Numeric(precision=30, scale=12), nullable=True),
+        sa.Column("liquidation_price", sa.Numeric(precision=30, scale=12), nullable=True),
+        sa.Column("realized_pnl_usd", sa.Numeric(precision=30, scale=12), nullable=False),
+        sa.Column("fees_usd", sa.Numeric(precision=30, scale=12), nullable=False),
+        sa.Column("funding_usd", sa.Numeric(precision=30, scale=12), nullable=False),
+        sa.Column("volume_usd", sa.Numeric(precision=30, scale=12), nullable=False),
+        sa.Column("stop_price", sa.Numeric(precision=30, scale=12), nullable=False),
+        sa.Column("stop_decision_id", sa.String(length=32), nullable=True),
+        sa.Column("take_profit_price", sa.Numeric(precision=30, scale=12), nullable=True),
+        sa.Column("is_entry_cancel_requested", sa.Boolean(), nullable=False),
+        sa.Column("target_size", sa.Numeric(precision=30, scale=12), nullable=True),
+        sa.Column(
+            "exit_cause",
+            sa.Enum(
+                "decision",
+                "owner",
+                "stop",
+                "takeProfit",
+                "protective",
+                "manual",
+                "liquidation",
+                name="closecause",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("exit_decision_id", sa.String(length=32), nullable=True),
+        sa.Column("stop_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("exit_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("retry_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("unprotected_since", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("account_size", sa.Numeric(precision=30, scale=12), nullable=False),
+        sa.Column("account_entry_price", sa.Numeric(precision=30, scale=12), nullable=True),
+        sa.Column("fills_missing_since", mysql.DATETIME(fsp=6), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["account_id"],
+            ["trading_accounts.id"],
+            name=op.f("fk_trades_account_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["bot_id"], ["bots.id"], name=op.f("fk_trades_bot_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["ledger_id"], ["ledgers.id"], name=op.f("fk_trades_ledger_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_trades_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_trades")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        op.f("ix_trades_account_id_closed_at"), "trades", ["account_id", "closed_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_trades_bot_id_status_closed_at"),
+        "trades",
+        ["bot_id", "status", "closed_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_trades_ledger_id_opened_at"), "trades", ["ledger_id", "opened_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_trades_status_account_id"), "trades", ["status", "account_id"], unique=False
+    )
+    op.create_table(
+        "funding_payments",
+        sa.Column("id", sa.String(length=32), nullable=False),
+        sa.Column("trade_id", sa.String(length=32), nullable=False),
+        sa.Column("amount_usd", sa.Numeric(precision=30, scale=12), nullable=False),
+        sa.Column("at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["trade_id"],
+            ["trades.id"],
+            name=op.f("fk_funding_payments_trade_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_funding_payments")),
+        sa.UniqueConstraint("trade_id", "at", name=op.f("uq_funding_payments_trade_id_at")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
+        "orders",
+        sa.Column("id", sa.String(length=32), nullable=False),
+        sa.Column("user_id", sa.String(length=32), nullable=False),
+        sa.Column("bot_id", sa.String(length=32), nullable=False),
+        sa.Column("account_id", sa.String(length=32), nullable=False),
+        sa.Column("trade_id", sa.String(length=32), nullable=False),
+        sa.Column("decision_id", sa.String(length=32), nullable=True),
+        sa.Column("fill_decision_id", sa.String(length=32), nullable=True),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("symbol", sa.String(length=32), nullable=False),
+        sa.Column(
+            "side",
+            sa.Enum("buy", "sell", name="orderside", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "type",
+            sa.Enum("market", "limit", "stop", name="ordertype", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "role",
+            sa.Enum(
+                "entry",
+                "exit",
+                "stop",
+                "takeProfit",
+                name="orderrole",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("size", sa.Numeric(precision=30, scale=12), nullable=False),
+        sa.Column("limit_price", sa.Numeric(precision=30, scale=12), nullable=False),
+        sa.Column("trigger_price", sa.Numeric(precision=30, scale=12), nullable=True),
+        sa.Column("leverage", sa.Integer(), nullable=False),
+        sa.Column("is_attached", sa.Boolean(), nullable=False),
+        sa.Column("is_position_trigger", sa.Boolean(), nullable=False),
+        sa.Column("client_order_id", sa.String(length=34), nullable=False),
+        sa.Column("exchange_order_id", sa.BigInteger(), nullable=True),
+        sa.Column("signed_body", sa.Text(), nullable=False),
+        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "open",
+                "filled",
+                "partiallyFilled",
+                "cancelled",
+                "rejected",
+                name="orderstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("reason", sa.Text(), nullable=True),
+        sa.Column("confirmed_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("finished_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("filled_size", sa.Numeric(precision=30, scale=12), nullable=False),
+        sa.Column("reported_size", sa.Numeric(precision=30, scale=12), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"],
+            ["trading_accounts.id"],
+            name=op.f("fk_orders_account_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["bot_id"], ["bots.id"], name=op.f("fk_orders_bot_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["decision_id"],
+            ["decisions.id"],
+            name=op.f("fk_orders_decision_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["trade_id"], ["trades.id"], name=op.f("fk_orders_trade_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_orders_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_orders")),
+        sa.UniqueConstraint("client_order_id", name=op.f("uq_orders_client_order_id")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        op.f("ix_orders_account_id_finished_at"),
+        "orders",
+        ["account_id", "finished_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_orders_fill_decision_id"), "orders", ["fill_decision_id"], unique=False
+    )
+    op.create_table(
+        "fills",
+        sa.Column("id", sa.String(length=32), nullable=False),
+        sa.Column("account_id", sa.String(length=32), nullable=False),
+        sa.Column("trade_id", sa.String(length=32), nullable=True),
+        sa.Column("order_id", sa.String(length=32), nullable=True),
+        sa.Column("exchange_order_id", sa.BigInteger(), nullable=False),
+        sa.Column("exchange_trade_id", sa.BigInteger(), nullable=False),
+        sa.Column("price", sa.Numeric(precision=30, scale=12), nullable=False),
+        sa.Column("size", sa.Numeric(precision=30, scale=12), nullable=False),
+        sa.Column("fee_usd", sa.Numeric(precision=30, scale=12), nullable=False),
+        sa.Column("realized_pnl_usd", sa.Numeric(precision=30, scale=12), nullable=False),
+        sa.Column("size_change", sa.Numeric(precision=30, scale=12), nullable=False),
+        sa.Column("at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"],
+            ["trading_accounts.id"],
+            name=op.f("fk_fills_account_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["order_id"], ["orders.id"], name=op.f("fk_fills_order_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["trade_id"], ["trades.id"], name=op.f("fk_fills_trade_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_fills")),
+        sa.UniqueConstraint(
+            "account_id",
+            "exchange_order_id",
+            "exchange_trade_id",
+            name=op.f("uq_fills_account_id_exchange_order_id_exchange_trade_id"),
+        ),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("fills")
+    op.drop_table("orders")
+    op.drop_table("funding_payments")
+    op.drop_table("trades")
+    op.drop_table("equity_points")
     op.drop_table("decision_snapshots")
+    op.drop_table("ledgers")
     op.drop_table("drafts")
     op.drop_table("decisions")
     op.drop_table("bot_versions")
     op.drop_table("session_sockets")
     op.drop_table("bots")
     op.drop_table("user_sessions")
+    op.drop_table("transfers")
     op.drop_table("provider_keys")
     op.drop_table("notifications")
     op.drop_table("exchange_connections")
     op.drop_table("users")
+    op.drop_table("trading_accounts")
     op.drop_table("sign_in_links")
