@@ -16,6 +16,9 @@ export default {
   },
   viteFinal: config =>
     mergeConfig(config, {
-      css: { postcss: { plugins: [tailwindcss(tailwindConfig)] } }
+      css: { postcss: { plugins: [tailwindcss(tailwindConfig)] } },
+      resolve: { extensions: ['.web.jsx'] },
+      // expo-modules-core imports types as values.
+      optimizeDeps: { rolldownOptions: { shimMissingExports: true } }
     })
 };

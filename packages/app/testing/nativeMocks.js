@@ -6,6 +6,10 @@ jest.mock('react-native-worklets', () =>
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock')
 );
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...require('@gorhom/bottom-sheet/mock')
+}));
 jest.mock('@expo/react-native-action-sheet', () =>
   require('./actionSheetMock')
 );

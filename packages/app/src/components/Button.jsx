@@ -50,7 +50,7 @@ export const Button = ({
         variantClasses,
         className
       )}
-      onPress={isLoading ? undefined : onPress}
+      onPress={() => !isLoading && onPress?.()}
       {...props}
     >
       {isLoading && <Spinner aria-hidden tone={tone} />}

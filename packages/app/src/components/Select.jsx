@@ -6,7 +6,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { useTheme } from '../theme/useTheme';
 
-// The dropdown copies these rows' props onto its own touchable, which ignores `className`.
+// The dropdown copies these rows' props onto its own touchable, which ignores `className` and `role`.
 const ROW_STYLE = {
   minHeight: 46,
   flexDirection: 'row',
@@ -44,7 +44,7 @@ export const Select = ({
 
   const renderButton = (_, isOpen) => (
     <View
-      role="button"
+      accessibilityRole="button"
       aria-expanded={isOpen}
       aria-label={[fieldProps.label, selected?.label ?? placeholder]
         .filter(Boolean)
@@ -73,7 +73,7 @@ export const Select = ({
     const isSelected = option.value === value;
     return (
       <View
-        role="menuitem"
+        accessibilityRole="menuitem"
         style={[
           ROW_STYLE,
           isSelected && { backgroundColor: colors.primaryTint }
