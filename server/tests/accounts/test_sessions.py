@@ -20,7 +20,9 @@ def test_route_needs_a_session(visitor_client):
 
 
 def test_token_signed_with_another_secret_is_refused(client, visitor_client):
-    token = jwt.encode({"sid": db.session.scalar(select(UserSession.id))}, "x" * 32)
+    token = jwt.encode(
+        {"sid": db.session.scalar(select(UserSession.id))}, jwt.Key.load("x" * 32, "HS256")
+    )
     response = visitor_client.get("/me", headers={"Authorization": f"Bearer {token}"})
     assert response.status_code == 401
 

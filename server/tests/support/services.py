@@ -10,6 +10,7 @@ from redis.retry import Retry
 
 from dev.databases import create_temporary_database
 from dev.processes import find_free_port
+from dev.standins import start_standins
 
 DEFAULT_DATABASE_URL = "mysql+pymysql://root@127.0.0.1:3306/tickwell"
 
@@ -33,8 +34,6 @@ def redis_url():
 
 @pytest.fixture(scope="session")
 def standin_server():
-    from dev.standins import start_standins
-
     server = start_standins()
     yield server
     server.stop()

@@ -15,19 +15,21 @@ RENEWAL_INTERVAL = timedelta(hours=1)
 ALGORITHM = "HS256"
 
 
+def load_signing_key() -> jwt.Key:
+    return jwt.Key.load(get_settings().session_secret, ALGORITHM)
+
+
 def create_session_token(user: User) -> str:
     session = UserSession(user=user, expires_at=utc_now() + IDLE_LIFETIME)
     db.session.add(session)
     db.session.commit()
-    return jwt.encode({"sid": session.id}, get_settings().session_secret, ALGORITHM)
+    return jwt.encode({"sid": session.id}, load_signing_key(), ALGORITHM)
 
 
 def resume_session(token: str) -> UserSession | None:
     """Return the session of `token` and extend it, or None if it is invalid, revoked or expired."""
     try:
-        claims = jwt.decode(
-            token, get_settings().session_secret, [ALGORITHM], options={"require": ["sid"]}
-        )
+        claims = jwt.decode(token, load_signing_key(), [ALGORITHM], options={"require": ["sid"]})
     except jwt.InvalidTokenError:
         return None
     now = utc_now()
