@@ -34,6 +34,7 @@ const serverStack = {
     `--web-port ${getPort(addresses.app)}`
   ].join(' '),
   cwd: '../server',
+  env: { EXCHANGE_WEIGHT_LIMIT: '1000000' },
   // The control port opens last.
   port: Number(getPort(addresses.processControl)),
   timeout: 180_000,
