@@ -1,9 +1,37 @@
 import { NotFoundScreen } from './NotFoundScreen';
+import { AddAiKeyScreen } from '../screens/aiKeys/AddAiKeyScreen';
+import { AiKeysScreen } from '../screens/aiKeys/AiKeysScreen';
+import { ExchangeConnectionScreen } from '../screens/exchange/ExchangeConnectionScreen';
+import { ReplaceApiWalletScreen } from '../screens/exchange/ReplaceApiWalletScreen';
 
 /**
  * Every screen, with its URL. `access` is 'public' or 'signedIn'.
  * A route named in tabs.js is a tab; the others open on the stack.
  */
 export const ROUTES = [
+  {
+    name: 'ExchangeConnection',
+    path: 'settings/exchange',
+    component: ExchangeConnectionScreen,
+    access: 'signedIn'
+  },
+  {
+    name: 'ReplaceApiWallet',
+    path: 'settings/exchange/replace',
+    component: ReplaceApiWalletScreen,
+    access: 'signedIn'
+  },
+  {
+    name: 'AiKeys',
+    path: 'settings/ai-keys',
+    component: AiKeysScreen,
+    access: 'signedIn'
+  },
+  {
+    name: 'AddAiKey',
+    path: 'settings/ai-keys/new',
+    component: AddAiKeyScreen,
+    access: 'signedIn'
+  },
   { name: 'NotFound', path: '*', component: NotFoundScreen, access: 'public' }
 ];

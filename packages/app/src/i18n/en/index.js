@@ -1,1 +1,4 @@
+export { aiKeys } from './aiKeys';
 export { common } from './common';
+export { discard } from './discard';
+export { exchange } from './exchange';

@@ -1,0 +1,5 @@
+export const discard = {
+  title: 'Discard what you entered?',
+  message: 'It has not been saved.',
+  confirm: 'Discard'
+};

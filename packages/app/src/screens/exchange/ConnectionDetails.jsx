@@ -1,0 +1,122 @@
+import { useTranslation } from 'react-i18next';
+
+import { AccountCard } from './AccountCard';
+import { CheckList } from './CheckList';
+import { ExpiryBanner, getExpiryState } from './ExpiryBanner';
+import { useVerifyExchangeConnection } from '../../api/exchangeConnection';
+import {
+  Button,
+  DataAge,
+  ListCard,
+  ListRow,
+  Screen,
+  SectionHeader,
+  Spinner
+} from '../../components';
+import { formatRelativeTime, useNow } from '../../format';
+import { showErrorToast, showToast } from '../../store/toast';
+
+export const ConnectionDetails = ({
+  query,
+  isDisconnecting,
+  onReplace,
+  onDisconnect
+}) => {
+  const { t } = useTranslation();
+  const now = useNow();
+  const verify = useVerifyExchangeConnection();
+  const connection = query.data;
+  const expiryState = getExpiryState(connection.apiWalletExpiresAt, now);
+  const isRevoked = connection.checks.some(
+    check => check.name === 'authorization' && !check.passed
+  );
+  const needsNewWallet = isRevoked || expiryState !== null;
+  // The stored checks date from the last verification, when an expired wallet was still valid.
+  const checks = connection.checks.filter(
+    check =>
+      !(
+        expiryState === 'past' &&
+        check.name === 'authorization' &&
+        check.passed
+      )
+  );
+
+  const verifyConnection = () =>
+    verify.mutate(undefined, {
+      onSuccess: ({ status, lastError }) =>
+        status === 'ok'
+          ? showToast(t('exchange.verifiedToast'))
+          : showErrorToast(new Error(lastError)),
+      onError: showErrorToast
+    });
+
+  return (
+    <Screen
+      title={t('exchange.title')}
+      onRefresh={query.refetch}
+      footer={
+        needsNewWallet ? (
+          <Button
+            label={t('exchange.replace')}
+            className="flex-1"
+            onPress={onReplace}
+          />
+        ) : (
+          <Button
+            variant={connection.status === 'ok' ? 'secondary' : 'primary'}
+            label={t(
+              verify.isPending ? 'exchange.verifying' : 'exchange.verifyAgain'
+            )}
+            isLoading={verify.isPending}
+            className="flex-1"
+            onPress={verifyConnection}
+          />
+        )
+      }
+    >
+      <DataAge query={query} />
+      <ExpiryBanner expiresAt={connection.apiWalletExpiresAt} now={now} />
+      <AccountCard
+        connection={connection}
+        status={expiryState === 'past' ? 'error' : connection.status}
+      />
+      <SectionHeader
+        title={t('exchange.checks.title')}
+        hint={
+          connection.verifiedAt &&
+          t('exchange.checks.verified', {
+            age: formatRelativeTime(connection.verifiedAt, now)
+          })
+        }
+      />
+      <CheckList checks={checks} />
+      <ListCard>
+        {needsNewWallet ? (
+          <ListRow
+            icon="refresh-cw"
+            title={t('exchange.verifyAgain')}
+            hasChevron={false}
+            disabled={verify.isPending}
+            right={verify.isPending && <Spinner />}
+            onPress={verifyConnection}
+          />
+        ) : (
+          <ListRow
+            icon="key"
+            title={t('exchange.replace')}
+            onPress={onReplace}
+          />
+        )}
+        <ListRow
+          icon="x-octagon"
+          tone="loss"
+          title={t('exchange.disconnect.action')}
+          hasChevron={false}
+          disabled={isDisconnecting}
+          right={isDisconnecting && <Spinner />}
+          onPress={onDisconnect}
+        />
+      </ListCard>
+    </Screen>
+  );
+};

@@ -1,0 +1,130 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useRef } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { ApiWalletGuide } from './ApiWalletGuide';
+import { CheckList } from './CheckList';
+import { connectionSchema } from './connectionSchema';
+import { useSaveExchangeConnection } from '../../api/exchangeConnection';
+import { applyServerErrors } from '../../api/formErrors';
+import {
+  Banner,
+  Button,
+  FormTextField,
+  Screen,
+  Text,
+  useConfirm
+} from '../../components';
+import { useDiscardGuard } from '../../navigation/useDiscardGuard';
+import { showToast } from '../../store/toast';
+
+/** With `current`, the form replaces that connection. `notice` goes above the form. */
+export const ConnectionForm = ({ current, notice, closesOnSave = false }) => {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const scrollRef = useRef(null);
+  const save = useSaveExchangeConnection();
+  const form = useForm({
+    resolver: zodResolver(connectionSchema),
+    // Both values are pasted, and a recovery phrase must be called out at once.
+    mode: 'onChange',
+    defaultValues: {
+      accountAddress: current?.accountAddress ?? '',
+      apiWalletPrivateKey: ''
+    }
+  });
+  const { errors, isDirty } = form.formState;
+  const failedChecks =
+    save.data?.isSaved === false ? save.data.checks : undefined;
+  const leaveScreen = useDiscardGuard(isDirty, 'ExchangeConnection');
+
+  const confirmAccount = accountAddress =>
+    !current ||
+    current.accountAddress === accountAddress ||
+    confirm({
+      title: t('exchange.switchAccount.title'),
+      message: t('exchange.switchAccount.message'),
+      confirmLabel: t('exchange.switchAccount.confirm')
+    });
+
+  const submitForm = form.handleSubmit(async credentials => {
+    Keyboard.dismiss();
+    if (save.isPending || !(await confirmAccount(credentials.accountAddress)))
+      return;
+    try {
+      const { isSaved, status } = await save.mutateAsync(credentials);
+      if (status === 'ok') showToast(t('exchange.connectedToast'));
+      if (isSaved && closesOnSave) leaveScreen();
+    } catch (error) {
+      applyServerErrors(form, error);
+    }
+  });
+
+  const idleLabel = t(
+    failedChecks ? 'exchange.verifyAgain' : 'exchange.verify'
+  );
+
+  return (
+    <Screen
+      title={t(current ? 'exchange.replaceTitle' : 'exchange.connectTitle')}
+      subtitle={t('exchange.exchangeName')}
+      scrollRef={scrollRef}
+      footer={
+        <Button
+          label={save.isPending ? t('exchange.verifying') : idleLabel}
+          isLoading={save.isPending}
+          className="flex-1"
+          onPress={submitForm}
+        />
+      }
+    >
+      {notice}
+      <Banner
+        tone="loss"
+        title={t('exchange.warningTitle')}
+        message={t('exchange.warning')}
+      />
+      {current && <Banner message={t('exchange.replaceNote')} />}
+      <FormTextField
+        control={form.control}
+        name="accountAddress"
+        label={t('exchange.address')}
+        hint={t('exchange.addressHint')}
+        placeholder="0x…"
+        canPaste
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoComplete="off"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('apiWalletPrivateKey')}
+      />
+      <FormTextField
+        control={form.control}
+        name="apiWalletPrivateKey"
+        label={t('exchange.privateKey')}
+        hint={t('exchange.privateKeyHint')}
+        placeholder="0x…"
+        isSecure
+        canPaste={!form.watch('apiWalletPrivateKey')}
+        returnKeyType="done"
+        onSubmitEditing={submitForm}
+      />
+      <ApiWalletGuide />
+      {errors.root && <Banner tone="warning" message={errors.root.message} />}
+      <CheckList checks={failedChecks} />
+      {failedChecks && (
+        <Text
+          variant="caption"
+          tone="secondary"
+          className="text-center"
+          onLayout={() => scrollRef.current?.scrollToEnd()}
+        >
+          {t(current ? 'exchange.notReplaced' : 'exchange.notSaved')}
+        </Text>
+      )}
+    </Screen>
+  );
+};
