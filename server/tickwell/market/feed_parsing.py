@@ -1,9 +1,9 @@
 """RSS, Atom and iCalendar documents, reduced to titles and times."""
 
+import calendar
 import html
 import io
 import re
-import unicodedata
 from dataclasses import dataclass
 from datetime import UTC, date, datetime, time
 
@@ -13,7 +13,7 @@ import icalendar
 from tickwell.market.shared_cache import FeedError
 
 MAX_TITLE_LENGTH = 140
-HTML_TAG = re.compile(r"<[^<>]*>")
+HTML_TAG = re.compile(r"</?[A-Za-z][^<>]*>")
 
 
 @dataclass(frozen=True)
@@ -25,8 +25,9 @@ class FeedItem:
 
 def clean_text(text: str, max_length: int) -> str:
     """Return text on one line, without control or invisible characters, at most max_length long."""
-    visible = "".join(c for c in text if c.isspace() or not unicodedata.category(c).startswith("C"))
-    line = " ".join(visible.split())
+    line = " ".join(text.split())
+    if not line.isprintable():
+        line = "".join(character for character in line if character.isprintable())
     return line if len(line) <= max_length else line[: max_length - 1].rstrip() + "…"
 
 
@@ -38,11 +39,12 @@ def parse_news(document: bytes) -> list[FeedItem]:
         raise FeedError("The document is not valid RSS or Atom")
     items = []
     for entry in feed.entries:
-        published = entry.get("published_parsed") or entry.get("updated_parsed")
+        # An entry's own get() warns when it substitutes one of these keys for the other.
+        published = dict(entry).get("published_parsed") or dict(entry).get("updated_parsed")
         text = html.unescape(HTML_TAG.sub("", entry.get("title", "")))
         title = clean_text(text, MAX_TITLE_LENGTH)
         if published and title:
-            items.append(FeedItem(title, datetime(*published[:5]).replace(tzinfo=UTC)))  # noqa: DTZ001
+            items.append(FeedItem(title, datetime.fromtimestamp(calendar.timegm(published), UTC)))
     return items
 
 

@@ -4,6 +4,8 @@ from datetime import timedelta
 from decimal import Decimal
 from typing import Any
 
+from redis import RedisError
+
 from tickwell.database import utc_now
 from tickwell.exchange.errors import NotSentError, RateLimitedError
 from tickwell.exchange.types import Asset, MarginTier, Market, MarketSnapshot
@@ -35,6 +37,17 @@ def get_market_snapshot(max_age: timedelta = REFRESH_INTERVAL) -> MarketSnapshot
     if lookup.is_rate_limited:
         raise RateLimitedError(_cache.retry_delay.total_seconds())
     raise PricesUnavailableError("The exchange gave no prices and none are cached")
+
+
+def get_cached_mark_prices() -> dict[str, Decimal]:
+    """Return the shared mark prices without a request, or {} if there is no fresh copy."""
+    try:
+        snapshot = _cache.read_value(get_exchange_client().network)
+    except RedisError:
+        return {}
+    if snapshot is None or is_snapshot_stale(snapshot):
+        return {}
+    return {symbol: market.mark_price for symbol, market in snapshot.markets.items()}
 
 
 def is_snapshot_stale(snapshot: MarketSnapshot) -> bool:

@@ -1,6 +1,7 @@
 """Values that one worker fetches for all. Redis holds them; each process decodes a version once."""
 
 import logging
+import math
 import secrets
 import time
 from collections.abc import Callable
@@ -20,6 +21,8 @@ T = TypeVar("T")
 # Longer than any fetch. It bounds the wait when the lock's holder is killed.
 LOCK_TIMEOUT = timedelta(seconds=12)
 LOCK_POLL_SECONDS = 0.02
+# A slow or killed holder must not delay a stop that can be priced from the previous copy.
+MAX_WAIT_WITH_COPY_SECONDS = 1.0
 RETENTION = timedelta(days=7)
 
 _FETCHING, _FAILED, _RATE_LIMITED = b"fetching", b"failed", b"rate-limited"
@@ -65,8 +68,9 @@ class SharedCache(Generic[T]):
             return Lookup(value)
 
         redis, lock_key = get_redis(), f"{self._get_redis_key(key)}:lock"
+        deadline = math.inf if value is None else time.monotonic() + MAX_WAIT_WITH_COPY_SECONDS
         while not redis.set(lock_key, _FETCHING, nx=True, px=LOCK_TIMEOUT):
-            while (lock_state := redis.get(lock_key)) == _FETCHING:
+            while (lock_state := redis.get(lock_key)) == _FETCHING and time.monotonic() < deadline:
                 time.sleep(LOCK_POLL_SECONDS)
             value = self.read_value(key)
             if lock_state is not None or (value is not None and is_current(value)):

@@ -1,6 +1,8 @@
 """Levels of detail. Rendering uses the first level whose text fits the character budget."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
+from itertools import accumulate
+from typing import Any
 
 from tickwell.bots.settings import BotSettings
 from tickwell.market.feed_parsing import MAX_TITLE_LENGTH
@@ -16,7 +18,7 @@ from tickwell.trading.context.snapshot import (
 BASE_CHARACTER_BUDGET = 8_800
 BASE_SERIES_COUNT = 6
 CHARACTERS_PER_EXTRA_SERIES = 1_100
-MAX_CHARACTER_BUDGET = 40_000
+MAX_CHARACTER_BUDGET = 45_000
 
 
 @dataclass(frozen=True)
@@ -27,35 +29,25 @@ class Detail:
     reason_length: int = MAX_REASON_LENGTH
     note_length: int = MAX_NOTE_LENGTH
     title_length: int = MAX_TITLE_LENGTH
+    candle_pct: int = 100
     has_summaries: bool = True
     # Markets never close, so an open is within a tick or two of the previous close.
     has_opens: bool = True
 
 
-DETAIL_LEVELS = (
-    Detail(),
-    Detail(indicator_value_count=2, decision_count=3, note_length=100),
-    Detail(indicator_value_count=2, decision_count=3, note_length=100, has_opens=False),
-    Detail(
-        indicator_value_count=1,
-        decision_count=3,
-        headline_count=4,
-        reason_length=200,
-        note_length=80,
-        title_length=100,
-        has_summaries=False,
-        has_opens=False,
-    ),
-    Detail(
-        indicator_value_count=1,
-        decision_count=2,
-        headline_count=2,
-        reason_length=100,
-        note_length=50,
-        title_length=60,
-        has_summaries=False,
-        has_opens=False,
-    ),
+_REDUCTIONS: tuple[dict[str, Any], ...] = (
+    {"indicator_value_count": 2, "decision_count": 3, "note_length": 100},
+    {"has_opens": False},
+    {"indicator_value_count": 1, "headline_count": 4, "reason_length": 200},
+    {"has_summaries": False, "note_length": 80, "title_length": 100},
+    {"decision_count": 2, "headline_count": 2, "title_length": 60},
+    {"reason_length": 100, "note_length": 50},
+    {"candle_pct": 60},
+)
+
+# Each level keeps the reductions of the levels before it.
+DETAIL_LEVELS = tuple(
+    accumulate(_REDUCTIONS, lambda detail, changes: replace(detail, **changes), initial=Detail())
 )
 
 

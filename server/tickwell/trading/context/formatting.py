@@ -27,7 +27,7 @@ def format_magnitude(value: float | None) -> str:
     if value is None or abs(value) < 10_000:
         return format_number(value)
     factor, suffix = next(item for item in _MAGNITUDES if abs(value) >= item[0])
-    return format_number(Decimal(str(value)) / factor) + suffix
+    return f"{value / factor:g}{suffix}"
 
 
 def format_time(time: str | datetime) -> str:

@@ -1,5 +1,6 @@
 """The market sections of the user text. What settings select but a snapshot lacks is MISSING."""
 
+import math
 from datetime import UTC, datetime, timedelta
 
 from tickwell.bots.settings import BotSettings
@@ -66,7 +67,7 @@ def _render_series(
 ) -> list[str]:
     if series is None or series["candles"] is None:
         return [f"## {title}: {MISSING}"]
-    candle_count = get_candle_count(settings)
+    candle_count = math.ceil(get_candle_count(settings) * detail.candle_pct / 100)
     columns = {name: values[-candle_count:] for name, values in series["candles"].items()}
     price_names = ("open", "high", "low", "close") if detail.has_opens else ("high", "low", "close")
     lines = [

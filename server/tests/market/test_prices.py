@@ -1,0 +1,97 @@
+from concurrent.futures import ThreadPoolExecutor
+from datetime import timedelta
+from threading import Barrier
+
+import pytest
+
+from tickwell.exchange.errors import OutcomeUnknownError, RateLimitedError
+from tickwell.extensions import get_redis
+from tickwell.market import prices, shared_cache
+from tickwell.market.prices import PricesUnavailableError, get_market_snapshot, is_snapshot_stale
+
+
+@pytest.mark.parametrize(("age_seconds", "expected_count"), [(9, 1), (10, 2)])
+def test_prices_are_fetched_every_10_seconds(market_source, age_seconds, expected_count):
+    get_market_snapshot()
+    market_source.clock.shift(age_seconds)
+    get_market_snapshot()
+
+    assert len(market_source.requests) == expected_count
+
+
+def test_concurrent_readers_cause_one_request(market_source, app):
+    barrier = Barrier(20)
+
+    def read_prices(_):
+        with app.app_context():
+            barrier.wait()
+            return get_market_snapshot()
+
+    with ThreadPoolExecutor(20) as executor:
+        snapshots = list(executor.map(read_prices, range(20)))
+
+    assert len(market_source.requests) == 1
+    assert all("BTC" in snapshot.markets for snapshot in snapshots)
+
+
+def test_another_process_reads_the_same_snapshot_from_redis(market_source):
+    expected = get_market_snapshot()
+    prices._cache._decoded_by_key.clear()
+
+    assert get_market_snapshot() == expected
+    assert len(market_source.requests) == 1
+
+
+def test_prices_are_fetched_again_after_a_redis_flush(market_source):
+    get_market_snapshot()
+    get_redis().flushdb()
+
+    assert "BTC" in get_market_snapshot().markets
+    assert len(market_source.requests) == 2
+
+
+def test_reader_with_a_copy_does_not_wait_for_a_stalled_worker(market_source, monkeypatch):
+    monkeypatch.setattr(shared_cache, "MAX_WAIT_WITH_COPY_SECONDS", 0)
+    expected = get_market_snapshot()
+    market_source.clock.shift(15)
+    get_redis().set("market:prices:mainnet:lock", "fetching")
+
+    assert get_market_snapshot() == expected
+
+
+@pytest.mark.parametrize(("age_seconds", "expected"), [(30, 97_000), (31, None)])
+def test_cached_marks_are_fresh_or_absent_and_never_fetched(market_source, age_seconds, expected):
+    get_market_snapshot()
+    market_source.clock.shift(age_seconds)
+
+    assert prices.get_cached_mark_prices().get("BTC") == expected
+    assert len(market_source.requests) == 1
+
+
+def test_lock_of_a_killed_worker_expires(market_source):
+    get_redis().set("market:prices:mainnet:lock", "fetching", px=50)
+
+    assert "BTC" in get_market_snapshot().markets
+
+
+@pytest.mark.parametrize(("age_seconds", "expected"), [(15, False), (31, True)])
+def test_last_copy_becomes_stale_while_the_exchange_fails(market_source, age_seconds, expected):
+    get_market_snapshot()
+    market_source.errors_by_type["metaAndAssetCtxs"] = OutcomeUnknownError()
+    market_source.clock.shift(timedelta(seconds=age_seconds))
+
+    assert is_snapshot_stale(get_market_snapshot()) is expected
+
+
+@pytest.mark.parametrize(
+    ("error", "expected_class"),
+    [(OutcomeUnknownError(), PricesUnavailableError), (RateLimitedError(1), RateLimitedError)],
+)
+def test_failure_without_a_copy_is_shared_by_all_readers(market_source, error, expected_class):
+    market_source.errors_by_type["metaAndAssetCtxs"] = error
+
+    for _ in range(3):
+        with pytest.raises(expected_class):
+            get_market_snapshot()
+
+    assert len(market_source.requests) == 1
