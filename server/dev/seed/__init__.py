@@ -1,0 +1,5 @@
+"""Sample data for development, created through the product's own services."""
+
+from .sample_owner import TEST_LOGIN_EMAIL, seed_database
+
+__all__ = ["TEST_LOGIN_EMAIL", "seed_database"]
