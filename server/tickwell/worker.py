@@ -9,10 +9,30 @@ from flask import Flask
 from tickwell.config import Settings
 
 TASK_MODULES = [
+    "tickwell.trading.reconciliation.tasks",
     "tickwell.accounts.tasks",
 ]
 
 BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
+    "dispatch-due-checks": {
+        "task": "tickwell.trading.reconciliation.tasks.dispatch_due_checks",
+        "schedule": 2,
+        "options": {"expires": 2},
+    },
+    "watch-mark-prices": {
+        "task": "tickwell.trading.reconciliation.tasks.watch_mark_prices",
+        "schedule": 2,
+        "options": {"expires": 2},
+    },
+    "start-trading-day": {
+        "task": "tickwell.trading.reconciliation.tasks.start_trading_day",
+        "schedule": crontab(hour=0, minute=0),
+        "options": {"expires": 60},
+    },
+    "purge-unused-accounts": {
+        "task": "tickwell.trading.reconciliation.tasks.purge_unused_accounts",
+        "schedule": crontab(hour=3, minute=40),
+    },
     "purge-expired-sign-ins": {
         "task": "tickwell.accounts.tasks.purge_expired_sign_ins",
         "schedule": crontab(hour=3, minute=10),

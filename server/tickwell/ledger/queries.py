@@ -45,6 +45,16 @@ def list_active_trades(bot_id: str) -> list[Trade]:
     return list_trades(Trade.bot_id == bot_id, IS_ACTIVE_TRADE)
 
 
+def list_unfinished_trades(account_id: str) -> list[Trade]:
+    """Return the account's active trades, and ended ones that still have a working order."""
+    active_ids = select(Trade.id).where(Trade.account_id == account_id, IS_ACTIVE_TRADE)
+    ids_with_orders = select(Order.trade_id).where(
+        Order.account_id == account_id, Order.finished_at.is_(None)
+    )
+    trade_ids = db.session.scalars(active_ids.union(ids_with_orders)).all()
+    return list_trades(Trade.id.in_(trade_ids)) if trade_ids else []
+
+
 def has_active_trades(*, user_id: str | None = None, bot_id: str | None = None) -> bool:
     """Whether the bot, or else any bot of the user, has a position or a resting entry."""
     is_owned = Trade.bot_id == bot_id if bot_id else Trade.user_id == user_id

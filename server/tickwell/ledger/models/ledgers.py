@@ -76,6 +76,10 @@ class Ledger(LiveResource, Model):
 
     last_point_at: Mapped[datetime | None]
     last_point_pnl_usd: Mapped[Total]
+    is_point_requested: Mapped[bool] = mapped_column(default=False)
+    # The fall from the highest equity, compounded between points so that transfers do not move it.
+    drawdown_pct: Mapped[Total]
+    max_drawdown_pct: Mapped[Total]
 
     @hybrid_property
     def pnl_usd(self) -> Decimal:
@@ -96,11 +100,17 @@ class EquityPoint(Model):
     """A ledger's cumulative figures at one time. They hold until the next point."""
 
     __tablename__ = "equity_points"
-    __table_args__ = (Index(None, "ledger_id", "at"), TABLE_OPTIONS)
+    __table_args__ = (
+        Index(None, "ledger_id", "at"),
+        Index(None, "ledger_id", "span_minutes", "at"),
+        TABLE_OPTIONS,
+    )
 
     id: Mapped[PrimaryKey]
     ledger_id: Mapped[LedgerId]
     at: Mapped[datetime]
+    # 1440, 360 or 60 for the first point of a UTC day, six hours or hour, and otherwise 0.
+    span_minutes: Mapped[int]
     pnl_usd: Mapped[Decimal]
     transfers_usd: Mapped[Decimal]
     volume_usd: Mapped[Decimal]

@@ -65,6 +65,8 @@ class Trade(LiveResource, Model):
     size_decimals: Mapped[int]
     side: Mapped[TradeSide]
     leverage: Mapped[int]
+    stop_loss_pct: Mapped[Decimal]
+    take_profit_pct: Mapped[Decimal | None]
     entry_reason: Mapped[str] = mapped_column(Text)
     status: Mapped[TradeStatus] = mapped_column(default=TradeStatus.PENDING)
     opening_decision_id: Mapped[Identifier | None]
@@ -89,6 +91,7 @@ class Trade(LiveResource, Model):
 
     # Desired state.
     stop_price: Mapped[Decimal]
+    # The decision that last moved the stop; null while it is at `stop_loss_pct`.
     stop_decision_id: Mapped[Identifier | None]
     take_profit_price: Mapped[Decimal | None]
     is_entry_cancel_requested: Mapped[bool] = mapped_column(default=False)
@@ -108,11 +111,17 @@ class Trade(LiveResource, Model):
     fills_missing_since: Mapped[datetime | None]
 
     ledger: Mapped[Ledger] = relationship()
-    orders: Mapped[list[Order]] = relationship(order_by=Order.id, passive_deletes=True)
+    orders: Mapped[list[Order]] = relationship(
+        order_by=Order.id, cascade="all, delete-orphan", passive_deletes=True
+    )
+
+    @property
+    def is_long(self) -> bool:
+        return self.side == TradeSide.LONG
 
     @property
     def direction(self) -> int:
-        return 1 if self.side == TradeSide.LONG else -1
+        return 1 if self.is_long else -1
 
     @property
     def is_active(self) -> bool:

@@ -1,0 +1,100 @@
+"""The hourly read of everything that an account's state does not reveal."""
+
+from datetime import timedelta
+
+from sqlalchemy import exists, or_, select
+
+from tickwell.bots.models import Bot
+from tickwell.database import utc_now
+from tickwell.extensions import db
+from tickwell.ledger.cash_flows import apply_funding, apply_transfers
+from tickwell.ledger.daily_loss import get_day_start
+from tickwell.ledger.models import Ledger, Trade, TradeStatus
+from tickwell.ledger.queries import get_current_ledger
+from tickwell.ledger.valuation import record_equity_point
+from tickwell.trading.execution.lock import LockedAccount
+from tickwell.trading.execution.observation import import_fills, update_trades
+from tickwell.trading.execution.order_status import read_open_orders
+from tickwell.trading.execution.synchronization import (
+    SLOW_RETRY_DELAY,
+    STATE_READ_INTERVAL,
+    SWEEP_INTERVAL,
+    schedule_retry,
+    synchronize_account,
+)
+
+# Cursors stay this far behind, because the exchange can publish a row after its timestamp.
+CURSOR_OVERLAP = timedelta(minutes=2)
+
+
+def sweep_account(account: LockedAccount) -> None:
+    """Synchronize, then import fills, funding and transfers. Raises ExchangeError."""
+    row = account.row
+    row.next_sweep_at = utc_now() + SLOW_RETRY_DELAY
+    synchronize_account(account, account.trades)
+
+    # Positions are safe now, and the remaining reads must leave the reserved budget alone.
+    account.is_urgent = False
+    if account.trades:
+        schedule_retry(account)
+    read_at = account.state.read_at
+    import_fills(account)
+    if has_traded_since_last_sweep(account):
+        since = row.funding_cursor or read_at
+        payments = account.prepare_request().fetch_funding(account.address, since)
+        # The bots' quantities are known up to `read_at`; the next sweep gets later payments.
+        apply_funding(row, [payment for payment in payments if payment.paid_at <= read_at])
+        if not row.open_orders_read_at or utc_now() - row.open_orders_read_at >= SWEEP_INTERVAL:
+            read_open_orders(account)
+    row.funding_cursor = read_at - CURSOR_OVERLAP
+    if row.transfers_cursor:
+        transfers = account.prepare_request().fetch_transfers(account.address, row.transfers_cursor)
+        apply_transfers(row, account.ledgers, transfers)
+    row.transfers_cursor = read_at - CURSOR_OVERLAP
+
+    # Synchronization schedules the next sweep if the account is still in use.
+    row.next_sweep_at = None
+    update_trades(account)
+    synchronize_account(account)
+
+
+def has_traded_since_last_sweep(account: LockedAccount) -> bool:
+    since = account.row.funding_cursor or account.state.read_at
+    is_recent = or_(Trade.status == TradeStatus.OPEN, Trade.closed_at >= since)
+    has_recent_trade = exists().where(Trade.account_id == account.row.id, is_recent)
+    return bool(account.trades or db.session.scalar(select(has_recent_trade)))
+
+
+def open_ledger(account: LockedAccount, bot: Bot) -> Ledger:
+    """Return the bot's up-to-date ledger on this account, which its first Start here creates."""
+    sweep_account(account)
+    ledger = account.find_ledger(bot.id) or create_ledger(account, bot)
+    bot.starting_equity_usd = ledger.starting_equity_usd
+
+    # The bot is not running yet, so synchronization took the account for idle.
+    row, now = account.row, utc_now()
+    row.next_sweep_at = now + SWEEP_INTERVAL
+    row.next_check_at = row.next_check_at or now + STATE_READ_INTERVAL
+    return ledger
+
+
+def create_ledger(account: LockedAccount, bot: Bot) -> Ledger:
+    if previous_ledger := get_current_ledger(bot.id):
+        previous_ledger.closed_at = utc_now()
+    equity_usd = account.state.equity_usd
+    ledger = Ledger(
+        user_id=bot.user_id,
+        bot_id=bot.id,
+        account_id=account.row.id,
+        address=account.address,
+        network=account.row.network,
+        started_at=account.state.read_at,
+        starting_equity_usd=equity_usd,
+        day_started_at=get_day_start(utc_now()),
+        day_start_account_equity_usd=equity_usd,
+    )
+    account.ledgers.append(ledger)
+    db.session.add(ledger)
+    db.session.flush()
+    record_equity_point(ledger, equity_usd)
+    return ledger

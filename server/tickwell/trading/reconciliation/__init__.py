@@ -1,0 +1,1 @@
+"""Decides when each account is synchronized between cycles, and runs those checks."""

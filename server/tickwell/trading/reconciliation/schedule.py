@@ -1,0 +1,66 @@
+"""Selects accounts by their stored check times, so that a lost task is only a delay."""
+
+from collections.abc import Collection
+from datetime import timedelta
+
+from sqlalchemy import ColumnElement, delete, exists, or_, select
+
+from tickwell.config import get_settings
+from tickwell.database import utc_now
+from tickwell.extensions import db
+from tickwell.ledger.models import Ledger, Trade, TradeStatus, TradingAccount
+from tickwell.trading.execution.lock import is_account_at, update_account
+
+# A check that has not started by then is enqueued again.
+CLAIM_LIFETIME = timedelta(seconds=6)
+
+
+def is_on_current_network() -> ColumnElement[bool]:
+    return TradingAccount.network == get_settings().exchange_network
+
+
+def claim_due_addresses() -> list[str]:
+    now = utc_now()
+    is_unlocked = or_(TradingAccount.lock_token.is_(None), TradingAccount.lock_expires_at < now)
+    addresses = db.session.scalars(
+        select(TradingAccount.address)
+        .where(TradingAccount.next_check_at <= now, is_unlocked, is_on_current_network())
+        .order_by(TradingAccount.next_check_at)
+    ).all()
+    claim_addresses(addresses)
+    return list(addresses)
+
+
+def claim_addresses(addresses: Collection[str]) -> None:
+    # One row for each transaction, because lock holders update these rows concurrently.
+    for address in addresses:
+        update_account(is_account_at(address), next_check_at=utc_now() + CLAIM_LIFETIME)
+        db.session.commit()
+
+
+def list_addresses_in_use() -> list[str]:
+    """Return the accounts that have a running bot, a position or an order."""
+    is_in_use = TradingAccount.next_check_at.is_not(None)
+    return list(
+        db.session.scalars(select(TradingAccount.address).where(is_in_use, is_on_current_network()))
+    )
+
+
+def list_addresses_with_positions() -> list[str]:
+    has_position = exists().where(
+        Trade.account_id == TradingAccount.id, Trade.status == TradeStatus.OPEN
+    )
+    statement = select(TradingAccount.address).where(has_position, is_on_current_network())
+    return list(db.session.scalars(statement))
+
+
+def delete_unused_accounts() -> None:
+    """Delete the addresses, fills and transfers that no bot's ledger refers to any more."""
+    has_ledger = exists().where(Ledger.account_id == TradingAccount.id)
+    is_idle = TradingAccount.state_read_at < utc_now() - timedelta(days=1)
+    db.session.execute(
+        delete(TradingAccount)
+        .where(~has_ledger, is_idle, TradingAccount.lock_token.is_(None))
+        .execution_options(synchronize_session=False)
+    )
+    db.session.commit()
