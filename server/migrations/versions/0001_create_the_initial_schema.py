@@ -548,6 +548,9 @@ def upgrade() -> None:
         ),
         sa.Column("last_point_at", mysql.DATETIME(fsp=6), nullable=True),
         sa.Column("last_point_pnl_usd", sa.Numeric(precision=30, scale=12), nullable=False),
+        sa.Column("is_point_requested", sa.Boolean(), nullable=False),
+        sa.Column("drawdown_pct", sa.Numeric(precision=30, scale=12), nullable=False),
+        sa.Column("max_drawdown_pct", sa.Numeric(precision=30, scale=12), nullable=False),
         sa.ForeignKeyConstraint(
             ["account_id"],
             ["trading_accounts.id"],
@@ -587,6 +590,7 @@ def upgrade() -> None:
         sa.Column("id", sa.String(length=32), nullable=False),
         sa.Column("ledger_id", sa.String(length=32), nullable=False),
         sa.Column("at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("span_minutes", sa.Integer(), nullable=False),
         sa.Column("pnl_usd", sa.Numeric(precision=30, scale=12), nullable=False),
         sa.Column("transfers_usd", sa.Numeric(precision=30, scale=12), nullable=False),
         sa.Column("volume_usd", sa.Numeric(precision=30, scale=12), nullable=False),
@@ -605,6 +609,12 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_equity_points_ledger_id_at"), "equity_points", ["ledger_id", "at"], unique=False
     )
+    op.create_index(
+        op.f("ix_equity_points_ledger_id_span_minutes_at"),
+        "equity_points",
+        ["ledger_id", "span_minutes", "at"],
+        unique=False,
+    )
     op.create_table(
         "trades",
         sa.Column("id", sa.String(length=32), nullable=False),
@@ -622,6 +632,8 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("leverage", sa.Integer(), nullable=False),
+        sa.Column("stop_loss_pct", sa.Numeric(precision=30, scale=12), nullable=False),
+        sa.Column("take_profit_pct", sa.Numeric(precision=30, scale=12), nullable=True),
         sa.Column("entry_reason", sa.Text(), nullable=False),
         sa.Column(
             "status",
