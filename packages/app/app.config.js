@@ -1,14 +1,51 @@
+const path = require('path');
+
 const { version } = require('./package.json');
+const { palettes } = require('./src/theme/tokens.json');
+
+// Absolute, because dev/ is a second Expo project that shares this configuration.
+const getAssetPath = name => path.join(__dirname, 'assets', name);
 
 module.exports = {
   name: 'Tickwell',
   slug: 'tickwell',
   scheme: 'tickwell',
   version,
+  icon: getAssetPath('icon.png'),
   userInterfaceStyle: 'automatic',
   ios: { bundleIdentifier: 'app.tickwell', supportsTablet: true },
-  android: { package: 'app.tickwell' },
-  web: { bundler: 'metro', output: 'single' },
-  plugins: ['expo-font', 'expo-notifications', 'expo-secure-store'],
+  android: {
+    package: 'app.tickwell',
+    adaptiveIcon: {
+      foregroundImage: getAssetPath('adaptive-icon.png'),
+      monochromeImage: getAssetPath('adaptive-icon.png'),
+      backgroundColor: palettes.light.primary
+    }
+  },
+  web: {
+    bundler: 'metro',
+    output: 'single',
+    favicon: getAssetPath('favicon.png')
+  },
+  plugins: [
+    'expo-font',
+    'expo-secure-store',
+    [
+      'expo-notifications',
+      {
+        icon: getAssetPath('notification-icon.png'),
+        color: palettes.light.primary
+      }
+    ],
+    [
+      'expo-splash-screen',
+      {
+        image: getAssetPath('splash-icon.png'),
+        imageWidth: 96,
+        backgroundColor: palettes.light.background,
+        dark: { backgroundColor: palettes.dark.background }
+      }
+    ]
+  ],
   extra: { apiUrl: process.env.API_URL }
 };

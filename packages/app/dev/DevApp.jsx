@@ -1,7 +1,12 @@
 import { App } from '../App';
-import { getDevApiUrl } from './devApiUrl';
+import { TestLogin } from './TestLogin';
+import { devUrls } from './devUrls';
 import { createServices } from '../src/services';
 
-const services = { ...createServices(), apiUrl: getDevApiUrl() };
+const services = {
+  ...createServices(),
+  ...devUrls,
+  AlternativeSignIn: TestLogin
+};
 
 export const DevApp = () => <App services={services} />;

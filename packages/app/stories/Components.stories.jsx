@@ -41,7 +41,7 @@ import {
 } from '../src/components';
 import { formatSignedPercent } from '../src/format';
 import { showToast } from '../src/store/toast';
-import { createStory } from '../testing/createStory';
+import { createStory, pressButton } from '../testing/createStory';
 
 export default { title: 'Components' };
 
@@ -59,11 +59,6 @@ const createPoints = slope =>
 
 const risingPoints = createPoints(7);
 const fallingPoints = createPoints(-3);
-
-const pressButton =
-  name =>
-  async ({ canvas, userEvent }) =>
-    userEvent.click(await canvas.findByRole('button', { name }));
 
 export const Actions = createStory(
   () => (

@@ -14,3 +14,9 @@ export const createStory = (Component, { play, ...options } = {}) => ({
   render: () => <HarnessedScreen Component={Component} options={options} />,
   play
 });
+
+/** A `play` function that presses the button with this accessible name. */
+export const pressButton =
+  name =>
+  async ({ canvas, userEvent }) =>
+    userEvent.click(await canvas.findByRole('button', { name }));

@@ -30,7 +30,8 @@ export const useServerConnection = () => {
   useEffect(
     () =>
       useSession.subscribe((state, previous) => {
-        if (previous.token && !state.token) queryClient.clear();
+        if (previous.token && state.token !== previous.token)
+          queryClient.clear();
       }),
     [queryClient]
   );

@@ -34,7 +34,9 @@ export const useOpenRoute = () => {
 export const useRequestSignIn = () => {
   const openRoute = useOpenRoute();
   return (name, params) => {
-    usePreferences.setState({ routeAfterSignIn: { name, params } });
+    usePreferences.setState({
+      routeAfterSignIn: name ? { name, params } : null
+    });
     openRoute(usePreferences.getState().isRiskAccepted ? 'SignIn' : 'Welcome');
   };
 };

@@ -3,12 +3,35 @@ import { AddAiKeyScreen } from '../screens/aiKeys/AddAiKeyScreen';
 import { AiKeysScreen } from '../screens/aiKeys/AiKeysScreen';
 import { ExchangeConnectionScreen } from '../screens/exchange/ExchangeConnectionScreen';
 import { ReplaceApiWalletScreen } from '../screens/exchange/ReplaceApiWalletScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { SetupScreen } from '../screens/setup/SetupScreen';
+import { SignInScreen } from '../screens/signIn/SignInScreen';
+import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
 
 /**
  * Every screen, with its URL. `access` is 'public' or 'signedIn'.
  * A route named in tabs.js is a tab; the others open on the stack.
  */
 export const ROUTES = [
+  {
+    name: 'Settings',
+    path: '/settings',
+    component: SettingsScreen,
+    access: 'public'
+  },
+  { name: 'Setup', path: '/setup', component: SetupScreen, access: 'signedIn' },
+  {
+    name: 'Welcome',
+    path: '/welcome',
+    component: WelcomeScreen,
+    access: 'public'
+  },
+  {
+    name: 'SignIn',
+    path: '/sign-in',
+    component: SignInScreen,
+    access: 'public'
+  },
   {
     name: 'ExchangeConnection',
     path: 'settings/exchange',

@@ -8,6 +8,7 @@ export const usePreferences = create(
     () => ({
       theme: 'system',
       isRiskAccepted: false,
+      isNotificationStepSkipped: false,
       // Persisted because the sign-in link opens in a new tab or a new process.
       routeAfterSignIn: null
     }),

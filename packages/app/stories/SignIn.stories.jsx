@@ -1,0 +1,42 @@
+import { SignInScreen } from '../src/screens/signIn/SignInScreen';
+import {
+  createStory,
+  errorReply,
+  networkErrorReply,
+  pendingReply,
+  pressButton
+} from '../testing/createStory';
+
+export default { title: 'Sign-in' };
+
+const createRequestStory = (reply, email = 'mira@example.com') =>
+  createStory(SignInScreen, {
+    isSignedIn: false,
+    replies: { 'POST /auth/request': reply },
+    play: async ({ canvas, userEvent }) =>
+      userEvent.type(await canvas.findByLabelText('E-mail'), `${email}{Enter}`)
+  });
+
+export const Email = createStory(SignInScreen, { isSignedIn: false });
+export const InvalidEmail = createRequestStory({}, 'mira');
+export const Sending = createRequestStory(pendingReply);
+export const Offline = createRequestStory(networkErrorReply);
+export const Inbox = createRequestStory(
+  {},
+  'mira.kowalczyk.trading.account@a-rather-long-company.example'
+);
+export const Link = createStory(SignInScreen, {
+  isSignedIn: false,
+  params: { token: 'abc' }
+});
+export const ExpiredLink = createStory(SignInScreen, {
+  isSignedIn: false,
+  params: { token: 'abc' },
+  replies: {
+    'POST /auth/verify': errorReply(
+      401,
+      'This sign-in link has expired. Request a new one.'
+    )
+  },
+  play: pressButton('Continue to Tickwell')
+});
