@@ -36,7 +36,7 @@ RANGE_BOT = BotSettings(
         "You trade quiet markets that move within a range.\n\n"
         "Entry: only when the 1h ADX is below 20. Place a limit buy at the lower Bollinger Band "
         "when RSI is below 35, or a limit sell at the upper band when RSI is above 65.\n\n"
-        "Managing: close at the middle band. Cancel an entry that has not filled within an hour.\n\n"
+        "Managing: close at the middle band. Cancel an entry still unfilled after an hour.\n\n"
         "If ADX rises above 25 the range is breaking: close the position and wait."
     ),
     symbols=["SOL", "LINK"],

@@ -33,7 +33,7 @@ class Standins:
         # SMTP binds first, so an open HTTP port means that everything is listening.
         self._smtp_server = SmtpServer(host, smtp_port, self.mailbox)
         self._http_server = HttpServer(host, http_port, self._create_app())
-        self.url = f"http://{host}:{self._http_server.server_port}"
+        self.url = f"http://{host}:{self._http_server.port}"
         self.smtp_port = self._smtp_server.port
 
     def start(self) -> None:

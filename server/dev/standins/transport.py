@@ -3,7 +3,8 @@
 import contextlib
 import socket
 import threading
-from http.server import BaseHTTPRequestHandler, ThreadingHTTPServer
+from http.server import BaseHTTPRequestHandler
+from socketserver import ThreadingTCPServer
 from typing import Any
 
 from flask import Flask, Response, request
@@ -34,13 +35,18 @@ def drop_connection(delays: Delays, delay_seconds: float = 0) -> Response:
     return Response()
 
 
-class HttpServer(ThreadingHTTPServer):
+class HttpServer(ThreadingTCPServer):
+    """Not based on HTTPServer, which resolves its own host name when it binds."""
+
+    allow_reuse_address = True
+    daemon_threads = True
     request_queue_size = 4096
 
     def __init__(self, host: str, port: int, app: Flask) -> None:
         self.app = app
         self.connections: set[socket.socket] = set()
         super().__init__((host, port), RequestHandler)
+        self.port = self.server_address[1]
 
     def start(self) -> None:
         arguments = [SHUTDOWN_POLL_SECONDS]

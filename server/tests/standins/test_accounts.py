@@ -118,3 +118,19 @@ def test_state_file_keeps_accounts_across_a_restart(tmp_path):
     second.stop()
 
     assert second.exchange.get_account(address)["equityUsd"] == "750.0"
+
+
+@pytest.mark.parametrize(("option", "agent_count"), [(False, 0), (True, 1)])
+def test_lists_unnamed_agents_option(standins, exchange, option, agent_count):
+    exchange.set_options(lists_unnamed_agents=option)
+    trader = Trader(standins, exchange.create_account(api_wallet_name=None))
+
+    assert len(trader.query_info("extraAgents")) == agent_count
+
+
+@pytest.mark.parametrize(("option", "expected_equity"), [(False, "0.0"), (True, "1000.0")])
+def test_default_mode_is_manual_option(trader, exchange, option, expected_equity):
+    exchange.set_options(default_mode_is_manual=option)
+    exchange.update_account(trader.address, mode="default")
+
+    assert trader.get_equity() == expected_equity

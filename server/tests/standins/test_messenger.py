@@ -44,7 +44,7 @@ def test_webhook_receives_updates_with_its_secret(standins, call_method):
 
     receiver = HttpServer("127.0.0.1", 0, app)
     receiver.start()
-    call_method("setWebhook", url=f"http://127.0.0.1:{receiver.server_port}", secret_token="secret")
+    call_method("setWebhook", url=f"http://127.0.0.1:{receiver.port}", secret_token="secret")
 
     update = standins.messenger.send_user_message("Hello")
     receiver.stop()

@@ -144,3 +144,14 @@ def test_sell_stop_with_a_limit_above_its_trigger_is_rejected(trader):
     _, status = trader.place_orders(build_limit(), build_trigger(price="99000"))
 
     assert status == {"error": "Invalid TP/SL price."}
+
+
+@pytest.mark.parametrize(("option", "expected_price"), [(False, "98000.0"), (True, "99000.0")])
+def test_modifies_triggers_option(trader, exchange, option, expected_price):
+    exchange.set_options(modifies_triggers=option)
+    trader.place_orders(build_limit(), build_trigger(cloid=CLOID))
+
+    trader.send_action({"type": "modify", "oid": CLOID, "order": build_trigger("99000")})
+
+    stop = trader.query_info("orderStatus", oid=CLOID)["order"]["order"]
+    assert stop["triggerPx"] == expected_price
