@@ -21,6 +21,7 @@ from tickwell.decisions import routes as decision_routes
 from tickwell.errors import register_error_handlers
 from tickwell.extensions import db, limiter, migrate, socketio
 from tickwell.market import routes as market_routes
+from tickwell.results import routes as result_routes
 from tickwell.worker import create_celery
 
 BLUEPRINTS = [
@@ -30,6 +31,7 @@ BLUEPRINTS = [
     market_routes.blueprint,
     credential_routes.blueprint,
     decision_routes.blueprint,
+    result_routes.blueprint,
 ]
 
 MAX_BODY_BYTES = 512 * 1024
