@@ -22,6 +22,7 @@ from tickwell.errors import register_error_handlers
 from tickwell.extensions import db, limiter, migrate, socketio
 from tickwell.market import routes as market_routes
 from tickwell.results import routes as result_routes
+from tickwell.trading import routes as trading_routes
 from tickwell.worker import create_celery
 
 BLUEPRINTS = [
@@ -31,6 +32,7 @@ BLUEPRINTS = [
     market_routes.blueprint,
     credential_routes.blueprint,
     decision_routes.blueprint,
+    trading_routes.blueprint,
     result_routes.blueprint,
 ]
 

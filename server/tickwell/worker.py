@@ -11,9 +11,21 @@ from tickwell.config import Settings
 TASK_MODULES = [
     "tickwell.trading.reconciliation.tasks",
     "tickwell.accounts.tasks",
+    "tickwell.trading.dry_run_tasks",
+    "tickwell.trading.tasks",
 ]
 
 BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
+    "dispatch-due-ticks": {
+        "task": "tickwell.trading.tasks.dispatch_due_ticks",
+        "schedule": 0.5,
+        "options": {"expires": 5},
+    },
+    "recover-expired-claims": {
+        "task": "tickwell.trading.tasks.recover_expired_claims",
+        "schedule": 10,
+        "options": {"expires": 10},
+    },
     "dispatch-due-checks": {
         "task": "tickwell.trading.reconciliation.tasks.dispatch_due_checks",
         "schedule": 2,

@@ -1,8 +1,9 @@
 """Reads of the timeline. Each filter has an index that also gives the order."""
 
 from enum import StrEnum
+from typing import Any
 
-from sqlalchemy import Select, false, select
+from sqlalchemy import Select, select
 
 from tickwell.decisions.models import Decision, DecisionKind
 from tickwell.errors import ApiError
@@ -19,17 +20,26 @@ class DecisionFilter(StrEnum):
     ERRORS = "errors"
 
 
-FILTER_CONDITIONS = {
-    DecisionFilter.TRADES: Decision.kind == DecisionKind.TRADE,
-    DecisionFilter.HOLDS: Decision.kind == DecisionKind.HOLD,
-    DecisionFilter.TRIMMED: Decision.validation == Validation.TRIMMED,
-    DecisionFilter.REJECTED: Decision.validation == Validation.REJECTED,
-    DecisionFilter.ERRORS: Decision.kind == DecisionKind.ERROR,
+FILTER_VALUES: dict[DecisionFilter, dict[str, Any]] = {
+    DecisionFilter.TRADES: {"kind": DecisionKind.TRADE},
+    DecisionFilter.HOLDS: {"kind": DecisionKind.HOLD},
+    DecisionFilter.TRIMMED: {"validation": Validation.TRIMMED},
+    DecisionFilter.REJECTED: {"validation": Validation.REJECTED},
+    DecisionFilter.ERRORS: {"kind": DecisionKind.ERROR},
 }
 
 
-def select_timeline(bot_id: str, dry_run: bool = False) -> Select[Decision]:
-    return select(Decision).where(Decision.bot_id == bot_id, Decision.dry_run == dry_run)
+def select_timeline(bot_id: str, dry_run: bool = False, **values: Any) -> Select[Decision]:
+    """Select by equal `values`, through the index that has those columns before `at`.
+
+    Without the hint, MariaDB reaches a deep cursor by reading every newer row.
+    """
+    index_name = "_".join(["ix_decisions_bot_id_dry_run", *values, "at"])
+    return (
+        select(Decision)
+        .filter_by(bot_id=bot_id, dry_run=dry_run, **values)
+        .with_hint(Decision, f"FORCE INDEX ({index_name})", "mysql")
+    )
 
 
 def list_decisions(
@@ -41,22 +51,20 @@ def list_decisions(
     dry_run: bool = False,
 ) -> Page:
     """Return a page of the timeline. A filtered list is never collapsed."""
-    query = select_timeline(bot_id, dry_run)
     if decision_filter is not None:
-        query = query.where(FILTER_CONDITIONS[decision_filter])
+        query = select_timeline(bot_id, dry_run, **FILTER_VALUES[decision_filter])
     elif collapse_holds:
-        query = query.where(Decision.is_collapsed == false())
+        query = select_timeline(bot_id, dry_run, is_collapsed=False)
+    else:
+        query = select_timeline(bot_id, dry_run)
     return fetch_page(query, Decision.at, cursor, limit)
 
 
 def list_recent_decisions(bot_id: str, limit: int) -> list[Decision]:
     """Return the newest finished entries, with each run of holds as one, for a model's context."""
     query = (
-        select_timeline(bot_id)
-        .where(
-            Decision.is_collapsed == false(),
-            Decision.kind.not_in([DecisionKind.PENDING, DecisionKind.NOTICE]),
-        )
+        select_timeline(bot_id, is_collapsed=False)
+        .where(Decision.kind.not_in([DecisionKind.PENDING, DecisionKind.NOTICE]))
         .order_by(Decision.at.desc())
         .limit(limit)
     )

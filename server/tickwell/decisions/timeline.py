@@ -2,12 +2,11 @@
 
 from datetime import datetime
 
-from sqlalchemy import false, select
-
 from tickwell.bots.models import Bot
 from tickwell.database import utc_now
 from tickwell.decisions.failures import Failure
 from tickwell.decisions.models import Decision, DecisionKind, DecisionStatus, TimelineEvent
+from tickwell.decisions.queries import select_timeline
 from tickwell.extensions import db
 from tickwell.risk.validation import Validation
 
@@ -74,11 +73,11 @@ def finish_decision(decision: Decision, status: DecisionStatus, kind: DecisionKi
 
 def extend_hold_run(hold: Decision) -> None:
     hold.hold_count, hold.holding_since = 1, hold.at
-    if hold.dry_run:
+    if hold.dry_run or hold.bot_id is None:
         return
     previous = db.session.scalar(
-        select(Decision)
-        .where(Decision.bot_id == hold.bot_id, Decision.dry_run == false(), Decision.at < hold.at)
+        select_timeline(hold.bot_id)
+        .where(Decision.at < hold.at)
         .order_by(Decision.at.desc())
         .limit(1)
     )

@@ -1,0 +1,91 @@
+"""One decision of a running bot, from its claimed tick to its orders."""
+
+from celery import shared_task
+
+from tickwell.bots.models import Bot, BotState
+from tickwell.database import utc_now
+from tickwell.decisions import failures
+from tickwell.decisions.models import Decision, DecisionStage
+from tickwell.extensions import db
+from tickwell.market.prices import get_market_snapshot, is_snapshot_stale
+from tickwell.risk.decision_format import ActionType
+from tickwell.risk.state import MarketState
+from tickwell.trading import execution
+from tickwell.trading.bot_view import build_bot_view
+from tickwell.trading.claims import advance_stage, may_send_entry, take_queued_decision
+from tickwell.trading.context.snapshot import build_snapshot, list_stale_symbols
+from tickwell.trading.outcomes import CycleFailedError, CycleSkippedError, record_outcome
+from tickwell.trading.steps import ask_model, check_limits, parse_answer
+from tickwell.trading.stopping import finish_stop
+
+ENTRY_ACTIONS = {ActionType.OPEN_LONG, ActionType.OPEN_SHORT}
+RUN_ENDED_NOTE = "The bot stopped before this decision was carried out. No order was sent."
+
+
+@shared_task
+def run_cycle(decision_id: str) -> None:
+    decision = take_queued_decision(decision_id)
+    if decision is None:
+        return
+    bot = db.session.get_one(Bot, decision.bot_id)
+
+    with record_outcome(decision):
+        address = execution.get_bot_address(bot)
+        if address is None:
+            raise LookupError(f"bot_id={bot.id} is running without a ledger")
+        with execution.lock_account(address) as account:
+            view = execution.read_account_view(account, bot)
+        require_same_run(bot, decision, {BotState.RUNNING})
+        settings, decision.bot_version = bot.settings, bot.version
+        snapshot = build_snapshot(settings, build_bot_view(bot.user_id, bot, view))
+
+        reply = ask_model(decision, settings, snapshot)
+        answer = parse_answer(decision, reply, snapshot)
+        if not answer.actions:
+            return
+
+        # The model can take minutes, so everything that the limits depend on is read again.
+        has_entry = any(action.action in ENTRY_ACTIONS for action in answer.actions)
+        with execution.lock_account(address) as account:
+            # A halt blocks only entries: an exit that the model has decided on still goes out.
+            require_same_run(bot, decision, {BotState.RUNNING, BotState.HALTED_BY_LIMIT})
+            view = execution.read_account_view(account, bot, include_open_orders=has_entry)
+            market = read_market_state(list_stale_symbols(snapshot))
+            plans = check_limits(decision, answer, bot.settings, view.state, market).plans
+            advance_stage(decision, DecisionStage.PLACING_ORDERS)
+
+            results = execution.execute_plans(
+                account, bot, decision.id, plans, may_enter=lambda: may_send_entry(decision)
+            )
+            record_results(decision, results)
+        if any(result.is_exchange_failure for result in results):
+            raise CycleFailedError(failures.ORDER_FAILED)
+
+    if bot.state == BotState.ERROR:
+        finish_stop(bot)
+
+
+def require_same_run(bot: Bot, decision: Decision, allowed_states: set[BotState]) -> None:
+    db.session.refresh(bot)
+    if bot.run_id != decision.run_id or bot.state not in allowed_states:
+        raise CycleSkippedError(RUN_ENDED_NOTE)
+
+
+def read_market_state(stale_context_symbols: frozenset[str]) -> MarketState:
+    """Return current prices. A symbol is stale if they are, or if the model saw stale data."""
+    db.session.commit()
+    prices = get_market_snapshot()
+    stale_symbols = (
+        frozenset(prices.markets) if is_snapshot_stale(prices) else stale_context_symbols
+    )
+    return MarketState(prices.markets, utc_now(), stale_symbols)
+
+
+def record_results(decision: Decision, results: list[execution.PlanResult]) -> None:
+    """`results` has one item for each action that was not rejected, in their order."""
+    outcomes = (result.outcome for result in results)
+    decision.action = [
+        action if action["plan"] is None else {**action, "outcome": next(outcomes)}
+        for action in decision.action
+    ]
+    decision.notes = [*decision.notes, *(result.note for result in results if result.note)]
