@@ -571,6 +571,20 @@ def upgrade() -> None:
         op.f("ix_ledgers_bot_id_closed_at"), "ledgers", ["bot_id", "closed_at"], unique=False
     )
     op.create_table(
+        "model_usage",
+        sa.Column("bot_id", sa.String(length=32), nullable=False),
+        sa.Column("bot_version", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("decision_count", sa.Integer(), nullable=False),
+        sa.Column("cost_usd", sa.Numeric(precision=30, scale=12), nullable=False),
+        sa.Column("unpriced_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["bot_id"], ["bots.id"], name=op.f("fk_model_usage_bot_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("bot_id", "bot_version", name=op.f("pk_model_usage")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
         "decision_snapshots",
         sa.Column("decision_id", sa.String(length=32), nullable=False),
         sa.Column("compressed_input", mysql.MEDIUMBLOB(), nullable=False),
@@ -904,6 +918,7 @@ def downgrade() -> None:
     op.drop_table("trades")
     op.drop_table("equity_points")
     op.drop_table("decision_snapshots")
+    op.drop_table("model_usage")
     op.drop_table("ledgers")
     op.drop_table("drafts")
     op.drop_table("decisions")
