@@ -48,5 +48,6 @@ export const test = base.extend({
 export const signIn = async (page, owner) => {
   const token = await requestSignInToken(owner.email);
   await page.goto(`/sign-in?token=${token}`);
+  await page.getByRole('button', { name: 'Continue to Tickwell' }).click();
   await expect(page).not.toHaveURL(/sign-in/);
 };
