@@ -6,6 +6,7 @@ from decimal import Decimal
 from typing import Any
 
 import pytest
+from sqlalchemy import update
 
 from tickwell.bots.models import Bot
 from tickwell.database import utc_now
@@ -61,8 +62,7 @@ class Trader:
         """Make a tick due and dispatch it. Return the newest timeline entry."""
         if actions:
             self.queue_actions(*actions)
-        db.session.refresh(self.bot)
-        self.bot.next_tick_at = utc_now()
+        db.session.execute(update(Bot).filter_by(id=self.bot.id).values(next_tick_at=utc_now()))
         db.session.commit()
         dispatch_due_ticks.delay()
         return self.get_latest_decision()

@@ -110,7 +110,11 @@ class DecisionSchema(Schema):
 
     validation = fields.Enum(Validation, by_value=True, **NULLABLE)
     summary = fields.String(**NULLABLE)
-    action = fields.List(fields.Nested(ActionSchema), required=True, **describe("Empty: a hold."))
+    action = fields.List(
+        fields.Nested(ActionSchema),
+        required=True,
+        **describe("Empty unless the model asked for any."),
+    )
     checks = fields.List(fields.Nested(CheckSchema), required=True)
     notes = fields.List(fields.String(), required=True)
     orders = fields.List(fields.Nested(DecisionOrderSchema), required=True)

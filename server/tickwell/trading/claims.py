@@ -47,7 +47,8 @@ def take_queued_decision(decision_id: str) -> Decision | None:
 def lock_claim(decision: Decision) -> None:
     """Lock the decision's row until the commit. Raises ClaimLostError unless it is pending."""
     query = select(Decision.status).where(Decision.id == decision.id).with_for_update()
-    if db.session.scalar(query) != DecisionStatus.PENDING:
+    # Without autoflush, the decision's changes are written once, by the commit.
+    if db.session.scalar(query.execution_options(autoflush=False)) != DecisionStatus.PENDING:
         raise ClaimLostError(f"decision_id={decision.id} is no longer pending")
 
 

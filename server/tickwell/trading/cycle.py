@@ -1,19 +1,22 @@
 """One decision of a running bot, from its claimed tick to its orders."""
 
+from dataclasses import replace
+
 from celery import shared_task
 
 from tickwell.bots.models import Bot, BotState
+from tickwell.credentials.exchange_connections import find_connection
 from tickwell.database import utc_now
 from tickwell.decisions import failures
 from tickwell.decisions.models import Decision, DecisionStage
 from tickwell.extensions import db
 from tickwell.market.prices import get_market_snapshot, is_snapshot_stale
 from tickwell.risk.decision_format import ActionType
-from tickwell.risk.state import MarketState
+from tickwell.risk.state import AccountState, MarketState
 from tickwell.trading import execution
 from tickwell.trading.bot_view import build_bot_view
 from tickwell.trading.claims import advance_stage, may_send_entry, take_queued_decision
-from tickwell.trading.context.snapshot import build_snapshot, list_stale_symbols
+from tickwell.trading.context.snapshot import Json, build_snapshot, list_stale_symbols
 from tickwell.trading.outcomes import CycleFailedError, CycleSkippedError, record_outcome
 from tickwell.trading.steps import ask_model, check_limits, parse_answer
 from tickwell.trading.stopping import finish_stop
@@ -50,8 +53,9 @@ def run_cycle(decision_id: str) -> None:
             # A halt blocks only entries: an exit that the model has decided on still goes out.
             require_same_run(bot, decision, {BotState.RUNNING, BotState.HALTED_BY_LIMIT})
             view = execution.read_account_view(account, bot, include_open_orders=has_entry)
-            market = read_market_state(list_stale_symbols(snapshot))
-            plans = check_limits(decision, answer, bot.settings, view.state, market).plans
+            state = apply_fee_rate(bot.user_id, view.state)
+            market = read_market_state(snapshot)
+            plans = check_limits(decision, answer, bot.settings, state, market).plans
             advance_stage(decision, DecisionStage.PLACING_ORDERS)
 
             results = execution.execute_plans(
@@ -71,14 +75,18 @@ def require_same_run(bot: Bot, decision: Decision, allowed_states: set[BotState]
         raise CycleSkippedError(RUN_ENDED_NOTE)
 
 
-def read_market_state(stale_context_symbols: frozenset[str]) -> MarketState:
-    """Return current prices. A symbol is stale if they are, or if the model saw stale data."""
+def apply_fee_rate(user_id: str, state: AccountState) -> AccountState:
+    connection = find_connection(user_id)
     db.session.commit()
+    return replace(state, taker_fee_rate=connection.taker_fee_rate) if connection else state
+
+
+def read_market_state(snapshot: Json) -> MarketState:
+    """Return current prices. A symbol is stale if they are, or if the model saw stale data."""
     prices = get_market_snapshot()
-    stale_symbols = (
-        frozenset(prices.markets) if is_snapshot_stale(prices) else stale_context_symbols
-    )
-    return MarketState(prices.markets, utc_now(), stale_symbols)
+    if is_snapshot_stale(prices):
+        return MarketState(prices.markets, utc_now(), frozenset(prices.markets))
+    return MarketState(prices.markets, utc_now(), list_stale_symbols(snapshot))
 
 
 def record_results(decision: Decision, results: list[execution.PlanResult]) -> None:

@@ -51,6 +51,8 @@ def run_dry_run_variant(decision_id: str, settings_json: dict[str, Any], snapsho
 
         reply = ask_model(decision, settings, snapshot)
         answer = parse_answer(decision, reply, snapshot)
+        if not answer.actions:
+            return
 
         account, market = restore_account_state(snapshot, settings), restore_market_state(snapshot)
         plans = check_limits(decision, answer, settings, account, market).plans

@@ -82,9 +82,10 @@ def parse_answer(decision: Decision, reply: str, snapshot: dict[str, Any]) -> Mo
         db.session.commit()
         raise CycleFailedError(failures.UNPARSEABLE) from error
     decision.summary = answer.summary
-    if not answer.actions:
+    if answer.actions:
+        advance_stage(decision, DecisionStage.CHECKING_LIMITS)
+    else:
         decision.validation = Validation.ACCEPTED
-    advance_stage(decision, DecisionStage.CHECKING_LIMITS)
     return answer
 
 

@@ -1,0 +1,132 @@
+from datetime import timedelta
+
+import pytest
+import time_machine
+
+from tests.support.trading import OPEN_BTC
+from tickwell.bots.models import Bot, HostType
+from tickwell.database import generate_id, utc_now
+from tickwell.extensions import db
+from tickwell.trading.claims import STAGE_TIMEOUTS
+from tickwell.trading.cycle import run_cycle
+from tickwell.trading.scheduling import dispatch_due_tick
+from tickwell.trading.tasks import dispatch_due_ticks, recover_expired_claims
+from tickwell.trading.ticks import compute_latest_tick, compute_next_tick
+
+INTERVAL = timedelta(minutes=15)
+AFTER_EVERY_CLAIM = max(STAGE_TIMEOUTS.values()) + timedelta(seconds=1)
+
+
+@pytest.fixture
+def queued_decision_ids(monkeypatch):
+    """Holds cycles in the queue, as when no worker takes them."""
+    decision_ids = []
+    monkeypatch.setattr(run_cycle, "delay", decision_ids.append)
+    return decision_ids
+
+
+def dispatch_at(trader, time):
+    with time_machine.travel(time):
+        dispatch_due_ticks.delay()
+    return [decision["status"] for decision in trader.list_decisions()]
+
+
+def test_ticks_keep_a_fixed_offset_when_dispatch_is_late():
+    bot = Bot(id=generate_id(), frequency_min=15)
+    tick_at = compute_latest_tick(bot, utc_now())
+
+    assert compute_next_tick(bot, tick_at, tick_at + timedelta(seconds=40)) == tick_at + INTERVAL
+
+
+def test_bots_are_spread_over_their_interval():
+    now = utc_now()
+    bots = [Bot(id=f"{number:032x}", frequency_min=15) for number in range(300)]
+
+    assert len({compute_latest_tick(bot, now).minute for bot in bots}) >= 15
+
+
+def test_tick_that_is_not_due_starts_nothing(trader):
+    trader.start()
+
+    assert dispatch_due_tick(trader.bot.id) is None
+
+
+def test_due_tick_runs_once_with_two_schedulers(trader):
+    trader.start()
+    due_at = trader.bot.next_tick_at
+
+    dispatch_at(trader, due_at)
+
+    assert dispatch_at(trader, due_at) == ["completed", "completed"]
+
+
+def test_task_that_is_delivered_twice_asks_the_model_once(trader):
+    decision = trader.start()
+
+    run_cycle.delay(decision["id"])
+
+    assert len(trader.list_model_requests()) == 1
+
+
+def test_tick_is_skipped_and_noted_while_the_previous_cycle_runs(trader, during_model_call):
+    during_model_call(trader.run_tick)
+
+    entry = trader.start()
+
+    assert (entry["status"], entry["event"]) == ("skipped", "skippedTick")
+    assert len(trader.list_model_requests()) == 1
+
+
+def test_only_the_current_tick_runs_after_an_outage(trader):
+    trader.start()
+
+    statuses = dispatch_at(trader, trader.bot.next_tick_at + INTERVAL * 5.1)
+
+    assert statuses == ["completed", "skipped", "completed"]
+
+
+def test_tick_is_not_replayed_after_half_its_interval(trader):
+    trader.start()
+
+    assert dispatch_at(trader, trader.bot.next_tick_at + INTERVAL * 0.6) == ["skipped", "completed"]
+
+
+def test_server_does_not_dispatch_a_bot_that_a_device_hosts(trader):
+    trader.start()
+    trader.bot.host_type = HostType.CLIENT
+    db.session.commit()
+
+    trader.run_tick()
+
+    assert len(trader.list_decisions()) == 1
+
+
+@pytest.mark.usefixtures("queued_decision_ids")
+def test_claim_of_a_lost_task_is_recorded_as_interrupted(trader):
+    trader.start()
+
+    with time_machine.travel(utc_now() + AFTER_EVERY_CLAIM):
+        recover_expired_claims.delay()
+
+    assert trader.get_latest_decision()["failureReason"] == "interrupted"
+    assert trader.bot.consecutive_failure_count == 0
+
+
+def test_bot_decides_again_after_a_lost_task(trader, queued_decision_ids):
+    trader.start()
+
+    dispatch_at(trader, trader.bot.next_tick_at)
+
+    assert len(queued_decision_ids) == 2
+
+
+def test_cycle_that_outlives_its_claim_sends_no_order(trader, during_model_call):
+    def expire_claim():
+        with time_machine.travel(utc_now() + AFTER_EVERY_CLAIM):
+            recover_expired_claims.delay()
+
+    during_model_call(expire_claim)
+
+    decision = trader.start(OPEN_BTC)
+
+    assert (decision["failureReason"], decision["orders"]) == ("interrupted", [])
