@@ -92,7 +92,7 @@ def get_equity_chart(ledger: Ledger | None, period: Period) -> EquityChart:
             EquityPoint.at > start,
         )
     )
-    history = [(start, opening_pnl), *sorted(rows.tuples()), (end, valuation.pnl_usd)]
+    history = [(start, opening_pnl), *sorted(rows), (end, valuation.pnl_usd)]
     period_pnl = valuation.pnl_usd - opening_pnl
     return EquityChart(
         equity_usd=valuation.equity_usd,
