@@ -3,6 +3,7 @@ import { AddAiKeyScreen } from '../screens/aiKeys/AddAiKeyScreen';
 import { AiKeysScreen } from '../screens/aiKeys/AiKeysScreen';
 import { ExchangeConnectionScreen } from '../screens/exchange/ExchangeConnectionScreen';
 import { ReplaceApiWalletScreen } from '../screens/exchange/ReplaceApiWalletScreen';
+import { DecisionDetailScreen } from '../screens/decision/DecisionDetailScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { SetupScreen } from '../screens/setup/SetupScreen';
 import { SignInScreen } from '../screens/signIn/SignInScreen';
@@ -13,6 +14,12 @@ import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
  * A route named in tabs.js is a tab; the others open on the stack.
  */
 export const ROUTES = [
+  {
+    name: 'DecisionDetail',
+    path: '/decisions/:decisionId',
+    component: DecisionDetailScreen,
+    access: 'signedIn'
+  },
   {
     name: 'Settings',
     path: '/settings',

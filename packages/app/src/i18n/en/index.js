@@ -1,5 +1,6 @@
 export { aiKeys } from './aiKeys';
 export { common } from './common';
+export { decision } from './decision';
 export { discard } from './discard';
 export { exchange } from './exchange';
 export { settings } from './settings';

@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ListCard, Text } from '../../../components';
+import { formatCompact, formatNumber } from '../../../format';
+
+const formatIndicatorValue = value => {
+  const magnitude = Math.abs(value);
+  if (magnitude >= 1e6) return formatCompact(value);
+  if (magnitude >= 1e4) return formatNumber(value, { maxDecimals: 0 });
+  return formatNumber(value, { maxDecimals: magnitude >= 1 ? 2 : 6 });
+};
+
+const TableRow = ({ label, previous, latest, tone }) => (
+  <View accessible className="flex-row items-center gap-2 px-3.5 py-2">
+    <Text variant="small" tone={tone} className="flex-[2]">
+      {label}
+    </Text>
+    <Text variant="small" tone="secondary" className="flex-1 text-right">
+      {previous}
+    </Text>
+    <Text
+      variant="small"
+      weight={tone ? 'normal' : 'semibold'}
+      tone={tone}
+      className="flex-1 text-right"
+    >
+      {latest}
+    </Text>
+  </View>
+);
+
+/** Each indicator line at the two newest candles. */
+export const IndicatorTable = ({ indicators }) => {
+  const { t } = useTranslation();
+  return (
+    <ListCard>
+      <TableRow
+        tone="secondary"
+        label={t('decision.snapshot.indicators')}
+        previous={t('decision.snapshot.previous')}
+        latest={t('decision.snapshot.latest')}
+      />
+      {indicators
+        .flatMap(({ lines }) => lines)
+        .map(({ name, values }, index) => (
+          <TableRow
+            key={index}
+            label={name}
+            previous={formatIndicatorValue(values[values.length - 2])}
+            latest={formatIndicatorValue(values[values.length - 1])}
+          />
+        ))}
+    </ListCard>
+  );
+};
