@@ -12,6 +12,17 @@ const WIDE = { viewport: { width: 1280, height: 800 } };
 
 const getPort = url => new URL(url).port;
 
+// The development entry reads its server's address from localStorage.
+const developmentStorage = {
+  cookies: [],
+  origins: [
+    {
+      origin: addresses.app,
+      localStorage: [{ name: 'tickwell.devApiUrl', value: addresses.api }]
+    }
+  ]
+};
+
 const webApp = {
   name: 'Web app',
   command: [
@@ -51,6 +62,8 @@ export default defineConfig({
   reporter: 'list',
   use: {
     baseURL: addresses.app,
+    actionTimeout: 20_000,
+    storageState: usesRunningApp ? developmentStorage : undefined,
     launchOptions,
     locale: 'en-US',
     timezoneId: 'UTC',

@@ -1,6 +1,5 @@
 import { test as base, expect } from '@playwright/test';
 
-import { addresses, usesRunningApp } from './addresses.js';
 import { connectOwner, createOwner, requestSignInToken } from './owners.js';
 
 export { expect };
@@ -22,12 +21,6 @@ export const test = base.extend({
           errors.push(`${message.text()} (${message.location().url})`);
         }
       });
-      if (usesRunningApp) {
-        await context.addInitScript(
-          url => globalThis.localStorage.setItem('tickwell.devApiUrl', url),
-          addresses.api
-        );
-      }
       return context.newPage();
     });
     await Promise.all(contexts.map(context => context.close()));
