@@ -17,6 +17,12 @@ jest.mock('expo-font', () => ({
   isLoaded: () => true,
   useFonts: () => [true, null]
 }));
+jest.mock('expo-localization', () => ({
+  getLocales: jest.fn(() => [{ decimalSeparator: '.' }])
+}));
+jest.mock('expo-crypto', () => ({
+  randomUUID: require('node:crypto').randomUUID
+}));
 jest.mock('expo-network', () => ({
   addNetworkStateListener: jest.fn(() => ({ remove: jest.fn() }))
 }));

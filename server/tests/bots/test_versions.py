@@ -30,3 +30,13 @@ def test_cursor_continues_after_the_previous_page(client, create_bot):
     cursor = client.get(f"/bots/{bot.id}/versions?limit=1").json["nextCursor"]
     page = client.get(f"/bots/{bot.id}/versions?limit=1&cursor={cursor}").json
     assert ([row["version"] for row in page["items"]], page["nextCursor"]) == ([1], None)
+
+
+def test_earlier_version_is_readable_by_number(client, create_bot):
+    bot = create_bot(name="First name")
+    service.update_bot(bot, 1, {"name": "Second name"})
+    assert client.get(f"/bots/{bot.id}/versions/1").json["name"] == "First name"
+
+
+def test_another_user_cannot_read_a_version(other_client, create_bot):
+    assert other_client.get(f"/bots/{create_bot().id}/versions/1").status_code == 404

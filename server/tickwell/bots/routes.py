@@ -65,6 +65,15 @@ def list_versions(bot_id: str, cursor: str | None, limit: int) -> Page:
     return service.list_versions(service.get_owned_bot(get_current_user(), bot_id), cursor, limit)
 
 
+@blueprint.route("/bots/<bot_id>/versions/<int(max=2147483647):version>")
+@require_sign_in
+@blueprint.response(200, BotVersionSchema)
+def get_version(bot_id: str, version: int) -> dict[str, Any]:
+    """Get the settings that one Save left."""
+    bot = service.get_owned_bot(get_current_user(), bot_id)
+    return service.describe_version(service.get_version(bot, version))
+
+
 @blueprint.route("/drafts/<draft_key>")
 @require_sign_in
 @blueprint.response(200, DraftSchema)

@@ -145,8 +145,9 @@ def get_version(bot: Bot, version_number: int) -> BotVersion:
 def list_versions(bot: Bot, cursor: str | None, limit: int) -> Page:
     query = select(BotVersion).where(BotVersion.bot_id == bot.id)
     page = fetch_page(query, BotVersion.created_at, cursor, limit)
-    items = [
-        {**asdict(load_version_settings(row)), "version": row.version, "created_at": row.created_at}
-        for row in page.items
-    ]
-    return Page(items, page.next_cursor)
+    return Page([describe_version(row) for row in page.items], page.next_cursor)
+
+
+def describe_version(version: BotVersion) -> dict[str, Any]:
+    settings = asdict(load_version_settings(version))
+    return {**settings, "version": version.version, "created_at": version.created_at}

@@ -1,6 +1,8 @@
 import { NotFoundScreen } from './NotFoundScreen';
 import { AddAiKeyScreen } from '../screens/aiKeys/AddAiKeyScreen';
 import { AiKeysScreen } from '../screens/aiKeys/AiKeysScreen';
+import { EditorScreen } from '../screens/editor/EditorScreen';
+import { VersionsScreen } from '../screens/editor/versions/VersionsScreen';
 import { ExchangeConnectionScreen } from '../screens/exchange/ExchangeConnectionScreen';
 import { ReplaceApiWalletScreen } from '../screens/exchange/ReplaceApiWalletScreen';
 import { DecisionDetailScreen } from '../screens/decision/DecisionDetailScreen';
@@ -61,6 +63,24 @@ export const ROUTES = [
     name: 'AddAiKey',
     path: 'settings/ai-keys/new',
     component: AddAiKeyScreen,
+    access: 'signedIn'
+  },
+  {
+    name: 'NewBot',
+    path: '/bots/new',
+    component: EditorScreen,
+    access: 'signedIn'
+  },
+  {
+    name: 'BotEditor',
+    path: '/bots/:botId/edit',
+    component: EditorScreen,
+    access: 'signedIn'
+  },
+  {
+    name: 'BotVersions',
+    path: '/bots/:botId/versions',
+    component: VersionsScreen,
     access: 'signedIn'
   },
   { name: 'NotFound', path: '*', component: NotFoundScreen, access: 'public' }

@@ -1,0 +1,9 @@
+import { createContext, useContext } from 'react';
+
+export const EditorContext = createContext(null);
+
+/**
+ * @returns {{botId: string, savedBot: object | null, startDryRun: (params?: object) => void}}
+ *   `botId` is NEW_BOT_ID and `savedBot` is null for a new bot.
+ */
+export const useEditor = () => useContext(EditorContext);

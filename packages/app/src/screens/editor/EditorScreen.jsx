@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+
+import { Editor } from './Editor';
+import { useDraft } from './draft/useDraft';
+import { NEW_BOT_ID } from '../../api/drafts';
+import { ErrorState, Screen, Skeleton, SkeletonGroup } from '../../components';
+
+const EditorSkeleton = () => (
+  <SkeletonGroup>
+    <Skeleton className="h-9" />
+    <Skeleton className="h-11 rounded-control" />
+    <Skeleton className="h-9 w-3/4 rounded-control" />
+    <Skeleton className="h-96 rounded-card" />
+  </SkeletonGroup>
+);
+
+/** The routes NewBot and BotEditor. The optional parameter `tab` selects the first tab shown. */
+export const EditorScreen = ({ route }) => {
+  const { t } = useTranslation();
+  const { botId = NEW_BOT_ID, tab } = route.params ?? {};
+  const { loadingQuery, ...draft } = useDraft(botId);
+
+  if (draft.store)
+    return <Editor key={botId} botId={botId} initialTab={tab} {...draft} />;
+  return (
+    <Screen
+      title={t(botId === NEW_BOT_ID ? 'editor.newBot' : 'editor.editBot')}
+    >
+      {loadingQuery.isError ? (
+        <ErrorState
+          error={loadingQuery.error}
+          isRetrying={loadingQuery.isFetching}
+          onRetry={loadingQuery.refetch}
+        />
+      ) : (
+        <EditorSkeleton />
+      )}
+    </Screen>
+  );
+};
