@@ -40,7 +40,7 @@ def apply_fills(
             Fill.exchange_order_id.in_({fill.exchange_order_id for fill in fills}),
         )
     )
-    known_keys = set(stored_keys.tuples())
+    known_keys = {tuple(key) for key in stored_keys}
     trades_by_symbol = {trade.symbol: trade for trade in trades if trade.is_active}
     applied_fills = []
     for fill in fills:

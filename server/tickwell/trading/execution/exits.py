@@ -21,7 +21,11 @@ from tickwell.trading.execution.sending import (
 
 # One attempt for each value. The first is above the widest slippage that an entry may have.
 SLIPPAGE_PCT_BY_ATTEMPT = (Decimal(6), Decimal(8), Decimal(10))
-UNPROTECTED_RETRY_DELAY = timedelta(seconds=30)
+# Attempts use up the account's action allowance, so the delay between rounds grows.
+MIN_ROUND_DELAY = timedelta(seconds=30)
+MAX_ROUND_DELAY = timedelta(minutes=5)
+# The exchange may refuse every order for a position below its minimum, and little is at stake.
+SMALL_POSITION_ROUND_DELAY = timedelta(hours=1)
 
 
 def request_exit(
@@ -66,7 +70,7 @@ def send_exit(account: LockedAccount, trade: Trade) -> bool:
     if size <= 0:
         return False
     if trade.exit_attempt_count >= len(SLIPPAGE_PCT_BY_ATTEMPT):
-        end_exit_attempts(trade)
+        end_exit_attempts(trade, size)
         return False
 
     price = get_limit_price(trade, size)
@@ -91,13 +95,18 @@ def get_limit_price(trade: Trade, size: Decimal) -> Decimal:
     return max(price, minimum_price) if is_partial else price
 
 
-def end_exit_attempts(trade: Trade) -> None:
+def end_exit_attempts(trade: Trade, size: Decimal) -> None:
     """Tell the owner. Only a position without a stop is tried again, its stop first."""
     reports.report_failed_exit(trade)
     trade.exit_attempt_count = trade.stop_attempt_count = 0
     if trade.unprotected_since is None:
         trade.target_size = None
-    if trade.exit_cause == CloseCause.TAKE_PROFIT:
-        trade.take_profit_price = None
-    if trade.unprotected_since is not None:
-        trade.retry_at = utc_now() + UNPROTECTED_RETRY_DELAY
+        if trade.exit_cause == CloseCause.TAKE_PROFIT:
+            trade.take_profit_price = None
+    elif size * trade.mark_price < MIN_ORDER_NOTIONAL_USD:
+        trade.retry_at = utc_now() + SMALL_POSITION_ROUND_DELAY
+    else:
+        unprotected_duration = utc_now() - trade.unprotected_since
+        trade.retry_at = utc_now() + min(
+            max(MIN_ROUND_DELAY, unprotected_duration), MAX_ROUND_DELAY
+        )

@@ -88,10 +88,12 @@ def import_fills(account: LockedAccount) -> None:
     fills = account.prepare_request().fetch_fills(account.address, row.fills_cursor)
     applied_fills = apply_fills(row, trades, fills)
     row.fills_cursor = max([row.fills_cursor, *(fill.filled_at for fill in fills)])
+    for applied_fill in applied_fills:
+        applied_fill.trade.retry_at = None
+        if applied_fill.close_cause is None:
+            anchor_triggers(applied_fill.trade)
     for trade in trades:
         trade.account_entry_price = get_account_entry_price(trade, account.state)
-        if any(applied.trade is trade and not applied.close_cause for applied in applied_fills):
-            anchor_triggers(trade)
         discard_vanished_size(trade, account.state)
     valuation.mark_to_market(account.ledgers, account.trades, {})
     report_fills(applied_fills)

@@ -50,7 +50,6 @@ def build_order(
 ) -> Order:
     is_buy = trade.is_long == (role == OrderRole.ENTRY)
     return Order(
-        id=generate_id(),
         user_id=trade.user_id,
         bot_id=trade.bot_id,
         account_id=trade.account_id,
@@ -76,8 +75,10 @@ def store_orders(account: LockedAccount, trade: Trade, orders: Sequence[Order]) 
     action = actions.build_order_action([build_request(trade, o) for o in orders], grouping)
     body, expires_at = sign_for_user(account, trade.user_id, action, len(orders))
     for order in orders:
+        # The offset keeps a trade's orders sorted by id within one tick of the clock.
+        order.id = generate_id(utc_now() + timedelta(microseconds=len(trade.orders)))
         order.signed_body, order.expires_at = body, expires_at
-    trade.orders.extend(orders)
+        trade.orders.append(order)
     return body
 
 

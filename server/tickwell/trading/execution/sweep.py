@@ -6,11 +6,12 @@ from sqlalchemy import exists, or_, select
 
 from tickwell.bots.models import Bot
 from tickwell.database import utc_now
+from tickwell.errors import ApiError
 from tickwell.extensions import db
 from tickwell.ledger.cash_flows import apply_funding, apply_transfers
 from tickwell.ledger.daily_loss import get_day_start
 from tickwell.ledger.models import Ledger, Trade, TradeStatus
-from tickwell.ledger.queries import get_current_ledger
+from tickwell.ledger.queries import get_current_ledger, has_active_trades
 from tickwell.ledger.valuation import record_equity_point
 from tickwell.trading.execution.lock import LockedAccount
 from tickwell.trading.execution.observation import import_fills, update_trades
@@ -79,6 +80,9 @@ def open_ledger(account: LockedAccount, bot: Bot) -> Ledger:
 
 
 def create_ledger(account: LockedAccount, bot: Bot) -> Ledger:
+    if has_active_trades(bot_id=bot.id):
+        reason = "This bot has a position or an order on your previous account. Close it first."
+        raise ApiError(409, "position_open", reason)
     if previous_ledger := get_current_ledger(bot.id):
         previous_ledger.closed_at = utc_now()
     equity_usd = account.state.equity_usd

@@ -15,7 +15,7 @@ from tickwell.trading.execution.synchronization import STATE_READ_INTERVAL, sync
 
 logger = logging.getLogger(__name__)
 
-LOCK_WAIT_SECONDS = 3.0
+LOCK_WAIT_SECONDS = 0.5
 # A routine read that has found no request budget for this long takes it from the reserve.
 MAX_STATE_AGE = STATE_READ_INTERVAL + timedelta(seconds=30)
 

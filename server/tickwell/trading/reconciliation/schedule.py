@@ -1,7 +1,7 @@
 """Selects accounts by their stored check times, so that a lost task is only a delay."""
 
 from collections.abc import Collection
-from datetime import timedelta
+from datetime import datetime, timedelta
 
 from sqlalchemy import ColumnElement, delete, exists, or_, select
 
@@ -34,8 +34,12 @@ def claim_due_addresses() -> list[str]:
 def claim_addresses(addresses: Collection[str]) -> None:
     # One row for each transaction, because lock holders update these rows concurrently.
     for address in addresses:
-        update_account(is_account_at(address), next_check_at=utc_now() + CLAIM_LIFETIME)
-        db.session.commit()
+        set_check_time(address, utc_now() + CLAIM_LIFETIME)
+
+
+def set_check_time(address: str, check_at: datetime) -> None:
+    update_account(is_account_at(address), next_check_at=check_at)
+    db.session.commit()
 
 
 def list_addresses_in_use() -> list[str]:

@@ -5,6 +5,7 @@ from typing import Any
 from celery import shared_task
 from celery.signals import worker_ready
 
+from tickwell.database import utc_now
 from tickwell.exchange.errors import ExchangeError
 from tickwell.trading.execution import AccountBusyError
 from tickwell.trading.reconciliation import checks, price_watch, schedule
@@ -14,9 +15,11 @@ logger = logging.getLogger(__name__)
 
 @shared_task
 def reconcile_account(address: str, is_urgent: bool = False) -> None:
-    # The account stays due, so it is checked once the other process has finished.
-    with suppress(AccountBusyError):
+    try:
         checks.check_account(address, is_urgent=is_urgent)
+    except AccountBusyError:
+        # It is dispatched again as soon as the lock is free or has expired.
+        schedule.set_check_time(address, utc_now())
 
 
 @shared_task

@@ -1,0 +1,41 @@
+import pytest
+
+from tests.support.execution import open_long
+from tickwell.trading.execution import AccountBusyError, lock_account
+from tickwell.trading.execution.lock import LOCK_LIFETIME, acquire_lock
+
+ADDRESS = "0x" + "1" * 40
+
+
+def test_second_holder_is_refused(app):
+    with lock_account(ADDRESS), app.app_context(), pytest.raises(AccountBusyError):
+        acquire_lock(ADDRESS, wait_seconds=0)
+
+
+def test_lock_is_released_after_an_error(app):
+    with pytest.raises(ZeroDivisionError), lock_account(ADDRESS):
+        raise ZeroDivisionError
+
+    assert acquire_lock(ADDRESS, wait_seconds=0).address == ADDRESS
+
+
+def test_nonces_increase_across_holders_within_one_millisecond(app, frozen_clock):
+    with lock_account(ADDRESS) as account:
+        first_nonce = account.allocate_nonce()
+
+    with app.app_context(), lock_account(ADDRESS) as account:
+        assert account.allocate_nonce() == first_nonce + 1
+
+
+def test_process_that_lost_the_lock_sends_no_entry(app, account_driver, bot_driver):
+    def stall_until_taken_over():
+        account_driver.advance_clock(LOCK_LIFETIME.total_seconds() + 1)
+        with app.app_context():
+            acquire_lock(account_driver.address, wait_seconds=0)
+        return True
+
+    with pytest.raises(AccountBusyError):
+        bot_driver.decide(open_long(), may_enter=stall_until_taken_over)
+
+    assert account_driver.list_orders() == []
+    assert bot_driver.list_trades() == []
