@@ -26,8 +26,9 @@ export const useSetup = () => {
       {
         id: 'aiKey',
         icon: 'key',
-        open: () => openRoute('AiKeys', { step: 2 }),
-        ...describeAiKeyStep(keys.data.items)
+        open: () =>
+          openRoute(keys.data.length > 0 ? 'AiKeys' : 'AddAiKey', { step: 2 }),
+        ...describeAiKeyStep(keys.data)
       },
       {
         id: 'notifications',
