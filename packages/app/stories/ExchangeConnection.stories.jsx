@@ -44,7 +44,9 @@ const createConnectionStory = (reply, options) =>
     ...options
   });
 
-export const Empty = createStory(ExchangeConnectionScreen);
+export const Empty = createStory(ExchangeConnectionScreen, {
+  params: { step: 1 }
+});
 export const Guide = createStory(ExchangeConnectionScreen, {
   play: pressButton(/How do I/)
 });

@@ -3,22 +3,22 @@
 from itertools import count
 
 import pytest
-import requests
 
-from tickwell.config import get_settings
 from tickwell.credentials import exchange_connections, provider_keys
 from tickwell.credentials.models import ProviderKeyStatus
 from tickwell.extensions import db
 
 
 @pytest.fixture
-def create_exchange_account(app):
+def create_exchange_account(standins):
     """Fund a stand-in account. Returns the body for PUT /exchange-connection."""
 
-    def create(equity_usd=10_000):
-        url = f"{get_settings().exchange_url}/control/accounts"
-        account = requests.post(url, json={"equityUsd": equity_usd}, timeout=5).json()
-        return {name: account[name] for name in ("accountAddress", "apiWalletPrivateKey")}
+    def create(equity_usd=10_000, **account_options):
+        account = standins.exchange.create_account(equity_usd, **account_options)
+        return {
+            "accountAddress": account.account_address,
+            "apiWalletPrivateKey": account.api_wallet_private_key,
+        }
 
     return create
 

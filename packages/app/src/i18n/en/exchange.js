@@ -9,6 +9,7 @@ export const exchange = {
     'Your current wallet stays connected until the new one is verified. On the same account, your bots keep running.',
   address: 'Account address',
   addressHint: 'Public',
+  addressEnding: 'Ends in {{ending}}',
   privateKey: 'API wallet private key',
   privateKeyHint: 'Stored encrypted',
   verify: 'Verify',
@@ -37,6 +38,10 @@ export const exchange = {
     passed: 'Passed',
     failed: 'Failed',
     pending: 'Not checked yet',
+    expired: {
+      title: 'API wallet expired',
+      detail: 'Create a new one on the API page of your exchange.'
+    },
     accountMode: {
       title: 'Manual account mode',
       detail: 'Not unified or portfolio margin.'

@@ -15,6 +15,7 @@ import {
   Select
 } from '../../components';
 import { useDiscardGuard } from '../../navigation/useDiscardGuard';
+import { useSetupStepLabel } from '../../navigation/useSetupStepLabel';
 import { showErrorToast, showToast } from '../../store/toast';
 
 const PROVIDER_OPTIONS = Object.entries(PROVIDERS).map(([value, { name }]) => ({
@@ -24,6 +25,7 @@ const PROVIDER_OPTIONS = Object.entries(PROVIDERS).map(([value, { name }]) => ({
 
 export const AddAiKeyScreen = () => {
   const { t } = useTranslation();
+  const stepLabel = useSetupStepLabel();
   const addition = useAddProviderKey();
   const form = useForm({
     resolver: zodResolver(providerKeySchema),
@@ -63,6 +65,7 @@ export const AddAiKeyScreen = () => {
   return (
     <Screen
       title={t('aiKeys.form.title')}
+      subtitle={stepLabel}
       footer={
         <Button
           label={t(

@@ -11,6 +11,7 @@ import {
   Text
 } from '../../components';
 import { useNow } from '../../format';
+import { useSetupStepLabel } from '../../navigation/useSetupStepLabel';
 
 const KeyList = ({ providerKeys }) => {
   const { t } = useTranslation();
@@ -39,11 +40,13 @@ const KeyList = ({ providerKeys }) => {
 
 export const AiKeysScreen = ({ navigation }) => {
   const { t } = useTranslation();
+  const stepLabel = useSetupStepLabel();
   const query = useProviderKeys();
 
   return (
     <Screen
       title={t('aiKeys.title')}
+      subtitle={stepLabel}
       onRefresh={query.refetch}
       footer={
         <Button

@@ -8,7 +8,7 @@ const CHECK_NAMES = ['accountMode', 'collateral', 'authorization'];
 const RESULT_ICONS = {
   passed: { name: 'check-circle', tone: 'gain' },
   failed: { name: 'x-circle', tone: 'loss' },
-  pending: { name: 'circle', tone: 'secondary' }
+  pending: { name: 'minus-circle', tone: 'secondary' }
 };
 
 const getResult = check => {

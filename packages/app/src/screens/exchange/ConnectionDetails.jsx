@@ -32,13 +32,15 @@ export const ConnectionDetails = ({
   );
   const needsNewWallet = isRevoked || expiryState !== null;
   // The stored checks date from the last verification, when an expired wallet was still valid.
-  const checks = connection.checks.filter(
-    check =>
-      !(
-        expiryState === 'past' &&
-        check.name === 'authorization' &&
-        check.passed
-      )
+  const checks = connection.checks.map(check =>
+    check.name === 'authorization' && expiryState === 'past'
+      ? {
+          ...check,
+          passed: false,
+          title: t('exchange.checks.expired.title'),
+          detail: t('exchange.checks.expired.detail')
+        }
+      : check
   );
 
   const verifyConnection = () =>

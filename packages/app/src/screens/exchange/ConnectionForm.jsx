@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { ApiWalletGuide } from './ApiWalletGuide';
 import { CheckList } from './CheckList';
@@ -14,16 +14,18 @@ import {
   Button,
   FormTextField,
   Screen,
-  Text,
   useConfirm
 } from '../../components';
+import { isAddress, normalizeHex } from '../../format/pastedSecrets';
 import { useDiscardGuard } from '../../navigation/useDiscardGuard';
+import { useSetupStepLabel } from '../../navigation/useSetupStepLabel';
 import { showToast } from '../../store/toast';
 
 /** With `current`, the form replaces that connection. `notice` goes above the form. */
 export const ConnectionForm = ({ current, notice, closesOnSave = false }) => {
   const { t } = useTranslation();
   const confirm = useConfirm();
+  const stepLabel = useSetupStepLabel();
   const scrollRef = useRef(null);
   const save = useSaveExchangeConnection();
   const form = useForm({
@@ -36,6 +38,7 @@ export const ConnectionForm = ({ current, notice, closesOnSave = false }) => {
     }
   });
   const { errors, isDirty } = form.formState;
+  const address = form.watch('accountAddress');
   const failedChecks =
     save.data?.isSaved === false ? save.data.checks : undefined;
   const leaveScreen = useDiscardGuard(isDirty, 'ExchangeConnection');
@@ -62,6 +65,9 @@ export const ConnectionForm = ({ current, notice, closesOnSave = false }) => {
     }
   });
 
+  const outcome =
+    errors.root?.message ??
+    (failedChecks && t(current ? 'exchange.notReplaced' : 'exchange.notSaved'));
   const idleLabel = t(
     failedChecks ? 'exchange.verifyAgain' : 'exchange.verify'
   );
@@ -69,7 +75,7 @@ export const ConnectionForm = ({ current, notice, closesOnSave = false }) => {
   return (
     <Screen
       title={t(current ? 'exchange.replaceTitle' : 'exchange.connectTitle')}
-      subtitle={t('exchange.exchangeName')}
+      subtitle={stepLabel ?? t('exchange.exchangeName')}
       scrollRef={scrollRef}
       footer={
         <Button
@@ -91,7 +97,13 @@ export const ConnectionForm = ({ current, notice, closesOnSave = false }) => {
         control={form.control}
         name="accountAddress"
         label={t('exchange.address')}
-        hint={t('exchange.addressHint')}
+        hint={
+          isAddress(address)
+            ? t('exchange.addressEnding', {
+                ending: normalizeHex(address).slice(-4)
+              })
+            : t('exchange.addressHint')
+        }
         placeholder="0x…"
         canPaste
         autoCapitalize="none"
@@ -113,17 +125,15 @@ export const ConnectionForm = ({ current, notice, closesOnSave = false }) => {
         onSubmitEditing={submitForm}
       />
       <ApiWalletGuide />
-      {errors.root && <Banner tone="warning" message={errors.root.message} />}
       <CheckList checks={failedChecks} />
-      {failedChecks && (
-        <Text
-          variant="caption"
-          tone="secondary"
-          className="text-center"
-          onLayout={() => scrollRef.current?.scrollToEnd()}
-        >
-          {t(current ? 'exchange.notReplaced' : 'exchange.notSaved')}
-        </Text>
+      {Boolean(outcome) && (
+        // On a small phone the outcome appears below the visible area.
+        <View onLayout={() => scrollRef.current?.scrollToEnd()}>
+          <Banner
+            tone={errors.root ? 'warning' : 'secondary'}
+            message={outcome}
+          />
+        </View>
       )}
     </Screen>
   );
