@@ -26,10 +26,11 @@ const developmentStorage = {
 const webApp = {
   name: 'Web app',
   command: [
-    'npx expo export ../packages/app --platform web --source-maps --output-dir dist/web',
-    `npx vite preview --outDir ../packages/app/dist/web --port ${getPort(addresses.app)} --strictPort`
+    'npx expo export --platform web --source-maps --output-dir dist/web',
+    `npx vite preview --outDir dist/web --port ${getPort(addresses.app)} --strictPort`
   ].join(' && '),
-  env: { API_URL: addresses.api },
+  cwd: '../packages/app',
+  env: { API_URL: addresses.api, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   url: addresses.app,
   timeout: 600_000
 };

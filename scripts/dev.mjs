@@ -12,6 +12,12 @@ const APP_DIRECTORY = fileURLToPath(
 const PYTHON = `${SERVER_DIRECTORY}/.venv/bin/python`;
 const EXPO_CLI = createRequire(import.meta.url).resolve('expo/bin/cli');
 const READY_FILE_DESCRIPTOR = 3;
+// Expo then needs no account, downloads nothing and broadcasts nothing on the network.
+const EXPO_DEFAULTS = {
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_UNSTABLE_HEADLESS: '1'
+};
 
 if (!existsSync(PYTHON)) {
   console.error('server/.venv is missing. Run: poetry -C server install');
@@ -49,6 +55,7 @@ const server = startChild(
 server.stdio[READY_FILE_DESCRIPTOR].once('data', () =>
   startChild(process.execPath, [EXPO_CLI, 'start', 'dev'], {
     cwd: APP_DIRECTORY,
+    env: { ...EXPO_DEFAULTS, ...process.env },
     stdio: 'inherit'
   })
 );

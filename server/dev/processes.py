@@ -51,6 +51,8 @@ class ManagedProcess:
     command: Sequence[str]
     environment: Mapping[str, str]
     is_ready: Callable[[], bool] = lambda: True
+    # Ctrl-C signals a whole process group. A process in its own group keeps running until `stop`.
+    has_own_process_group: bool = False
     _process: subprocess.Popen[bytes] | None = field(default=None, init=False)
 
     @property
@@ -65,7 +67,11 @@ class ManagedProcess:
     def spawn(self) -> None:
         if self._process is None:
             self._process = subprocess.Popen(
-                self.command, cwd=SERVER_DIRECTORY, env=self.environment, stdin=subprocess.DEVNULL
+                self.command,
+                cwd=SERVER_DIRECTORY,
+                env=self.environment,
+                stdin=subprocess.DEVNULL,
+                process_group=0 if self.has_own_process_group else None,
             )
 
     def wait_until_ready(self) -> None:

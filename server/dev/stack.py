@@ -7,6 +7,7 @@ import tempfile
 from collections.abc import Mapping
 from contextlib import ExitStack
 from dataclasses import dataclass, field
+from functools import partial
 from pathlib import Path
 from typing import Self
 
@@ -147,8 +148,12 @@ class DevelopmentStack:
 
         processes = []
         if options.has_private_redis:
+            # Redis must outlive the worker, which needs it to shut down.
+            is_listening = partial(is_port_open, self._redis_port)
             processes.append(
-                ManagedProcess("redis", redis, environment, lambda: is_port_open(self._redis_port))
+                ManagedProcess(
+                    "redis", redis, environment, is_listening, has_own_process_group=True
+                )
             )
         processes += [
             ManagedProcess(
