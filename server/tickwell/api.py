@@ -8,15 +8,27 @@ from typing import Any
 import flask_smorest
 import marshmallow
 from marshmallow import fields
+from webargs.flaskparser import FlaskParser
+from werkzeug.exceptions import BadRequest
 
 from tickwell.errors import ErrorSchema
-
-Blueprint = flask_smorest.Blueprint
 
 # Lone surrogates cannot be encoded as UTF-8; control characters other than tab and line breaks.
 UNSTORABLE_CHARACTERS = re.compile("[\ud800-\udfff\x00-\x08\x0b\x0c\x0e-\x1f\x7f]")
 # Zero-width and direction marks that arrive with pasted text.
 INVISIBLE_CHARACTERS = re.compile("[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]")
+
+
+class ArgumentsParser(FlaskParser):
+    def load_json(self, req: Any, schema: marshmallow.Schema) -> Any:
+        try:
+            return super().load_json(req, schema)
+        except RecursionError:
+            raise BadRequest("The JSON body is nested too deeply") from None
+
+
+class Blueprint(flask_smorest.Blueprint):
+    ARGUMENTS_PARSER = ArgumentsParser()
 
 
 class Api(flask_smorest.Api):

@@ -1,6 +1,7 @@
 """EIP-712 signing of exchange actions, apart from sending so that a body can be stored first."""
 
 import json
+import sys
 from datetime import datetime
 
 import msgpack
@@ -11,6 +12,11 @@ from eth_utils.crypto import keccak
 from tickwell.exchange.actions import Action
 from tickwell.exchange.timestamps import to_milliseconds
 from tickwell.exchange.types import Network
+
+# Importing eth_account raises the recursion limit to 100,000 (in py_ecc, for BLS signatures).
+# Deeply nested JSON would then overflow the C stack and kill the process.
+PYTHON_DEFAULT_RECURSION_LIMIT = 1000
+sys.setrecursionlimit(PYTHON_DEFAULT_RECURSION_LIMIT)
 
 # An API wallet can also change the account mode and move funds into vaults.
 SIGNABLE_ACTION_TYPES = frozenset({"order", "cancel", "cancelByCloid", "updateLeverage"})
