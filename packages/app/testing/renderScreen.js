@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEventAsync, render, screen } from '@testing-library/react-native';
 
 import { createHarness } from './harness';
 
@@ -16,4 +16,4 @@ export const renderScreen = (Component, options) => {
 
 /** Presses an option of the open confirmation or menu. */
 export const chooseMenuOption = async name =>
-  fireEvent.press(await screen.findByRole('menuitem', { name }));
+  fireEventAsync.press(await screen.findByRole('menuitem', { name }));

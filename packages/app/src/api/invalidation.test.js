@@ -1,0 +1,45 @@
+import { invalidateChanges } from './invalidation';
+import { createQueryClient } from './queryClient';
+
+test.each([
+  {
+    meta: { resources: ['decision'] },
+    change: { resource: 'decision', botId: 'a' },
+    expected: true
+  },
+  {
+    meta: { resources: ['decision'], botId: 'a' },
+    change: { resource: 'decision', botId: 'a' },
+    expected: true
+  },
+  {
+    meta: { resources: ['decision'], botId: 'a' },
+    change: { resource: 'decision', botId: null },
+    expected: true
+  },
+  {
+    meta: { resources: ['decision'], botId: 'a' },
+    change: { resource: 'decision', botId: 'b' },
+    expected: false
+  },
+  {
+    meta: { resources: ['decision'] },
+    change: { resource: 'device' },
+    expected: false
+  },
+  { meta: undefined, change: { resource: 'decision' }, expected: false }
+])(
+  '$change invalidates a query with $meta: $expected',
+  async ({ meta, change, expected }) => {
+    const queryClient = createQueryClient({ gcTime: Infinity });
+    await queryClient.fetchQuery({
+      queryKey: ['subject'],
+      queryFn: () => 1,
+      meta
+    });
+
+    await invalidateChanges(queryClient, [change]);
+
+    expect(queryClient.getQueryState(['subject']).isInvalidated).toBe(expected);
+  }
+);
