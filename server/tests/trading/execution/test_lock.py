@@ -1,3 +1,5 @@
+from concurrent.futures import ThreadPoolExecutor
+
 import pytest
 
 from tests.support.execution import open_long
@@ -25,6 +27,28 @@ def test_nonces_increase_across_holders_within_one_millisecond(app, frozen_clock
 
     with app.app_context(), lock_account(ADDRESS) as account:
         assert account.allocate_nonce() == first_nonce + 1
+
+
+def test_concurrent_holders_never_share_a_nonce(app, frozen_clock):
+    def allocate_nonce(_):
+        with app.app_context(), lock_account(ADDRESS) as account:
+            return account.allocate_nonce()
+
+    with ThreadPoolExecutor(4) as pool:
+        assert len(set(pool.map(allocate_nonce, range(12)))) == 12
+
+
+def test_two_bots_that_enter_one_symbol_at_once_open_one_position(
+    app, account_driver, bot_driver, start_bot_driver
+):
+    def enter(driver):
+        with app.app_context():
+            return driver.decide(open_long())
+
+    with ThreadPoolExecutor(2) as pool:
+        list(pool.map(enter, [bot_driver, start_bot_driver(account_driver)]))
+
+    assert account_driver.get_position() == 1
 
 
 def test_process_that_lost_the_lock_sends_no_entry(app, account_driver, bot_driver):

@@ -83,3 +83,12 @@ def test_account_is_purged_after_its_last_bot(account_driver, bot_driver):
     tasks.purge_unused_accounts.delay()
 
     assert db.session.scalar(select(func.count(TradingAccount.id))) == 0
+
+
+def test_cancel_that_keeps_failing_is_retried_once_a_minute(account_driver, bot_driver):
+    bot_driver.decide(open_long())
+    account_driver.exchange.add_fault("serverError", request_type="cancelByCloid", count=None)
+    bot_driver.decide(build_action("close"))
+    account_driver.run_beat(22)
+
+    assert measure_weight(account_driver, lambda: account_driver.run_beat(50)) == 0

@@ -171,3 +171,24 @@ def test_sweep_cancels_a_trigger_that_was_taken_for_finished(account_driver, bot
 
     assert len(account_driver.list_orders("stop")) == 2
     assert account_driver.list_triggers() == [(1, 1_900)]
+
+
+def test_stop_with_an_unrecognized_status_is_replaced(account_driver, bot_driver):
+    bot_driver.decide(open_long())
+    [stop] = account_driver.list_orders("stop")
+    account_driver.exchange.cancel_order(account_driver.address, stop["oid"], "suspended")
+
+    account_driver.run_routine_check()
+
+    assert account_driver.list_triggers() == [(1, 1_900)]
+    assert len(bot_driver.get_trade().list_working_orders()) == 1
+
+
+def test_entry_with_an_unrecognized_status_ends_when_it_is_cancelled(account_driver, bot_driver):
+    bot_driver.decide(rest_long())
+    [entry] = account_driver.list_orders("entry")
+    account_driver.exchange.cancel_order(account_driver.address, entry["oid"], "suspended")
+
+    bot_driver.stop()
+
+    assert bot_driver.get_trade().status == TradeStatus.CANCELLED

@@ -11,9 +11,9 @@ from tickwell.database import ID_LENGTH
 Symbol = Annotated[str, mapped_column(String(32))]
 Total = Annotated[Decimal, mapped_column(default=Decimal(0))]
 Count = Annotated[int, mapped_column(default=0)]
-AccountId = Annotated[
-    str, mapped_column(String(ID_LENGTH), ForeignKey("trading_accounts.id", ondelete="CASCADE"))
-]
+# Not a foreign key: its check would share-lock the account's row, and the lock holder's later
+# update of that row would then deadlock with any process that is waiting for the account.
+AccountId = Annotated[str, mapped_column(String(ID_LENGTH))]
 LedgerId = Annotated[
     str, mapped_column(String(ID_LENGTH), ForeignKey("ledgers.id", ondelete="CASCADE"))
 ]

@@ -45,7 +45,11 @@ class Ledger(LiveResource, Model):
     """The running totals of one bot on one account. A bot has at most one that is not closed."""
 
     __tablename__ = "ledgers"
-    __table_args__ = (Index(None, "bot_id", "closed_at"), TABLE_OPTIONS)
+    __table_args__ = (
+        Index(None, "bot_id", "closed_at"),
+        Index(None, "account_id"),
+        TABLE_OPTIONS,
+    )
     resource_name = "ledger"
 
     id: Mapped[PrimaryKey]

@@ -103,6 +103,7 @@ class Trade(LiveResource, Model):
     # Progress toward the desired state.
     stop_attempt_count: Mapped[Count]
     exit_attempt_count: Mapped[Count]
+    consecutive_error_count: Mapped[Count]
     retry_at: Mapped[datetime | None]
     unprotected_since: Mapped[datetime | None]
     # The whole account's position as of the last imported fill. A difference means a new fill.

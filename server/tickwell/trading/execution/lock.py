@@ -2,11 +2,12 @@
 
 import time
 from collections.abc import Iterator
-from contextlib import contextmanager
+from contextlib import contextmanager, suppress
 from datetime import timedelta
 from functools import cached_property
 
-from sqlalchemy import ColumnElement, insert, or_, select, update
+from sqlalchemy import ColumnElement, or_, select, update
+from sqlalchemy.exc import IntegrityError
 
 from tickwell.config import get_settings
 from tickwell.database import generate_id, utc_now
@@ -114,8 +115,8 @@ def acquire_lock(address: str, wait_seconds: float) -> LockedAccount:
     token = generate_id()
     deadline = time.monotonic() + wait_seconds
     if db.session.scalar(select(TradingAccount.id).where(is_account_at(address))) is None:
-        values = {"address": address, "network": get_settings().exchange_network}
-        db.session.execute(insert(TradingAccount).prefix_with("IGNORE").values(values))
+        with suppress(IntegrityError), db.session.begin_nested():
+            db.session.add(TradingAccount(address=address, network=get_settings().exchange_network))
     db.session.commit()
     while not try_lock(address, token):
         if time.monotonic() >= deadline:

@@ -134,6 +134,9 @@ def update_trade(trade: Trade, state: AccountState) -> None:
 
     own_size = positions.get_own_size(trade, state)
     is_unprotected = own_size and not positions.list_covering_triggers(trade, OrderRole.STOP, state)
+    if is_unprotected and trade.unprotected_since is None:
+        # A delay that was set while the position was safe no longer applies.
+        trade.retry_at = None
     trade.unprotected_since = (trade.unprotected_since or now) if is_unprotected else None
     liquidation_price = state.positions[trade.symbol].liquidation_price if own_size else None
     trade.liquidation_price = liquidation_price and valuation.round_amount(liquidation_price)

@@ -68,12 +68,12 @@ def record_status(trade: Trade, order: Order, status: exchange.OrderStatus) -> N
         order.reported_size = status.order.original_size - status.order.remaining_size
 
     if status.state == "open":
-        order.status = OrderStatus.OPEN
+        order.status, order.reason = OrderStatus.OPEN, None
         order.record_execution(utc_now())
         if is_trigger and can_fire(trade, order):
             order.confirmed_at = order.confirmed_at or utc_now()
-    elif status.state == "unrecognized":
-        # It stays working, so that it is cancelled in the end, but nothing relies on it.
+    elif status.state == "unrecognized" and order.price is not None:
+        # It could still rest, so it stays working until it is cancelled, but nothing relies on it.
         order.status, order.reason = OrderStatus.OPEN, describe_status(status)
         order.confirmed_at = None
     elif status.state == "rejected":

@@ -27,6 +27,7 @@ from tickwell.trading.execution.order_status import finish_order, record_result
 ACTION_LIFETIME = timedelta(seconds=5)
 # The exchange charges five actions for an expired one, so a resend needs time to arrive.
 MIN_RESEND_LIFETIME = timedelta(seconds=1)
+ALREADY_FINISHED_ERROR = "never placed, already canceled, or filled"
 
 
 class SignerUnavailableError(NotSentError):
@@ -129,11 +130,12 @@ def cancel_orders(account: LockedAccount, trade: Trade, orders: Sequence[Order])
     with detect_revoked_signer(account, trade.user_id):
         errors = account.prepare_request(is_priority=True).send_cancels(body)
     for order, error in zip(orders, errors, strict=True):
-        # An entry ends with its status instead, which says how much of it filled.
-        if order.reduce_only and (error is None or "already canceled" in error):
-            finish_order(order, OrderStatus.CANCELLED)
-    if unexpected_errors := [e for e in errors if e and "already canceled" not in e]:
-        raise RejectedError(unexpected_errors[0])
+        if error and ALREADY_FINISHED_ERROR not in error:
+            raise RejectedError(error)
+        # An entry ends with its next status, which gives the filled size, unless its statuses are
+        # unrecognized (`reason` is set).
+        if order.reduce_only or order.reason:
+            finish_order(order, OrderStatus.CANCELLED, order.reason)
 
 
 def set_leverage(account: LockedAccount, user_id: str, asset_index: int, leverage: int) -> None:

@@ -76,6 +76,7 @@ def open_ledger(account: LockedAccount, bot: Bot) -> Ledger:
     row, now = account.row, utc_now()
     row.next_sweep_at = now + SWEEP_INTERVAL
     row.next_check_at = row.next_check_at or now + STATE_READ_INTERVAL
+    account.commit()
     return ledger
 
 

@@ -24,6 +24,7 @@ from tickwell.trading.states import halt_bot
 logger = logging.getLogger(__name__)
 
 MAX_PASS_COUNT = 10
+MAX_QUICK_RETRY_COUNT = 10
 RETRY_DELAY = timedelta(seconds=2)
 # For failures that put no position at risk, or that only the owner can resolve.
 SLOW_RETRY_DELAY = timedelta(minutes=1)
@@ -78,6 +79,8 @@ def enforce_bot_states(account: LockedAccount) -> bool:
     limits = {bot.id: bot.max_daily_loss_pct for bot in db.session.execute(running_bots)}
     for ledger in account.ledgers:
         if ledger.bot_id in limits and get_daily_loss(ledger, limits[ledger.bot_id]).is_reached:
+            # Rows inserted so far share-lock the bot's row, which halt_bot locks exclusively.
+            account.commit()
             halt_bot(db.session.get_one(Bot, ledger.bot_id))
             del limits[ledger.bot_id]
     for trade in account.list_active_trades():
@@ -92,21 +95,35 @@ def correct_trade(account: LockedAccount, trade: Trade) -> bool:
         return False
     trade.retry_at = None
     try:
-        # Triggers are only cancelled on an observation that no action has made obsolete.
-        return any(
-            [
-                triggers.place_stop(account, trade) or triggers.place_take_profit(account, trade),
-                exits.send_exit(account, trade),
-                exits.cancel_entry(account, trade),
-            ]
-        ) or triggers.cancel_surplus_triggers(account, trade)
+        has_acted = send_corrections(account, trade)
     except SignerUnavailableError:
         reports.report_unavailable_signer(trade)
         trade.retry_at = utc_now() + SLOW_RETRY_DELAY
+        return False
     except ExchangeError as error:
         logger.warning("An action for trade_id=%s failed: %s", trade.id, error)
-        trade.retry_at = utc_now() + RETRY_DELAY
-    return not account.is_observed
+        trade.consecutive_error_count += 1
+        trade.retry_at = utc_now() + get_error_delay(trade)
+        return True
+    trade.consecutive_error_count = 0
+    return has_acted
+
+
+def send_corrections(account: LockedAccount, trade: Trade) -> bool:
+    has_placed_trigger = triggers.place_stop(account, trade) or triggers.place_take_profit(
+        account, trade
+    )
+    has_sent_exit = exits.send_exit(account, trade)
+    has_cancelled_entry = exits.cancel_entry(account, trade)
+    if has_placed_trigger or has_sent_exit or has_cancelled_entry:
+        return True
+    # A trigger is only cancelled on an observation that no action has made obsolete.
+    return triggers.cancel_surplus_triggers(account, trade)
+
+
+def get_error_delay(trade: Trade) -> timedelta:
+    is_persistent = trade.consecutive_error_count > MAX_QUICK_RETRY_COUNT
+    return SLOW_RETRY_DELAY if is_persistent and not trade.unprotected_since else RETRY_DELAY
 
 
 def schedule_retry(account: LockedAccount) -> None:

@@ -18,7 +18,7 @@ from tickwell.market.prices import get_market_snapshot
 from tickwell.trading.execution.positions import TRIGGER_ROLES, is_trigger_reached
 
 # An entry fills on traded prices, which can touch it while every sampled mark price stays short.
-ENTRY_PROXIMITY = Decimal("0.0005")
+ENTRY_PROXIMITY = Decimal("0.001")
 SNAPSHOT_CLAIM_LIFETIME = timedelta(minutes=1)
 
 

@@ -8,7 +8,7 @@ from sqlalchemy import ColumnElement, delete, exists, or_, select
 from tickwell.config import get_settings
 from tickwell.database import utc_now
 from tickwell.extensions import db
-from tickwell.ledger.models import Ledger, Trade, TradeStatus, TradingAccount
+from tickwell.ledger.models import Fill, Ledger, Trade, TradeStatus, TradingAccount, Transfer
 from tickwell.trading.execution.lock import is_account_at, update_account
 
 # A check that has not started by then is enqueued again.
@@ -62,9 +62,12 @@ def delete_unused_accounts() -> None:
     """Delete the addresses, fills and transfers that no bot's ledger refers to any more."""
     has_ledger = exists().where(Ledger.account_id == TradingAccount.id)
     is_idle = TradingAccount.state_read_at < utc_now() - timedelta(days=1)
-    db.session.execute(
-        delete(TradingAccount)
+    account_ids = db.session.scalars(
+        select(TradingAccount.id)
         .where(~has_ledger, is_idle, TradingAccount.lock_token.is_(None))
-        .execution_options(synchronize_session=False)
-    )
+        .with_for_update()
+    ).all()
+    db.session.execute(delete(Fill).where(Fill.account_id.in_(account_ids)))
+    db.session.execute(delete(Transfer).where(Transfer.account_id.in_(account_ids)))
+    db.session.execute(delete(TradingAccount).where(TradingAccount.id.in_(account_ids)))
     db.session.commit()
