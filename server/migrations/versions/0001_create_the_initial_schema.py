@@ -51,6 +51,20 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "transfers",
+        sa.Column("id", sa.String(length=32), nullable=False),
+        sa.Column("account_id", sa.String(length=32), nullable=False),
+        sa.Column("exchange_key", sa.String(length=64), nullable=False),
+        sa.Column("amount_usd", sa.Numeric(precision=30, scale=12), nullable=False),
+        sa.Column("at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_transfers")),
+        sa.UniqueConstraint(
+            "account_id", "exchange_key", name=op.f("uq_transfers_account_id_exchange_key")
+        ),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.String(length=32), nullable=False),
         sa.Column("email", sa.String(length=254), nullable=False),
@@ -202,26 +216,6 @@ def upgrade() -> None:
             ["user_id"], ["users.id"], name=op.f("fk_provider_keys_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_provider_keys")),
-        mysql_charset="utf8mb4",
-        mysql_collate="utf8mb4_bin",
-    )
-    op.create_table(
-        "transfers",
-        sa.Column("id", sa.String(length=32), nullable=False),
-        sa.Column("account_id", sa.String(length=32), nullable=False),
-        sa.Column("exchange_key", sa.String(length=64), nullable=False),
-        sa.Column("amount_usd", sa.Numeric(precision=30, scale=12), nullable=False),
-        sa.Column("at", mysql.DATETIME(fsp=6), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["account_id"],
-            ["trading_accounts.id"],
-            name=op.f("fk_transfers_account_id"),
-            ondelete="CASCADE",
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_transfers")),
-        sa.UniqueConstraint(
-            "account_id", "exchange_key", name=op.f("uq_transfers_account_id_exchange_key")
-        ),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_bin",
     )
@@ -552,12 +546,6 @@ def upgrade() -> None:
         sa.Column("drawdown_pct", sa.Numeric(precision=30, scale=12), nullable=False),
         sa.Column("max_drawdown_pct", sa.Numeric(precision=30, scale=12), nullable=False),
         sa.ForeignKeyConstraint(
-            ["account_id"],
-            ["trading_accounts.id"],
-            name=op.f("fk_ledgers_account_id"),
-            ondelete="CASCADE",
-        ),
-        sa.ForeignKeyConstraint(
             ["bot_id"], ["bots.id"], name=op.f("fk_ledgers_bot_id"), ondelete="CASCADE"
         ),
         sa.ForeignKeyConstraint(
@@ -567,6 +555,7 @@ def upgrade() -> None:
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_bin",
     )
+    op.create_index(op.f("ix_ledgers_account_id"), "ledgers", ["account_id"], unique=False)
     op.create_index(
         op.f("ix_ledgers_bot_id_closed_at"), "ledgers", ["bot_id", "closed_at"], unique=False
     )
@@ -718,17 +707,12 @@ def upgrade() -> None:
         sa.Column("exit_decision_id", sa.String(length=32), nullable=True),
         sa.Column("stop_attempt_count", sa.Integer(), nullable=False),
         sa.Column("exit_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("consecutive_error_count", sa.Integer(), nullable=False),
         sa.Column("retry_at", mysql.DATETIME(fsp=6), nullable=True),
         sa.Column("unprotected_since", mysql.DATETIME(fsp=6), nullable=True),
         sa.Column("account_size", sa.Numeric(precision=30, scale=12), nullable=False),
         sa.Column("account_entry_price", sa.Numeric(precision=30, scale=12), nullable=True),
         sa.Column("fills_missing_since", mysql.DATETIME(fsp=6), nullable=True),
-        sa.ForeignKeyConstraint(
-            ["account_id"],
-            ["trading_accounts.id"],
-            name=op.f("fk_trades_account_id"),
-            ondelete="CASCADE",
-        ),
         sa.ForeignKeyConstraint(
             ["bot_id"], ["bots.id"], name=op.f("fk_trades_bot_id"), ondelete="CASCADE"
         ),
@@ -839,12 +823,6 @@ def upgrade() -> None:
         sa.Column("filled_size", sa.Numeric(precision=30, scale=12), nullable=False),
         sa.Column("reported_size", sa.Numeric(precision=30, scale=12), nullable=False),
         sa.ForeignKeyConstraint(
-            ["account_id"],
-            ["trading_accounts.id"],
-            name=op.f("fk_orders_account_id"),
-            ondelete="CASCADE",
-        ),
-        sa.ForeignKeyConstraint(
             ["bot_id"], ["bots.id"], name=op.f("fk_orders_bot_id"), ondelete="CASCADE"
         ),
         sa.ForeignKeyConstraint(
@@ -888,12 +866,6 @@ def upgrade() -> None:
         sa.Column("size_change", sa.Numeric(precision=30, scale=12), nullable=False),
         sa.Column("at", mysql.DATETIME(fsp=6), nullable=False),
         sa.ForeignKeyConstraint(
-            ["account_id"],
-            ["trading_accounts.id"],
-            name=op.f("fk_fills_account_id"),
-            ondelete="CASCADE",
-        ),
-        sa.ForeignKeyConstraint(
             ["order_id"], ["orders.id"], name=op.f("fk_fills_order_id"), ondelete="CASCADE"
         ),
         sa.ForeignKeyConstraint(
@@ -926,10 +898,10 @@ def downgrade() -> None:
     op.drop_table("session_sockets")
     op.drop_table("bots")
     op.drop_table("user_sessions")
-    op.drop_table("transfers")
     op.drop_table("provider_keys")
     op.drop_table("notifications")
     op.drop_table("exchange_connections")
     op.drop_table("users")
+    op.drop_table("transfers")
     op.drop_table("trading_accounts")
     op.drop_table("sign_in_links")
