@@ -2,15 +2,15 @@
 // Arguments go to the server stack; see `npm run dev -- --help`.
 import { spawn } from 'node:child_process';
 import { existsSync } from 'node:fs';
-import { createRequire } from 'node:module';
 import { fileURLToPath } from 'node:url';
 
-const SERVER_DIRECTORY = fileURLToPath(new URL('../server', import.meta.url));
-const APP_DIRECTORY = fileURLToPath(
-  new URL('../packages/app', import.meta.url)
-);
-const PYTHON = `${SERVER_DIRECTORY}/.venv/bin/python`;
-const EXPO_CLI = createRequire(import.meta.url).resolve('expo/bin/cli');
+const resolvePath = name =>
+  fileURLToPath(new URL(`../${name}`, import.meta.url));
+
+const SERVER_DIRECTORY = resolvePath('server');
+const APP_DIRECTORY = resolvePath('packages/app');
+const PYTHON = resolvePath('server/.venv/bin/python');
+const EXPO = resolvePath('node_modules/.bin/expo');
 const READY_FILE_DESCRIPTOR = 3;
 // Expo then needs no account, downloads nothing and broadcasts nothing on the network.
 const EXPO_DEFAULTS = {
@@ -19,10 +19,15 @@ const EXPO_DEFAULTS = {
   EXPO_UNSTABLE_HEADLESS: '1'
 };
 
-if (!existsSync(PYTHON)) {
-  console.error('server/.venv is missing. Run: poetry -C server install');
-  process.exit(1);
-}
+const requireFile = (path, message) => {
+  if (!existsSync(path)) {
+    console.error(message);
+    process.exit(1);
+  }
+};
+
+requireFile(PYTHON, 'server/.venv is missing. Run: poetry -C server install');
+requireFile(EXPO, 'node_modules is missing. Run: npm ci');
 
 const children = [];
 
@@ -53,7 +58,7 @@ const server = startChild(
 
 // Expo starts second, so that a start-up error of the server is the last line shown.
 server.stdio[READY_FILE_DESCRIPTOR].once('data', () =>
-  startChild(process.execPath, [EXPO_CLI, 'start', 'dev'], {
+  startChild(EXPO, ['start', 'dev'], {
     cwd: APP_DIRECTORY,
     env: { ...EXPO_DEFAULTS, ...process.env },
     stdio: 'inherit'
