@@ -1,0 +1,17 @@
+import { Notification } from '@webviewjs/webview';
+
+import { ICON_PATH } from './paths.js';
+
+// Linux notification servers read the body as markup, and it can quote a bot's name or a model.
+const escapeBody = body =>
+  process.platform === 'linux'
+    ? body
+        .replaceAll('&', '&amp;')
+        .replaceAll('<', '&lt;')
+        .replaceAll('>', '&gt;')
+    : body;
+
+export const showNotification = ({ title, body = '', onClick }) =>
+  new Notification(title, { body: escapeBody(body), icon: ICON_PATH })
+    .on('click', onClick)
+    .on('error', ({ error }) => console.error(error));
