@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useController, useForm } from 'react-hook-form';
+import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { KeyGuide } from './KeyGuide';
@@ -36,7 +36,7 @@ export const AddAiKeyScreen = () => {
     name: 'provider'
   });
   const provider = PROVIDERS[providerField.value];
-  const hasKey = Boolean(form.watch('key'));
+  const hasKey = Boolean(useWatch({ control: form.control, name: 'key' }));
   const leaveScreen = useDiscardGuard(hasKey, 'AiKeys');
 
   const reportResult = ({ status, failure, label }) => {

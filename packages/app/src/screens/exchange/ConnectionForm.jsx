@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useRef } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
@@ -38,7 +38,10 @@ export const ConnectionForm = ({ current, notice, closesOnSave = false }) => {
     }
   });
   const { errors, isDirty } = form.formState;
-  const address = form.watch('accountAddress');
+  const [address, privateKey] = useWatch({
+    control: form.control,
+    name: ['accountAddress', 'apiWalletPrivateKey']
+  });
   const failedChecks =
     save.data?.isSaved === false ? save.data.checks : undefined;
   const leaveScreen = useDiscardGuard(isDirty, 'ExchangeConnection');
@@ -120,7 +123,7 @@ export const ConnectionForm = ({ current, notice, closesOnSave = false }) => {
         hint={t('exchange.privateKeyHint')}
         placeholder="0x…"
         isSecure
-        canPaste={!form.watch('apiWalletPrivateKey')}
+        canPaste={!privateKey}
         returnKeyType="done"
         onSubmitEditing={submitForm}
       />
