@@ -22,11 +22,12 @@ export const getDecisionQueryOptions = decisionId => ({
 export const useDecision = decisionId =>
   useQuery(getDecisionQueryOptions(decisionId));
 
+/** The `usePagedList` options of a bot's timeline. */
+export const getDecisionSource = botId => ({
+  path: `/bots/${botId}/decisions`,
+  meta: { resources: RESOURCES, botId }
+});
+
 /** A paged list of a bot's decisions. `params` are `{filter, collapseHolds, since, until, dryRun}`. */
 export const useDecisionList = (botId, params, { enabled } = {}) =>
-  usePagedList({
-    path: `/bots/${botId}/decisions`,
-    params,
-    enabled,
-    meta: { resources: RESOURCES, botId }
-  });
+  usePagedList({ ...getDecisionSource(botId), params, enabled });

@@ -2,6 +2,8 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { api } from './client';
 
+const NO_ITEMS = [];
+
 /** Puts `page` in front of the older rows of `list`. If they do not overlap, the older rows are dropped. */
 export const mergeFirstPage = (list, page) => {
   if (!list || !page.nextCursor) return page;
@@ -48,7 +50,7 @@ export const usePagedList = ({ path, params, ...options }) => {
   const nextCursor = query.data?.nextCursor;
   return {
     query,
-    items: query.data?.items ?? [],
+    items: query.data?.items ?? NO_ITEMS,
     hasMore: Boolean(nextCursor),
     isLoadingMore: nextPage.isPending,
     loadMoreError: nextPage.error,

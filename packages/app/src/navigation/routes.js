@@ -1,11 +1,14 @@
 import { NotFoundScreen } from './NotFoundScreen';
 import { AddAiKeyScreen } from '../screens/aiKeys/AddAiKeyScreen';
 import { AiKeysScreen } from '../screens/aiKeys/AiKeysScreen';
+import { DryRunScreen } from '../screens/dryRun/DryRunScreen';
 import { EditorScreen } from '../screens/editor/EditorScreen';
 import { VersionsScreen } from '../screens/editor/versions/VersionsScreen';
 import { ExchangeConnectionScreen } from '../screens/exchange/ExchangeConnectionScreen';
 import { ReplaceApiWalletScreen } from '../screens/exchange/ReplaceApiWalletScreen';
 import { DecisionDetailScreen } from '../screens/decision/DecisionDetailScreen';
+import { BotDetailScreen } from '../screens/botDetail/BotDetailScreen';
+import { TradeScreen } from '../screens/trade/TradeScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { SetupScreen } from '../screens/setup/SetupScreen';
 import { SignInScreen } from '../screens/signIn/SignInScreen';
@@ -16,6 +19,13 @@ import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
  * A route named in tabs.js is a tab; the others open on the stack.
  */
 export const ROUTES = [
+  { name: 'Trade', path: '/', component: TradeScreen, access: 'signedIn' },
+  {
+    name: 'BotDetail',
+    path: '/bots/:botId',
+    component: BotDetailScreen,
+    access: 'signedIn'
+  },
   {
     name: 'DecisionDetail',
     path: '/decisions/:decisionId',
@@ -81,6 +91,12 @@ export const ROUTES = [
     name: 'BotVersions',
     path: '/bots/:botId/versions',
     component: VersionsScreen,
+    access: 'signedIn'
+  },
+  {
+    name: 'DryRun',
+    path: '/dry-run',
+    component: DryRunScreen,
     access: 'signedIn'
   },
   { name: 'NotFound', path: '*', component: NotFoundScreen, access: 'public' }

@@ -1,12 +1,10 @@
 export const decision = {
   title: 'Decision',
   version: 'version {{version}}',
-  dryRun: 'dry run',
   dryRunNotice: 'A dry run. Nothing was sent to the exchange.',
   replay: 'Replay with my current draft',
   openVersion: 'Prompt and settings',
   versionValue: 'Version {{version}}',
-  openBot: 'Bot',
   notes: 'Notes',
   titles: {
     pending: 'Deciding',
@@ -180,9 +178,19 @@ export const decision = {
     timeframe: 'Timeframe',
     chart: '{{count}} {{timeframe}} candles of {{symbol}}',
     noCandles: 'No candles arrived for this timeframe.',
-    lastCandle: 'Last candle',
     ohlc: { open: 'Open', high: 'High', low: 'Low', close: 'Close' },
     indicators: 'Indicators',
+    lines: {
+      value: '{{indicator}}',
+      macd: '{{indicator}}',
+      signal: '{{indicator}} signal',
+      histogram: '{{indicator}} histogram',
+      upper: '{{indicator}} upper',
+      middle: '{{indicator}} middle',
+      lower: '{{indicator}} lower',
+      k: '{{indicator}} %K',
+      d: '{{indicator}} %D'
+    },
     previous: 'Before',
     latest: 'Latest',
     equity: 'Equity',

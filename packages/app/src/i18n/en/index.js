@@ -1,12 +1,17 @@
 export { aiKeys } from './aiKeys';
+export { botDetail } from './botDetail';
 export { common } from './common';
 export { decision } from './decision';
 export { discard } from './discard';
+export { dryRun } from './dryRun';
 export { editor } from './editor';
 export { exchange } from './exchange';
+export { modelChoice } from './modelChoice';
+export { risk } from './risk';
 export { settings } from './settings';
 export { setup } from './setup';
 export { signIn } from './signIn';
 export { templates } from './templates';
+export { trade } from './trade';
 export { versions } from './versions';
 export { welcome } from './welcome';

@@ -19,6 +19,7 @@ import {
 } from '../../components';
 import { formatDateTime } from '../../format';
 import { useOpenRoute } from '../../navigation/actions';
+import { useOpenDryRun } from '../dryRun/useOpenDryRun';
 
 const DecisionSkeleton = () => (
   <>
@@ -49,6 +50,7 @@ const getHeaderProps = (decision, t) => {
 export const DecisionDetailScreen = ({ route }) => {
   const { t } = useTranslation();
   const openRoute = useOpenRoute();
+  const openDryRun = useOpenDryRun();
   const { decisionId } = route.params;
   const query = useDecision(decisionId);
   const { botId, botVersion: version, contextSnapshot } = query.data ?? {};
@@ -75,9 +77,7 @@ export const DecisionDetailScreen = ({ route }) => {
             icon="rotate-ccw"
             label={t('decision.replay')}
             className="flex-1"
-            onPress={() =>
-              openRoute('DryRun', { botId, replayDecisionId: decisionId })
-            }
+            onPress={() => openDryRun({ botId, replayDecisionId: decisionId })}
           />
         )
       }

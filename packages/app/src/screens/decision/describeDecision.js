@@ -100,10 +100,11 @@ export const getDecisionTitle = (decision, { isCollapsed = false } = {}) => {
 };
 
 /** "+$61.30": the price gain that the decision's closing fills realized, or null if it closed nothing. */
-export const describeRealizedPnl = ({ orders }) => {
-  const fills = orders
-    .filter(({ role }) => role !== 'entry')
-    .flatMap(order => order.fills);
+export const describeRealizedPnl = ({ event, orders }) => {
+  // A decision also lists the stop that it placed; that stop's fill belongs to a later event.
+  const isClosingOrder = ({ role }) =>
+    event ? role !== 'entry' : role === 'exit';
+  const fills = orders.filter(isClosingOrder).flatMap(order => order.fills);
   if (fills.length === 0) return null;
   return formatSignedUsd(
     fills.reduce((sum, fill) => sum + fill.realizedPnlUsd, 0)

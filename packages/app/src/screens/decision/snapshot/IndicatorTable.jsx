@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { ListCard, Text } from '../../../components';
 import { formatCompact, formatNumber } from '../../../format';
+import { getIndicatorLabel } from '../../editor/form/indicators';
 
 const formatIndicatorValue = value => {
   const magnitude = Math.abs(value);
@@ -10,6 +11,17 @@ const formatIndicatorValue = value => {
   if (magnitude >= 1e4) return formatNumber(value, { maxDecimals: 0 });
   return formatNumber(value, { maxDecimals: magnitude >= 1 ? 2 : 6 });
 };
+
+/** Labels each line, as in "EMA 20" or "MACD 12/26/9 signal". */
+const listLines = (indicators, t) =>
+  indicators.flatMap(({ name, periods, lines }) =>
+    lines.map(line => ({
+      label: t(`decision.snapshot.lines.${line.name}`, {
+        indicator: [getIndicatorLabel(name), periods.join('/')].join(' ').trim()
+      }),
+      values: line.values
+    }))
+  );
 
 const TableRow = ({ label, previous, latest, tone }) => (
   <View accessible className="flex-row items-center gap-2 px-3.5 py-2">
@@ -41,16 +53,14 @@ export const IndicatorTable = ({ indicators }) => {
         previous={t('decision.snapshot.previous')}
         latest={t('decision.snapshot.latest')}
       />
-      {indicators
-        .flatMap(({ lines }) => lines)
-        .map(({ name, values }, index) => (
-          <TableRow
-            key={index}
-            label={name}
-            previous={formatIndicatorValue(values[values.length - 2])}
-            latest={formatIndicatorValue(values[values.length - 1])}
-          />
-        ))}
+      {listLines(indicators, t).map(({ label, values }, index) => (
+        <TableRow
+          key={index}
+          label={label}
+          previous={formatIndicatorValue(values[values.length - 2])}
+          latest={formatIndicatorValue(values[values.length - 1])}
+        />
+      ))}
     </ListCard>
   );
 };

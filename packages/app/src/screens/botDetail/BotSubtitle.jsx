@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+
+import { formatCountdown, formatDuration, useNow } from '../../format';
+import { joinDetails } from '../decision/describeDecision';
+
+// A component of its own, so that only this text renders each second.
+const Countdown = ({ nextTickAt }) => {
+  const { t } = useTranslation();
+  const remainingMs = new Date(nextTickAt).getTime() - useNow(1000);
+  return remainingMs > 0
+    ? t('botDetail.nextDecision', { countdown: formatCountdown(remainingMs) })
+    : t('botDetail.decidingNow');
+};
+
+/** Text for the header: the countdown of a running bot, otherwise its model and frequency. */
+export const BotSubtitle = ({ bot, isDetailed }) => {
+  const { t } = useTranslation();
+  const schedule = joinDetails([
+    bot.model,
+    t('botDetail.frequency', {
+      interval: formatDuration(bot.frequencyMin * 60000)
+    })
+  ]);
+  if (bot.state !== 'running' || !bot.nextTickAt) return schedule;
+
+  return (
+    <>
+      {isDetailed && `${schedule} · `}
+      <Countdown nextTickAt={bot.nextTickAt} />
+    </>
+  );
+};

@@ -1,0 +1,87 @@
+import moment from 'moment';
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import { Badge, Icon, IconCircle, Text, Touchable } from '../../../components';
+import { formatDate, formatTime } from '../../../format';
+import {
+  describeRealizedPnl,
+  getDecisionBadge,
+  getDecisionDescription,
+  getDecisionIcon,
+  getDecisionTitle,
+  joinDetails
+} from '../../decision/describeDecision';
+
+const ROW_CLASSES =
+  'flex-row items-center gap-2.5 px-3.5 py-3 hover:bg-background hover:opacity-100 active:bg-fill active:opacity-100';
+
+const RowTime = ({ at }) => (
+  <Text variant="caption" tone="secondary" className="text-right">
+    {moment().isSame(at, 'day')
+      ? formatTime(at)
+      : `${formatDate(at)}\n${formatTime(at)}`}
+  </Text>
+);
+
+/** One timeline entry. With `isRun` it stands for a run of holds, which `isExpanded` shows as open. */
+export const DecisionRow = memo(function DecisionRow({
+  decision,
+  isRun = false,
+  isExpanded,
+  onPress
+}) {
+  const badge = getDecisionBadge(decision, { showsAccepted: false });
+  const description = getDecisionDescription(decision);
+
+  return (
+    <Touchable
+      aria-expanded={isRun ? isExpanded : undefined}
+      className={ROW_CLASSES}
+      onPress={() => onPress(decision)}
+    >
+      <IconCircle {...getDecisionIcon(decision)} />
+      <View className="flex-1">
+        <View className="flex-row flex-wrap items-center gap-x-1.5">
+          <Text weight="semibold" className="max-w-full shrink">
+            {joinDetails([
+              getDecisionTitle(decision, { isCollapsed: isRun }),
+              describeRealizedPnl(decision)
+            ])}
+          </Text>
+          {badge && <Badge {...badge} />}
+          {isRun && (
+            <Icon
+              name={isExpanded ? 'chevron-up' : 'chevron-down'}
+              size={16}
+              tone="secondary"
+            />
+          )}
+        </View>
+        {Boolean(description) && (
+          <Text variant="small" tone="secondary" numberOfLines={2}>
+            {description}
+          </Text>
+        )}
+      </View>
+      <View className="self-start pt-0.5">
+        <RowTime at={decision.at} />
+      </View>
+    </Touchable>
+  );
+});
+
+/** One hold of an expanded run, indented under it. */
+export const HoldRow = memo(function HoldRow({ decision, onPress }) {
+  return (
+    <Touchable
+      className={`${ROW_CLASSES} min-h-11 pl-14`}
+      onPress={() => onPress(decision)}
+    >
+      <Text variant="small" numberOfLines={2} className="flex-1">
+        {decision.summary || getDecisionTitle(decision)}
+      </Text>
+      <RowTime at={decision.at} />
+    </Touchable>
+  );
+});

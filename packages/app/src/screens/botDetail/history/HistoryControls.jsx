@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { Chip, Tabs } from '../../../components';
+
+const TABS = ['decisions', 'closedTrades'];
+const FILTERS = ['all', 'trades', 'holds', 'trimmed', 'rejected', 'errors'];
+
+export const HistoryControls = ({
+  tab,
+  onChangeTab,
+  filter,
+  onChangeFilter
+}) => {
+  const { t } = useTranslation();
+  return (
+    <View className="gap-2">
+      <Tabs
+        options={TABS.map(value => ({
+          value,
+          label: t(`botDetail.history.${value}`)
+        }))}
+        value={tab}
+        className="max-w-[190px]"
+        onChange={onChangeTab}
+      />
+      {tab === 'decisions' && (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          className="-mb-1"
+        >
+          <View role="radiogroup" className="flex-row gap-1.5 py-1">
+            {FILTERS.map(value => (
+              <Chip
+                key={value}
+                role="radio"
+                label={t(`botDetail.history.filters.${value}`)}
+                isSelected={value === filter}
+                className="px-2.5"
+                onPress={() => onChangeFilter(value)}
+              />
+            ))}
+          </View>
+        </ScrollView>
+      )}
+    </View>
+  );
+};

@@ -1,0 +1,82 @@
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useCopyMutation, useDeleteMutation } from '../../api/botControls';
+import { useConfirm } from '../../components';
+import { useOpenRoute } from '../../navigation/actions';
+import { showToast } from '../../store/toast';
+import { useOpenDryRun } from '../dryRun/useOpenDryRun';
+import { useSingleFlight } from '../trade/controls/useSingleFlight';
+
+const useDuplicateBot = bot => {
+  const { t } = useTranslation();
+  const openRoute = useOpenRoute();
+  const mutation = useCopyMutation(bot.id);
+  // Kept after a failure, so that a retry of a request that did arrive makes no second copy.
+  const [idempotencyKey, setIdempotencyKey] = useState(() => randomUUID());
+
+  return useSingleFlight(async () => {
+    const copy = await mutation.mutateAsync(idempotencyKey);
+    setIdempotencyKey(randomUUID());
+    showToast(t('botDetail.duplicated'));
+    openRoute('BotEditor', { botId: copy.id });
+  });
+};
+
+const useDeleteBot = ({ id, name, state }) => {
+  const { t } = useTranslation();
+  const openRoute = useOpenRoute();
+  const confirm = useConfirm();
+  const mutation = useDeleteMutation(id);
+
+  return useSingleFlight(async () => {
+    if (state === 'running') throw new Error(t('botDetail.delete.running'));
+    const isConfirmed = await confirm({
+      title: t('botDetail.delete.title', { name }),
+      message: t('botDetail.delete.message'),
+      confirmLabel: t('botDetail.delete.confirm')
+    });
+    if (!isConfirmed) return;
+    await mutation.mutateAsync();
+    showToast(t('botDetail.delete.done', { name }));
+    openRoute('Trade');
+  });
+};
+
+/** The options of the bot's menu, by name. */
+export const useBotMenu = bot => {
+  const { t } = useTranslation();
+  const openRoute = useOpenRoute();
+  const openDryRun = useOpenDryRun();
+  const params = { botId: bot.id };
+
+  return {
+    edit: {
+      label: t('botDetail.menu.edit'),
+      icon: 'edit-2',
+      onPress: () => openRoute('BotEditor', params)
+    },
+    dryRun: {
+      label: t('botDetail.menu.dryRun'),
+      icon: 'zap',
+      onPress: () => openDryRun(params)
+    },
+    versions: {
+      label: t('botDetail.menu.versions'),
+      icon: 'clock',
+      onPress: () => openRoute('BotVersions', params)
+    },
+    duplicate: {
+      label: t('botDetail.menu.duplicate'),
+      icon: 'copy',
+      onPress: useDuplicateBot(bot)
+    },
+    delete: {
+      label: t('botDetail.menu.delete'),
+      icon: 'trash-2',
+      isDestructive: true,
+      onPress: useDeleteBot(bot)
+    }
+  };
+};

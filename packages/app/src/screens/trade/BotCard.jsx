@@ -1,0 +1,102 @@
+import { useTranslation } from 'react-i18next';
+import { Pressable, useWindowDimensions, View } from 'react-native';
+
+import { BotStateBadge } from './BotStateBadge';
+import { HostLabel } from './HostLabel';
+import { StartStopButton } from './controls/StartStopButton';
+import { isStartBlocked } from './controls/dailyLoss';
+import {
+  Avatar,
+  Card,
+  SignedAmount,
+  Sparkline,
+  Text,
+  Touchable
+} from '../../components';
+import { formatRelativeTime, useNow } from '../../format';
+import { getDecisionTitle, joinDetails } from '../decision/describeDecision';
+
+// On a narrower screen, or with large text, the name needs the sparkline's room.
+const SPARKLINE_MIN_WIDTH = 350;
+
+const describeActivity = ({ bot, summary, isBlocked, now, t }) => {
+  if (bot.state === 'draft') return t('trade.draftHint');
+  if (isBlocked) return t('trade.haltedHint');
+  if (bot.state !== 'haltedByLimit' && bot.stateReason) return bot.stateReason;
+  if (!summary) return null;
+  const { lastDecision } = summary;
+  if (!lastDecision) return t('trade.noDecision');
+  return joinDetails([
+    getDecisionTitle(lastDecision),
+    formatRelativeTime(lastDecision.at, now)
+  ]);
+};
+
+/** `summary` is the bot's entry in the overview, if that has loaded. */
+export const BotCard = ({ bot, summary, isSelected, onOpen }) => {
+  const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const now = useNow();
+  const isBlocked = isStartBlocked(summary?.dailyLoss, now);
+  const hasSparkline =
+    summary?.sparkline.length > 1 && width / fontScale >= SPARKLINE_MIN_WIDTH;
+
+  // The whole card opens the bot; keyboards and screen readers use the button at its top.
+  return (
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      className="mb-3 web:outline-none"
+      onPress={onOpen}
+    >
+      <Card
+        className={
+          isSelected ? 'gap-2 border-2 border-primary p-[13px]' : 'gap-2'
+        }
+      >
+        <Touchable
+          aria-current={isSelected}
+          className="min-h-11 flex-row items-center gap-2.5 rounded-control"
+          onPress={onOpen}
+        >
+          <Avatar name={bot.name} />
+          <View className="flex-1">
+            <Text weight="semibold" numberOfLines={1}>
+              {bot.name}
+            </Text>
+            <Text variant="small" tone="secondary" numberOfLines={1}>
+              {bot.model ?? t('trade.noModel')}
+            </Text>
+          </View>
+          {hasSparkline && <Sparkline values={summary.sparkline} />}
+          {summary && bot.state !== 'draft' && (
+            <View className="min-w-[68px] items-end">
+              <SignedAmount value={summary.todayPnlUsd} />
+              <Text variant="caption" tone="secondary">
+                {t('trade.today')}
+              </Text>
+            </View>
+          )}
+        </Touchable>
+        <View className="flex-row items-center gap-2">
+          <View className="flex-1 gap-1">
+            <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+              <BotStateBadge state={bot.state} />
+              <HostLabel bot={bot} />
+            </View>
+            <Text variant="caption" tone="secondary" numberOfLines={2}>
+              {describeActivity({ bot, summary, isBlocked, now, t })}
+            </Text>
+          </View>
+          <StartStopButton
+            bot={bot}
+            positionCount={summary?.openPositionCount}
+            isBlocked={isBlocked}
+            stopVariant="secondary"
+            size="medium"
+          />
+        </View>
+      </Card>
+    </Pressable>
+  );
+};

@@ -1,0 +1,16 @@
+import { View } from 'react-native';
+
+import { BotList } from './BotList';
+import { BotDetail } from '../botDetail/BotDetail';
+
+/** The wide layout of both Trade and Bot detail. */
+export const ListAndDetail = ({ botId }) => (
+  <View className="flex-1 flex-row bg-background">
+    <View className="w-[390px] border-r border-border">
+      <BotList selectedBotId={botId} />
+    </View>
+    <View className="flex-1 px-2">
+      {botId && <BotDetail key={botId} botId={botId} />}
+    </View>
+  </View>
+);

@@ -1,0 +1,133 @@
+import { BotDetailScreen } from '../src/screens/botDetail/BotDetailScreen';
+import {
+  buildBotReplies,
+  buildDailyLoss,
+  buildExposure,
+  buildPage,
+  buildPosition,
+  buildStats
+} from '../testing/botDetailFixtures';
+import {
+  createStory,
+  errorReply,
+  pendingReply,
+  pressButton
+} from '../testing/createStory';
+import { buildHold, getMinutesAgo } from '../testing/decisionFixtures';
+
+export default { title: 'Bot detail' };
+
+const createBotStory = (bot, replies, options) =>
+  createStory(BotDetailScreen, {
+    params: { botId: 'bot-1' },
+    preferences: { isNotificationStepSkipped: true },
+    replies: buildBotReplies(bot, replies),
+    ...options
+  });
+
+export const Running = createBotStory();
+
+export const Halted = createBotStory(
+  { state: 'haltedByLimit' },
+  {
+    'GET /bots/bot-1/positions': buildExposure({
+      positions: [],
+      exposureUsd: 0,
+      dailyLoss: buildDailyLoss({ pnlUsd: -281, isReached: true })
+    })
+  }
+);
+
+export const StoppedByErrors = createBotStory(
+  {
+    name: 'Cross-market momentum with a news filter',
+    state: 'error',
+    stateReason: 'Your Anthropic account has no credit left.'
+  },
+  {
+    'GET /bots/bot-1/positions': buildExposure({
+      positions: [
+        buildPosition({ isStopConfirmed: false }),
+        buildPosition(
+          { restingSize: 4.2, isStopConfirmed: false, notionalUsd: 790 },
+          {
+            id: 'trade-4',
+            symbol: 'SOL',
+            side: 'short',
+            status: 'pending',
+            stopPrice: 191.9,
+            liquidationPrice: null
+          }
+        )
+      ]
+    }),
+    'GET /bots/bot-1/ledgers': buildPage([
+      {
+        id: 'ledger-1',
+        address: '0x7a3fc91e',
+        startedAt: getMinutesAgo(90000),
+        closedAt: getMinutesAgo(45000)
+      }
+    ])
+  }
+);
+
+export const Draft = createBotStory(
+  {
+    state: 'draft',
+    model: null,
+    isPublic: false,
+    copiedFromName: 'Quiet Momentum'
+  },
+  {
+    'GET /bots/bot-1/stats': buildStats({ startedAt: null }),
+    'GET /bots/bot-1/positions': buildExposure({
+      positions: [],
+      exposureUsd: 0,
+      dailyLoss: null
+    }),
+    'GET /bots/bot-1/decisions': buildPage([])
+  }
+);
+
+export const ExpandedHolds = createBotStory(
+  {},
+  {
+    'GET /bots/bot-1/decisions': ({ params }) => [
+      200,
+      params.since
+        ? buildPage(
+            [7, 12, 17].map(age =>
+              buildHold({ id: `hold-${age}`, at: getMinutesAgo(age) })
+            ),
+            'cursor'
+          )
+        : buildPage([buildHold({ holdCount: 11 })])
+    ]
+  },
+  { play: pressButton(/Held · 11 times/) }
+);
+
+export const ClosedTrades = createBotStory(
+  {},
+  {},
+  {
+    play: async ({ canvas, userEvent }) =>
+      userEvent.click(await canvas.findByRole('tab', { name: 'Closed trades' }))
+  }
+);
+
+export const Menu = createBotStory(
+  {},
+  {},
+  { play: pressButton('More actions') }
+);
+
+export const Loading = createBotStory({}, { 'GET /bots/bot-1': pendingReply });
+
+export const NotFound = createBotStory(
+  {},
+  { 'GET /bots/bot-1': errorReply(404, 'This bot does not exist.') }
+);
+
+export const Offline = createBotStory({}, {}, { isOffline: true });

@@ -1,0 +1,83 @@
+import { within } from 'storybook/test';
+
+import { DecisionDetailScreen } from '../src/screens/decision/DecisionDetailScreen';
+import {
+  createStory,
+  errorReply,
+  pendingReply,
+  pressButton
+} from '../testing/createStory';
+import {
+  addDetail,
+  buildDecision,
+  buildFailure,
+  buildHold,
+  buildMarket,
+  buildRejection,
+  buildSnapshot,
+  buildTakeProfit
+} from '../testing/decisionFixtures';
+
+export default { title: 'Decision detail' };
+
+const createDecisionStory = (reply, options) =>
+  createStory(DecisionDetailScreen, {
+    params: { decisionId: 'decision-1' },
+    replies: { 'GET /decisions/decision-1': reply },
+    ...options
+  });
+
+const ENTRY = addDetail(buildDecision());
+
+const openSnapshotTab = name => async context => {
+  await pressButton(/What the bot saw/)(context);
+  const { canvasElement, userEvent } = context;
+  await userEvent.click(
+    await within(canvasElement.ownerDocument.body).findByRole('tab', { name })
+  );
+};
+
+export const Trimmed = createDecisionStory(ENTRY);
+export const Rejected = createDecisionStory(addDetail(buildRejection()));
+export const Failure = createDecisionStory(
+  addDetail(buildFailure(), { modelOutput: null })
+);
+export const Hold = createDecisionStory(addDetail(buildHold()));
+export const TakeProfit = createDecisionStory(buildTakeProfit());
+export const SnapshotMarkets = createDecisionStory(ENTRY, {
+  play: openSnapshotTab('Markets')
+});
+export const SnapshotAccount = createDecisionStory(ENTRY, {
+  play: openSnapshotTab('Account')
+});
+export const SnapshotNews = createDecisionStory(ENTRY, {
+  play: openSnapshotTab('News')
+});
+export const SnapshotStale = createDecisionStory(
+  addDetail(buildHold(), {
+    contextSnapshot: buildSnapshot({
+      markets: [
+        buildMarket('SOL', 187.42, {
+          status: 'stale',
+          series: [
+            {
+              timeframe: '1h',
+              status: 'missing',
+              candles: null,
+              indicators: []
+            }
+          ]
+        })
+      ]
+    })
+  }),
+  { play: openSnapshotTab('Markets') }
+);
+export const RawAnswer = createDecisionStory(ENTRY, {
+  play: pressButton('Raw model answer')
+});
+export const Loading = createDecisionStory(pendingReply);
+export const NotFound = createDecisionStory(
+  errorReply(404, 'This decision does not exist.')
+);
+export const Offline = createDecisionStory(ENTRY, { isOffline: true });

@@ -1,0 +1,121 @@
+import { TradeScreen } from '../src/screens/trade/TradeScreen';
+import { newAccountReplies } from '../testing/accountFixtures';
+import {
+  buildBotReplies,
+  buildDailyLoss,
+  buildListedBot,
+  buildOverview,
+  buildPage,
+  buildSummary
+} from '../testing/botDetailFixtures';
+import {
+  createStory,
+  errorReply,
+  pendingReply,
+  pressButton
+} from '../testing/createStory';
+import { buildConnection } from '../testing/credentialFixtures';
+import {
+  buildHold,
+  buildSeries,
+  getMinutesAgo
+} from '../testing/decisionFixtures';
+
+export default { title: 'Trade' };
+
+const BOTS = [
+  buildListedBot(),
+  buildListedBot({ id: 'bot-2', name: 'Funding Fade', model: 'deepseek-chat' }),
+  buildListedBot({
+    id: 'bot-3',
+    name: 'News Breakout',
+    model: 'gpt-5-mini',
+    state: 'haltedByLimit'
+  })
+];
+const SUMMARIES = [
+  buildSummary(),
+  buildSummary({
+    botId: 'bot-2',
+    todayPnlUsd: 12.75,
+    openPositionCount: 0,
+    lastDecision: buildHold({ at: getMinutesAgo(0.7) })
+  }),
+  buildSummary({
+    botId: 'bot-3',
+    todayPnlUsd: -50.4,
+    openPositionCount: 0,
+    sparkline: buildSeries(100, 0, 24),
+    dailyLoss: buildDailyLoss({ isReached: true })
+  })
+];
+
+const createTradeStory = (replies, options) =>
+  createStory(TradeScreen, {
+    tab: 'Trade',
+    preferences: { isNotificationStepSkipped: true },
+    replies: buildBotReplies(
+      {},
+      {
+        'GET /bots': buildPage(BOTS),
+        'GET /overview': buildOverview(SUMMARIES),
+        ...replies
+      }
+    ),
+    ...options
+  });
+
+export const Default = createTradeStory();
+
+export const NeedsAttention = createTradeStory({
+  'GET /exchange-connection': buildConnection({ validDays: 5 }),
+  'GET /bots': buildPage([
+    buildListedBot({
+      name: 'Cross-market momentum with a news filter',
+      model: 'meta-llama/llama-4-maverick-17b-128e-instruct',
+      state: 'error',
+      stateReason: 'Your OpenRouter account has no credit left.'
+    }),
+    buildListedBot({ id: 'bot-2', name: 'Funding Fade', state: 'stopped' }),
+    buildListedBot({
+      id: 'bot-4',
+      name: 'Quiet Momentum',
+      model: null,
+      state: 'draft'
+    })
+  ])
+});
+
+export const Empty = createTradeStory({
+  ...newAccountReplies,
+  'GET /bots': buildPage([]),
+  'GET /overview': { ...buildOverview([]), accountEquityUsd: null }
+});
+
+export const Loading = createTradeStory({
+  'GET /bots': pendingReply,
+  'GET /overview': pendingReply
+});
+
+export const Failed = createTradeStory({
+  'GET /bots': errorReply(500, 'Something went wrong on our side.')
+});
+
+export const Offline = createTradeStory({}, { isOffline: true });
+
+export const StopConfirmation = createTradeStory(
+  {},
+  { play: pressButton('Stop Trend Rider') }
+);
+
+export const StartRefused = createTradeStory(
+  {
+    'GET /bots': buildPage([buildListedBot({ state: 'stopped' })]),
+    'POST /bots/bot-1/start': errorReply(
+      409,
+      'Connect and verify your exchange account',
+      { code: 'exchange_not_connected' }
+    )
+  },
+  { play: pressButton('Start Trend Rider') }
+);
