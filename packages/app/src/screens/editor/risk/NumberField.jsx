@@ -1,0 +1,28 @@
+import { useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { FormTextField } from '../../../components';
+import { NUMBER_FIELDS } from '../form/fields';
+import { setFormValues } from '../form/formValues';
+
+/** One cell of a two-column grid. Its text is checked when the owner leaves it. */
+export const NumberField = ({ name, unit, ...props }) => {
+  const { t } = useTranslation();
+  const form = useFormContext();
+  return (
+    <FormTextField
+      isCompact
+      control={form.control}
+      name={name}
+      label={t(`risk.fields.${name}`)}
+      suffix={t(`risk.units.${unit}`)}
+      inputMode={NUMBER_FIELDS[name].isInteger ? 'numeric' : 'decimal'}
+      enterKeyHint="done"
+      autoComplete="off"
+      className="grow basis-[136px]"
+      onChangeText={text => setFormValues(form, { [name]: text })}
+      onBlur={() => form.trigger(name)}
+      {...props}
+    />
+  );
+};
