@@ -19,6 +19,7 @@ from tickwell.config import Settings
 from tickwell.credentials import routes as credential_routes
 from tickwell.decisions import routes as decision_routes
 from tickwell.errors import register_error_handlers
+from tickwell.exports import routes as export_routes
 from tickwell.extensions import db, limiter, migrate, socketio
 from tickwell.market import routes as market_routes
 from tickwell.results import routes as result_routes
@@ -34,11 +35,13 @@ BLUEPRINTS = [
     decision_routes.blueprint,
     trading_routes.blueprint,
     result_routes.blueprint,
+    export_routes.blueprint,
 ]
 
 MAX_BODY_BYTES = 512 * 1024
 REDIS_POOL_SIZE = 50
-DESKTOP_ORIGIN = "app://localhost"
+# The second is how WebView2, on Windows, presents the first.
+DESKTOP_ORIGINS = ["app://localhost", "http://app.localhost"]
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 
 
@@ -112,7 +115,11 @@ def configure_sockets(app: Flask, settings: Settings) -> None:
 
 def get_allowed_origins(settings: Settings) -> list[str]:
     web_app = urlsplit(settings.web_app_url)
-    return [f"{web_app.scheme}://{web_app.netloc}", DESKTOP_ORIGIN, *settings.extra_allowed_origins]
+    return [
+        f"{web_app.scheme}://{web_app.netloc}",
+        *DESKTOP_ORIGINS,
+        *settings.extra_allowed_origins,
+    ]
 
 
 def add_security_headers(response: Response) -> Response:

@@ -51,6 +51,8 @@ def revoke_user_sessions(user: User) -> None:
 
 
 def revoke_sessions(condition: ColumnElement[bool]) -> None:
+    # The lock blocks the insert of a connecting socket, which would be missed below and stay open.
+    db.session.execute(select(UserSession.id).where(condition).with_for_update())
     socket_ids = db.session.scalars(
         select(SessionSocket.socket_id).join(UserSession).where(condition)
     ).all()

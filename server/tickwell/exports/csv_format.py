@@ -1,0 +1,38 @@
+"""CSV that a spreadsheet opens as data: text never becomes a formula, and numbers stay numbers."""
+
+import csv
+import io
+import re
+from collections.abc import Iterable, Iterator, Sequence
+from datetime import datetime
+from decimal import Decimal
+from typing import Any
+
+# Without it, Excel reads the file in the system's legacy code page.
+BYTE_ORDER_MARK = "\ufeff"
+# Where the list separator is a semicolon, Excel starts a cell after each one, even inside quotes.
+# The last four characters are the full-width forms, which East Asian versions also evaluate.
+FORMULA_START = re.compile('(^|;)(?=[ "]*[-=+@\uff0d\uff1d\uff0b\uff20])')
+LINE_BREAKS_AND_CONTROLS = re.compile(r"[\s\x00-\x1f\x7f\ufeff]+")
+
+
+def format_cell(value: Any) -> Any:
+    if isinstance(value, str):
+        return FORMULA_START.sub(r"\1'", LINE_BREAKS_AND_CONTROLS.sub(" ", value).strip())
+    if isinstance(value, Decimal):
+        return format(value.normalize(), "f")
+    if isinstance(value, datetime):
+        # Excel does not recognize ISO 8601 with a "T" or an offset as a date.
+        return value.strftime("%Y-%m-%d %H:%M:%S")
+    return value
+
+
+def format_rows(rows: Iterable[Sequence[Any]]) -> str:
+    buffer = io.StringIO()
+    csv.writer(buffer).writerows(map(format_cell, row) for row in rows)
+    return buffer.getvalue()
+
+
+def stream_csv(headers: Sequence[str], batches: Iterable[Iterable[Sequence[Any]]]) -> Iterator[str]:
+    yield BYTE_ORDER_MARK + format_rows([headers])
+    yield from map(format_rows, batches)
