@@ -14,7 +14,7 @@ export const getExpiryState = (expiresAt, now) => {
   return remainingDays <= WARNING_DAYS ? 'soon' : null;
 };
 
-export const ExpiryBanner = ({ expiresAt, now }) => {
+export const ExpiryBanner = ({ expiresAt, now, ...bannerProps }) => {
   const { t } = useTranslation();
   const state = getExpiryState(expiresAt, now);
   if (!state) return null;
@@ -27,6 +27,7 @@ export const ExpiryBanner = ({ expiresAt, now }) => {
         time: formatRelativeTime(expiresAt, now)
       })}
       message={t(`exchange.expiry.${state}`)}
+      {...bannerProps}
     />
   );
 };
