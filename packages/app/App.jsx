@@ -1,7 +1,7 @@
 import './global.css';
 
 import * as SplashScreen from 'expo-splash-screen';
-import { useEffect, useState } from 'react';
+import { useEffect, useLayoutEffect, useState } from 'react';
 
 import { AppProviders } from './src/AppProviders';
 import { setApiUrl } from './src/api/client';
@@ -14,8 +14,6 @@ import { useAppFonts } from './src/theme/useAppFonts';
 
 SplashScreen.preventAutoHideAsync();
 
-const queryClient = createQueryClient();
-
 const ConnectedApp = () => {
   useServerConnection();
   useEffect(() => SplashScreen.hide(), []);
@@ -25,16 +23,19 @@ const ConnectedApp = () => {
 /** @param {{services: import('./src/services').Services}} props */
 export const App = ({ services }) => {
   const areFontsReady = useAppFonts();
+  const [queryClient] = useState(createQueryClient);
   const [isRestored, setIsRestored] = useState(false);
 
+  // A layout effect runs before any query starts, also after a Fast Refresh.
+  useLayoutEffect(() => setApiUrl(services.apiUrl), [services]);
+
   useEffect(() => {
-    setApiUrl(services.apiUrl);
     // Unreadable storage leaves the defaults: signed out, system theme.
     Promise.allSettled([
       restoreSession(),
       usePreferences.persist.rehydrate()
     ]).then(() => setIsRestored(true));
-  }, [services]);
+  }, []);
 
   if (!areFontsReady || !isRestored) return null;
 

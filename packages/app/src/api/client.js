@@ -1,10 +1,10 @@
-import axios, { isCancel } from 'axios';
+import { create, isCancel } from 'axios';
 
 import { ApiError } from './ApiError';
 import { useNetwork } from '../store/network';
 import { endSession, useSession } from '../store/session';
 
-export const apiClient = axios.create({ timeout: 30000 });
+export const apiClient = create({ timeout: 30000 });
 
 export const setApiUrl = apiUrl => {
   if (!apiUrl)

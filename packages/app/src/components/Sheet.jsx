@@ -1,30 +1,18 @@
-import BottomSheet, {
-  BottomSheetScrollView,
-  BottomSheetTextInput
-} from '@gorhom/bottom-sheet';
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useTranslation } from 'react-i18next';
-import {
-  Modal,
-  Platform,
-  Pressable,
-  TextInput,
-  useWindowDimensions,
-  View
-} from 'react-native';
+import { Modal, Pressable, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
-import { InputComponentContext } from './TextInput';
+import { InSheetContext } from './TextInput';
 import { ToastHost } from './Toast';
 import { useTheme } from '../theme/useTheme';
 
 const MAX_WIDTH = 560;
 const TOP_GAP = 24;
 const TALL_SNAP_POINTS = ['100%'];
-// BottomSheetTextInput calls a focus API that react-native-web lacks.
-const SheetInput = Platform.OS === 'web' ? TextInput : BottomSheetTextInput;
 
 /**
  * A bottom sheet as high as its content, or at full height with `isTall` (for a searchable list).
@@ -81,7 +69,7 @@ export const Sheet = ({
           }}
           onClose={onClose}
         >
-          <InputComponentContext value={SheetInput}>
+          <InSheetContext value>
             <BottomSheetScrollView
               stickyHeaderIndices={[0]}
               keyboardShouldPersistTaps="handled"
@@ -115,7 +103,7 @@ export const Sheet = ({
                 {children}
               </View>
             </BottomSheetScrollView>
-          </InputComponentContext>
+          </InSheetContext>
         </BottomSheet>
         <ToastHost />
       </GestureHandlerRootView>

@@ -1,15 +1,19 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { createContext, useContext } from 'react';
-import { TextInput as NativeTextInput } from 'react-native';
+import { TextInput as NativeTextInput, Platform } from 'react-native';
 
 import tokens from '../theme/tokens.json';
 import { useTheme } from '../theme/useTheme';
 
-/** A Sheet supplies its own input component, which keeps it above the keyboard. */
-export const InputComponentContext = createContext(NativeTextInput);
+export const InSheetContext = createContext(false);
+
+// BottomSheetTextInput lifts its sheet above the keyboard, with a focus API that react-native-web lacks.
+const SheetTextInput =
+  Platform.OS === 'web' ? NativeTextInput : BottomSheetTextInput;
 
 /** A themed input without a frame. */
 export const TextInput = ({ weight = 'normal', style, ...props }) => {
-  const Input = useContext(InputComponentContext);
+  const Input = useContext(InSheetContext) ? SheetTextInput : NativeTextInput;
   const { scheme, colors } = useTheme();
   const themeStyle = {
     color: colors.foreground,

@@ -2,10 +2,10 @@ import { act, render, screen } from '@testing-library/react-native';
 
 import { AppNavigator, navigationRef } from './AppNavigator';
 import { createOpenAction } from './actions';
-import { useSession } from '../store/session';
-import { usePreferences } from '../store/preferences';
-import { AppProviders } from '../AppProviders';
 import { createHarness } from '../../testing/harness';
+import { AppProviders } from '../AppProviders';
+import { usePreferences } from '../store/preferences';
+import { useSession } from '../store/session';
 
 jest.mock('expo-linking', () => ({ createURL: () => 'tickwell://' }));
 jest.mock('./routes', () => {

@@ -9,7 +9,7 @@ export const settings = {
   trading: {
     title: 'Trading',
     setup: 'Setup checklist',
-    exchange: 'Exchange account',
+    exchange: 'Exchange',
     aiKeys: 'AI keys',
     statuses: { missing: 'Not set up', ok: 'Works', error: 'Check' }
   },

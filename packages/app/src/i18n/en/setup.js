@@ -23,7 +23,7 @@ export const setup = {
     error: 'The connection is not verified.',
     actions: {
       missing: 'Connect your exchange',
-      error: 'Fix your exchange connection'
+      error: 'Fix the connection'
     }
   },
   aiKey: {
