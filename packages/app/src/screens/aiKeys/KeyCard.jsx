@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { getDisplayStatus, STATUS_TONES } from './keyStatus';
 import { PROVIDERS } from './providers';
 import { useDeleteKey } from './useDeleteKey';
 import { useTestProviderKey } from '../../api/providerKeys';
@@ -16,19 +17,6 @@ import {
 } from '../../components';
 import { formatRelativeTime } from '../../format';
 import { showErrorToast, showToast } from '../../store/toast';
-
-const STATUS_TONES = {
-  ok: 'gain',
-  untested: 'secondary',
-  invalid: 'loss',
-  noCredit: 'warning',
-  failed: 'warning'
-};
-
-const getDisplayStatus = ({ status, failure }) => {
-  if (status === 'invalid' || !failure) return status;
-  return failure.reason === 'no_credit' ? 'noCredit' : 'failed';
-};
 
 export const KeyCard = ({ providerKey, now }) => {
   const { t } = useTranslation();
