@@ -12,11 +12,11 @@ const APP_DIRECTORY = resolvePath('packages/app');
 const PYTHON = resolvePath('server/.venv/bin/python');
 const EXPO = resolvePath('node_modules/.bin/expo');
 const READY_FILE_DESCRIPTOR = 3;
-// Expo then needs no account, downloads nothing and broadcasts nothing on the network.
+// Offline, Expo needs no account. Headless, it shows no QR code and downloads no debugger.
 const EXPO_DEFAULTS = {
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
-  EXPO_UNSTABLE_HEADLESS: '1'
+  EXPO_UNSTABLE_HEADLESS: process.stdout.isTTY ? '0' : '1'
 };
 
 const requireFile = (path, message) => {
