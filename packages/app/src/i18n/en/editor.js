@@ -109,7 +109,7 @@ export const editor = {
   },
   conflict: {
     title: 'Edited in two places',
-    subtitle: 'Everything else was merged. Choose what to keep here.',
+    subtitle: 'The rest was merged. Choose what to keep.',
     here: 'In this draft',
     typedElsewhere: 'Typed on another device',
     savedElsewhere: 'Saved on another device',
@@ -195,9 +195,7 @@ export const editor = {
     unknown: 'Unknown',
     noModel: 'Choose a model to see what it costs.',
     exampleBalance: 'This uses an example balance of {{balance}}.',
-    fixFirst: '{{label}} needs a fix first.',
-    copy: 'Copy',
-    copied: 'Copied'
+    fixFirst: '{{label}} needs a fix first.'
   },
   context: {
     useNews: 'Recent headlines on your markets',
@@ -231,6 +229,7 @@ export const editor = {
     stochastic: 'Stochastic',
     obv: 'OBV'
   },
+  shortIndicators: { bollinger: 'Bollinger' },
   periods: {
     help: 'In closed candles of each timeframe, from {{min}} to {{max}}.',
     reset: 'Reset',

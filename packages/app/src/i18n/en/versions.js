@@ -1,7 +1,6 @@
 export const versions = {
   title: 'Versions',
-  intro:
-    'Every Save is a version. Results are those of the trades that it opened.',
+  intro: 'Every Save is a version, with its own results.',
   version: 'Version {{version}}',
   current: 'Current',
   first: 'First version',

@@ -2,9 +2,11 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, View } from 'react-native';
+import { View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { EditorBody } from './EditorBody';
 import { EditorContext } from './EditorContext';
 import { EditorNotices } from './EditorNotices';
 import { EditorTabs } from './EditorTabs';
@@ -13,30 +15,22 @@ import { DraftStatus } from './draft/DraftStatus';
 import { useConflictSheet } from './draft/useConflictSheet';
 import { useCreatedBot } from './draft/useCreatedBot';
 import { useDraftForm } from './draft/useDraftForm';
-import { dryRunSchema } from './form/botSchema';
-import { PromptTab } from './prompt/PromptTab';
-import { TAB_COMPONENTS } from './tabComponents';
 import { useEditorTab } from './useEditorTab';
 import { useKeyboardVisible } from './useKeyboardVisible';
 import { useSaveBot } from './useSaveBot';
-import { Button, Screen } from '../../components';
-import { useOpenRoute } from '../../navigation/actions';
+import { useStartDryRun } from './useStartDryRun';
+import { Button, Screen, useIsWide } from '../../components';
 import { showToast } from '../../store/toast';
+import { DryRunPanel } from '../dryRun/DryRunPanel';
 
-export const Editor = ({
-  botId,
-  initialTab,
-  store,
-  syncError,
-  hasSynchronized
-}) => {
+export const Editor = ({ botId, store, syncError, hasSynchronized }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const openRoute = useOpenRoute();
+  const isWide = useIsWide();
   const form = useDraftForm(store);
   const savedBot = useStore(store, state => state.remote.bot);
   const name = useStore(store, state => state.values.name.trim());
-  const { tab, selectTab, showInvalidField } = useEditorTab(form, initialTab);
+  const { tab, selectTab, showInvalidField } = useEditorTab(form);
   const conflictSheet = useConflictSheet(store);
 
   // With the keyboard open, the prompt gets the room of the tabs and the action bar.
@@ -63,16 +57,12 @@ export const Editor = ({
     }
   });
 
-  const startDryRun = params => {
-    const [issue] =
-      dryRunSchema.safeParse(form.getValues()).error?.issues ?? [];
-    if (!issue)
-      return openRoute('DryRun', { botId, source: 'draft', ...params });
-    form.trigger(issue.path[0]);
-    showInvalidField(issue.path[0], issue.message);
-  };
+  const { startDryRun, panelRequest } = useStartDryRun({
+    botId,
+    form,
+    onInvalid: showInvalidField
+  });
 
-  const SelectedTab = TAB_COMPONENTS[tab];
   const actions = (
     <>
       <Button
@@ -94,49 +84,37 @@ export const Editor = ({
   return (
     <FormProvider {...form}>
       <EditorContext value={{ botId, savedBot, startDryRun }}>
-        <Screen
-          title={name || t(savedBot ? 'editor.editBot' : 'editor.newBot')}
-          right={
-            <DraftStatus
-              {...{ store, syncError }}
-              onShowConflicts={conflictSheet.open}
-            />
-          }
-          header={
-            !isWriting && (
-              <EditorTabs
-                tab={tab}
-                onChange={nextTab => {
-                  Keyboard.dismiss();
-                  selectTab(nextTab);
-                }}
+        <View className="flex-1 flex-row bg-background">
+          <Screen
+            title={name || t(savedBot ? 'editor.editBot' : 'editor.newBot')}
+            right={
+              <DraftStatus
+                {...{ store, syncError }}
+                onShowConflicts={conflictSheet.open}
               />
-            )
-          }
-          footer={!isWriting && actions}
-          isScrollable={false}
-          showsNetworkBanner={!isWriting}
-        >
-          {/* Prompt stays mounted, to keep its undo history, cursor and scroll position. */}
-          <View style={{ flex: 1, display: SelectedTab ? 'none' : 'flex' }}>
-            <PromptTab
-              isSelected={tab === 'prompt'}
-              isWriting={isWriting}
-              onFocusChange={setIsPromptFocused}
+            }
+            header={!isWriting && <EditorTabs tab={tab} onChange={selectTab} />}
+            footer={!isWriting && actions}
+            isScrollable={false}
+            showsNetworkBanner={!isWriting}
+          >
+            <EditorBody
+              {...{ tab, isWriting }}
+              onPromptFocusChange={setIsPromptFocused}
             />
-          </View>
-          {SelectedTab && (
-            <ScrollView
-              key={tab}
-              keyboardShouldPersistTaps="handled"
-              className="-mx-4 -mb-4"
-              contentContainerClassName="gap-3 px-4 pb-4"
+            {!isWriting && <EditorNotices {...{ store, syncError }} />}
+          </Screen>
+          {isWide && (
+            <SafeAreaView
+              edges={['top', 'right', 'bottom']}
+              style={{ width: '45%' }}
             >
-              <SelectedTab botId={savedBot?.id} />
-            </ScrollView>
+              <View className="flex-1 border-l border-border px-4 pb-3 pt-7">
+                <DryRunPanel botId={botId} request={panelRequest} />
+              </View>
+            </SafeAreaView>
           )}
-          {!isWriting && <EditorNotices {...{ store, syncError }} />}
-        </Screen>
+        </View>
         <ConflictSheet
           store={store}
           isOpen={conflictSheet.isOpen}

@@ -14,14 +14,13 @@ const EditorSkeleton = () => (
   </SkeletonGroup>
 );
 
-/** The routes NewBot and BotEditor. The optional parameter `tab` selects the first tab shown. */
+/** The routes NewBot and BotEditor. The optional parameter `tab` is the selected tab. */
 export const EditorScreen = ({ route }) => {
   const { t } = useTranslation();
-  const { botId = NEW_BOT_ID, tab } = route.params ?? {};
+  const { botId = NEW_BOT_ID } = route.params ?? {};
   const { loadingQuery, ...draft } = useDraft(botId);
 
-  if (draft.store)
-    return <Editor key={botId} botId={botId} initialTab={tab} {...draft} />;
+  if (draft.store) return <Editor key={botId} botId={botId} {...draft} />;
   return (
     <Screen
       title={t(botId === NEW_BOT_ID ? 'editor.newBot' : 'editor.editBot')}

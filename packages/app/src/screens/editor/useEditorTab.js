@@ -1,4 +1,6 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { FIELDS_BY_TAB, getFieldTab, NUMBER_FIELDS } from './form/fields';
 import { showErrorToast } from '../../store/toast';
@@ -6,26 +8,33 @@ import { showErrorToast } from '../../store/toast';
 const isTextField = name =>
   name in NUMBER_FIELDS || FIELDS_BY_TAB.prompt.includes(name);
 
-/** The selected tab, and `showInvalidField(name, message)`, which goes to a field on any tab. */
-export const useEditorTab = (form, initialTab) => {
-  const [selection, setSelection] = useState({
-    tab: Object.keys(FIELDS_BY_TAB).includes(initialTab) ? initialTab : 'prompt'
-  });
+/** The tab in the route parameter `tab`. `showInvalidField(name, message)` goes to a field on any tab. */
+export const useEditorTab = form => {
+  const navigation = useNavigation();
+  const { params } = useRoute();
+  const tab = Object.keys(FIELDS_BY_TAB).includes(params?.tab)
+    ? params.tab
+    : 'prompt';
+  const [focusRequest, setFocusRequest] = useState(null);
 
   // The field exists only once its tab has rendered.
   useEffect(() => {
-    if (selection.focusedField) form.setFocus(selection.focusedField);
-  }, [form, selection]);
+    if (focusRequest && getFieldTab(focusRequest.name) === tab)
+      form.setFocus(focusRequest.name);
+  }, [form, focusRequest, tab]);
+
+  const selectTab = nextTab => {
+    Keyboard.dismiss();
+    setFocusRequest(null);
+    navigation.setParams({ tab: nextTab });
+  };
 
   const showInvalidField = (name, message) => {
-    setSelection({ tab: getFieldTab(name), focusedField: name });
+    navigation.setParams({ tab: getFieldTab(name) });
     // Only a text field scrolls into view on focus.
-    if (!isTextField(name)) showErrorToast(new Error(message));
+    if (isTextField(name)) setFocusRequest({ name });
+    else showErrorToast(new Error(message));
   };
 
-  return {
-    tab: selection.tab,
-    selectTab: tab => setSelection({ tab }),
-    showInvalidField
-  };
+  return { tab, selectTab, showInvalidField };
 };

@@ -20,6 +20,11 @@ export const stopsRunningBot = state =>
 const publishesBot = ({ remote, values }) =>
   values.isPublic && !remote.bot?.isPublic;
 
+// A draft that the server cannot store may still normalize to valid settings.
+const ignoreRefusedDraft = error => {
+  if (error.status !== 422) throw error;
+};
+
 /** Returns `saveBot()`. It ends in one of the three callbacks, a toast or a declined confirmation. */
 export const useSaveBot = ({
   botId,
@@ -103,7 +108,7 @@ export const useSaveBot = ({
     try {
       await form.handleSubmit(async () => {
         // Save includes what was typed on another device, so it validates again after the merge.
-        await synchronizeDraft(store, botId);
+        await synchronizeDraft(store, botId).catch(ignoreRefusedDraft);
         if (hasConflicts()) return onConflict();
         await form.handleSubmit(submitSettings, reportErrors)();
       }, reportErrors)();

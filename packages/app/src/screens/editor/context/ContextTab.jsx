@@ -30,7 +30,9 @@ export const ContextTab = () => {
       <ChoiceChips
         name="indicators"
         choices={INDICATOR_NAMES}
-        getLabel={name => t(`editor.indicators.${name}`)}
+        getLabel={name =>
+          t([`editor.shortIndicators.${name}`, `editor.indicators.${name}`])
+        }
       />
       <IndicatorPeriods />
       <ListCard>

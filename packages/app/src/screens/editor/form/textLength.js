@@ -1,5 +1,5 @@
 // The characters that the server removes: lone surrogates, and controls other than tab and line breaks.
-// eslint-disable-next-line no-control-regex
+
 const UNSTORABLE_CHARACTERS = /[\ud800-\udfff\x00-\x08\x0b\x0c\x0e-\x1f\x7f]/gu;
 const SURROGATE_PAIRS = /[\ud800-\udbff][\udc00-\udfff]/g;
 

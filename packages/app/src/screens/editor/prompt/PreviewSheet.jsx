@@ -1,28 +1,14 @@
-import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 
 import { usePreview } from '../../../api/preview';
-import {
-  Banner,
-  Button,
-  Card,
-  QueryState,
-  Sheet,
-  Skeleton,
-  Stat,
-  Text
-} from '../../../components';
+import { Banner, QueryState, Sheet, Skeleton, Stat } from '../../../components';
 import { formatNumber, formatUsd } from '../../../format';
-import { showErrorToast, showToast } from '../../../store/toast';
+import { VerbatimText } from '../../decision/VerbatimText';
 import { useEditor } from '../EditorContext';
 import { previewSchema } from '../form/botSchema';
-
-const MONOSPACE_STYLE = {
-  fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' })
-};
 
 const PreviewContent = ({ preview, hasModel }) => {
   const { t } = useTranslation();
@@ -30,11 +16,6 @@ const PreviewContent = ({ preview, hasModel }) => {
     cost === null
       ? t('editor.preview.unknown')
       : formatUsd(cost, { decimals: cost < 0.1 ? 4 : 2 });
-  const copyInput = () =>
-    setStringAsync(preview.modelInput).then(
-      () => showToast(t('editor.preview.copied')),
-      showErrorToast
-    );
 
   return (
     <>
@@ -65,24 +46,7 @@ const PreviewContent = ({ preview, hasModel }) => {
           })}
         />
       )}
-      <Card className="pt-1.5">
-        <Button
-          variant="link"
-          size="small"
-          icon="copy"
-          label={t('editor.preview.copy')}
-          className="self-end"
-          onPress={copyInput}
-        />
-        <Text
-          selectable
-          variant="caption"
-          className="leading-[18px]"
-          style={MONOSPACE_STYLE}
-        >
-          {preview.modelInput}
-        </Text>
-      </Card>
+      <VerbatimText text={preview.modelInput} />
     </>
   );
 };

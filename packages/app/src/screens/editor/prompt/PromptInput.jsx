@@ -45,7 +45,7 @@ export const PromptInput = ({ isWriting, tokenEstimate, onFocusChange }) => {
     field: { ref, value, onChange },
     fieldState: { error }
   } = useController({ name: 'prompt' });
-  const { undoEdit, redoEdit } = usePromptHistory(value, onChange);
+  const { undoEdit, redoEdit } = usePromptHistory(onChange);
   const [isFocused, setIsFocused] = useState(false);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const cursorIndex = useRef(undefined);

@@ -21,9 +21,9 @@ import {
   formatSignedUsd,
   formatUsd
 } from '../../../format';
-import { useOpenRoute } from '../../../navigation/actions';
 import { showToast } from '../../../store/toast';
 import { getSignTone } from '../../../theme/classes';
+import { useOpenDryRun } from '../../dryRun/useOpenDryRun';
 import { getEditedFields } from '../draft/draftState';
 import { editDraft, useDraft } from '../draft/useDraft';
 import { toFormValues } from '../form/formValues';
@@ -88,7 +88,7 @@ const ChangesFromDraft = ({ store, version }) => {
 const VersionActions = ({ botId, version, store }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const openRoute = useOpenRoute();
+  const openDryRun = useOpenDryRun();
   const showMenu = useActionMenu();
 
   const restoreValues = values => {
@@ -132,13 +132,7 @@ const VersionActions = ({ botId, version, store }) => {
         label={t('versions.compare')}
         aria-label={t('versions.compareLabel')}
         className="flex-1 px-2"
-        onPress={() =>
-          openRoute('DryRun', {
-            botId,
-            source: 'draft',
-            compareVersion: version.version
-          })
-        }
+        onPress={() => openDryRun({ botId, compareVersion: version.version })}
       />
       <Button
         icon="rotate-ccw"
