@@ -1,6 +1,7 @@
 export { aiKeys } from './aiKeys';
 export { botDetail } from './botDetail';
 export { common } from './common';
+export { csvExport } from './csvExport';
 export { decision } from './decision';
 export { discard } from './discard';
 export { dryRun } from './dryRun';
