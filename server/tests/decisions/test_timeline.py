@@ -131,3 +131,16 @@ def test_event_has_a_detail_without_a_snapshot(add_entries, get_page, client):
     detail = client.get(f"/decisions/{get_page()['items'][0]['id']}").json
 
     assert (detail["event"], detail["symbol"], detail["modelInput"]) == ("stopHit", "BTC", None)
+
+
+def test_since_and_until_select_one_run_of_holds(add_entries, get_page):
+    add_entries("earlier", "accepted", "first", "second", "accepted", "later")
+    run = get_page(collapseHolds=True)["items"][2]
+
+    page = get_page(filter="holds", since=run["holdingSince"], until=run["at"])
+
+    assert list_summaries(page) == ["second", "first"]
+
+
+def test_since_outside_the_supported_range_is_refused(get_page):
+    assert "since" in get_page(since="0001-01-01T00:00:00+05:00")["fields"]

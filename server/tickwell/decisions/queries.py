@@ -1,5 +1,6 @@
 """Reads of the timeline. Each filter has an index that also gives the order."""
 
+from datetime import datetime
 from enum import StrEnum
 from typing import Any
 
@@ -49,6 +50,8 @@ def list_decisions(
     decision_filter: DecisionFilter | None = None,
     collapse_holds: bool = False,
     dry_run: bool = False,
+    since: datetime | None = None,
+    until: datetime | None = None,
 ) -> Page:
     """Return a page of the timeline. A filtered list is never collapsed."""
     if decision_filter is not None:
@@ -57,6 +60,10 @@ def list_decisions(
         query = select_timeline(bot_id, dry_run, is_collapsed=False)
     else:
         query = select_timeline(bot_id, dry_run)
+    if since is not None:
+        query = query.where(Decision.at >= since)
+    if until is not None:
+        query = query.where(Decision.at <= until)
     return fetch_page(query, Decision.at, cursor, limit)
 
 

@@ -1,6 +1,7 @@
 """The owner's view of the timeline. Public routes need their own allowlists."""
 
 from collections.abc import Iterable
+from datetime import UTC, datetime
 from typing import Any
 
 from marshmallow import fields, validate
@@ -12,13 +13,15 @@ from tickwell.decisions.queries import DecisionFilter
 from tickwell.ledger.models import OrderStatus
 from tickwell.ledger.schemas import OrderSchema
 from tickwell.market.context_schema import ContextSnapshotSchema
-from tickwell.paging import PageQuerySchema
+from tickwell.paging import EPOCH, PageQuerySchema
 from tickwell.providers import FailureReason
 from tickwell.risk.checks import CheckName, CheckResult
 from tickwell.risk.decision_format import ActionType
 from tickwell.risk.validation import Validation
 
 ACTION_OUTCOMES = ("done", "skipped", "rejected", "unknown", "failed")
+# Converting a time near year 1 or 9999 to UTC would overflow.
+TIME_RANGE = validate.Range(EPOCH, datetime(9000, 1, 1, tzinfo=UTC))
 NULLABLE: dict[str, Any] = {"required": True, "allow_none": True, "dump_default": None}
 
 
@@ -153,3 +156,9 @@ class DecisionQuerySchema(PageQuerySchema):
         **describe("List only the newest hold of each run. Ignored together with `filter`."),
     )
     dry_run = fields.Boolean(load_default=False, **describe("List the dry runs instead."))
+    since = fields.AwareDateTime(
+        load_default=None, validate=TIME_RANGE, **describe("The earliest `at`, inclusive.")
+    )
+    until = fields.AwareDateTime(
+        load_default=None, validate=TIME_RANGE, **describe("The latest `at`, inclusive.")
+    )
