@@ -2,7 +2,7 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { api } from './client';
 import { usePreferences } from '../store/preferences';
-import { endSession, startSession } from '../store/session';
+import { endSession, startSession, useSession } from '../store/session';
 
 const ME_KEY = ['me'];
 
@@ -39,14 +39,22 @@ export const signIn = async token => {
   return { isNewUser, needsRiskAcceptance: user?.riskAcceptedAt === null };
 };
 
+const revokeSession = token =>
+  api.delete('/auth/session', {
+    isAnonymous: true,
+    headers: { Authorization: `Bearer ${token}` }
+  });
+
 const signOut = async ({ isEverywhere }) => {
+  const { token } = useSession.getState();
   if (isEverywhere) await api.delete('/auth/sessions');
-  // This device forgets its token even when the server is out of reach.
-  else await api.delete('/auth/session', { timeout: 5000 }).catch(() => {});
 
   // The next person on this device accepts the risk warning for their own account.
   usePreferences.setState({ isRiskAccepted: false, routeAfterSignIn: null });
   await endSession();
+
+  // Not awaited: this device is signed out even when the server is out of reach.
+  if (!isEverywhere) revokeSession(token).catch(() => {});
 };
 
 export const useSignOut = options =>

@@ -17,7 +17,7 @@ export const setup = {
     action: 'Read it'
   },
   exchange: {
-    title: 'Exchange account',
+    title: 'Exchange',
     missing: 'Connect it with a trade-only API wallet.',
     ok: '{{equity}} in equity.',
     error: 'The connection is not verified.',
