@@ -24,7 +24,7 @@ export const modelChoice = {
   noPrice: 'no price listed',
   latency: 'Answers in about {{seconds}} s',
   notTried: 'Not tried yet',
-  unlisted: 'Not in this key’s list. Check it with a dry run.',
+  unlisted: 'No details available. Check it with a dry run.',
   listFailed: 'The model list did not load.',
   typeInstead: 'You can still type a model’s name above.',
   noMatch:

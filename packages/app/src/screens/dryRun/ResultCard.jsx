@@ -37,25 +37,22 @@ const listOutcomeLines = (decision, t) => {
 
 const Outcome = ({ decision }) => {
   const { t } = useTranslation();
-  if (decision.failureMessage)
-    return (
-      <Banner
-        tone="loss"
-        title={decision.failureMessage}
-        message={decision.nextStep}
-      />
-    );
-  const limitNotes = decision.checks.map(({ note }) => note).filter(Boolean);
+  const { failureMessage, nextStep, checks, summary } = decision;
+  const limitNotes = checks.map(({ note }) => note).filter(Boolean);
 
   return (
     <>
-      <View className="gap-1 rounded-control bg-fill px-3 py-2.5">
-        {listOutcomeLines(decision, t).map((line, index) => (
-          <Text key={index} variant="small" weight="semibold">
-            {line}
-          </Text>
-        ))}
-      </View>
+      {failureMessage ? (
+        <Banner tone="loss" title={failureMessage} />
+      ) : (
+        <View className="gap-1 rounded-control bg-fill px-3 py-2.5">
+          {listOutcomeLines(decision, t).map((line, index) => (
+            <Text key={index} variant="small" weight="semibold">
+              {line}
+            </Text>
+          ))}
+        </View>
+      )}
       <View className="flex-row items-center gap-2">
         <Text
           variant="small"
@@ -63,7 +60,7 @@ const Outcome = ({ decision }) => {
           numberOfLines={4}
           className="flex-1"
         >
-          {limitNotes.join(' ') || decision.summary}
+          {nextStep || limitNotes.join(' ') || summary}
         </Text>
         <Icon name="chevron-right" tone="secondary" />
       </View>

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { getDisplayStatus, STATUS_TONES } from './keyStatus';
+import { getDisplayStatus, STATUS_TONES } from '../../aiKeys/keyStatus';
 import { Badge, Select } from '../../../components';
 import { PROVIDERS } from '../../aiKeys/providers';
 

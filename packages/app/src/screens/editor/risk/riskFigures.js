@@ -1,8 +1,8 @@
 // These formulas mirror the server's `risk/entries.py`, for a market order at the mark price.
-import { MIN_ORDER_USD } from '../form/fields';
+import { MIN_ORDER_USD, NUMBER_FIELDS } from '../form/fields';
 
 /**
- * @typedef {{equityUsd: number, takerFeeRate: number}} Account
+ * @typedef {{equityUsd: number, takerFeeRate: number, dayStartEquityUsd?: number | null}} Account
  * @typedef {import('../../../api/schema').components['schemas']['Market']} Market
  */
 
@@ -114,7 +114,10 @@ export const computeRiskFigures = (limits, account, markets) => {
     largestOrderUsd: orderUsd,
     stopLossUsd:
       orderUsd * (limits.stopLossPct / 100 + 2 * account.takerFeeRate),
-    dailyHaltUsd: (account.equityUsd * limits.maxDailyLossPct) / 100
+    dailyHaltUsd:
+      ((account.dayStartEquityUsd ?? account.equityUsd) *
+        limits.maxDailyLossPct) /
+      100
   };
 };
 
@@ -126,5 +129,6 @@ export const convertSizingValue = (
   const usdPerPercent = (equityUsd * maxLeverage) / 100;
   if (sizingMode === 'pctEquity')
     return Math.round(sizingValue * usdPerPercent);
-  return Math.min(Number((sizingValue / usdPerPercent).toFixed(2)), 100);
+  const percent = Number((sizingValue / usdPerPercent).toFixed(2));
+  return Math.min(Math.max(percent, NUMBER_FIELDS.sizingValue.min), 100);
 };

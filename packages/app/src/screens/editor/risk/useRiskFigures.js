@@ -1,6 +1,8 @@
 import { computeRiskFigures } from './riskFigures';
 import { useExchangeConnection } from '../../../api/exchangeConnection';
 import { useMarkets } from '../../../api/markets';
+import { useOverview } from '../../../api/results';
+import { useEditor } from '../EditorContext';
 import { NUMBER_FIELDS } from '../form/fields';
 import { parseNumberField } from '../form/formValues';
 
@@ -33,17 +35,36 @@ const parseLimits = values => {
   return isValid ? { ...values, ...Object.fromEntries(entries) } : null;
 };
 
-/** `account` is null while it loads; `figures` is null then, and while `limits` is. */
-export const useRiskFigures = values => {
+/** Null while the connection loads. */
+const useAccount = () => {
+  const { savedBot } = useEditor();
   const { data: connection, isPending } = useExchangeConnection();
+  const { data: overview } = useOverview();
+  if (isPending) return null;
+
+  const equityUsd = overview?.accountEquityUsd ?? connection?.equityUsd;
+  if (!connection || !(equityUsd > 0)) return EXAMPLE_ACCOUNT;
+  // A started bot's daily limit is a share of its own day-start equity, which can be lower.
+  const dailyLoss = overview?.bots.find(
+    ({ botId }) => botId === savedBot?.id
+  )?.dailyLoss;
+  return {
+    equityUsd,
+    takerFeeRate: connection.takerFeeRate,
+    dayStartEquityUsd: dailyLoss
+      ? (dailyLoss.limitUsd * 100) / savedBot.maxDailyLossPct
+      : null
+  };
+};
+
+/** `figures` is null while `account` or `limits` is. */
+export const useRiskFigures = values => {
+  const account = useAccount();
   const { data: allMarkets = [] } = useMarkets();
 
   const markets = allMarkets.filter(market =>
     values.symbols.includes(market.symbol)
   );
-  const loadedAccount =
-    connection?.equityUsd > 0 ? connection : EXAMPLE_ACCOUNT;
-  const account = isPending ? null : loadedAccount;
   const limits = parseLimits(values);
   const figures =
     limits && account && computeRiskFigures(limits, account, markets);

@@ -1,0 +1,119 @@
+import { DryRunScreen } from '../src/screens/dryRun/DryRunScreen';
+import {
+  createStory,
+  errorReply,
+  pendingReply,
+  pressButton
+} from '../testing/createStory';
+import {
+  addDetail,
+  buildDecision,
+  buildFailure,
+  buildRejection
+} from '../testing/decisionFixtures';
+import {
+  buildAnswer,
+  buildPendingAnswer,
+  createDryRunOptions,
+  HOLD_ANSWER,
+  TRIMMED_ANSWER
+} from '../testing/dryRunFixtures';
+
+export default { title: 'Dry run' };
+
+const createDryRunStory = ({ play, answers = [], params, ...options } = {}) =>
+  createStory(DryRunScreen, {
+    ...createDryRunOptions({
+      ...options,
+      answers,
+      params: {
+        decisions: answers.map((_, index) => `run-${index + 1}`).join(','),
+        models: answers
+          .slice(1)
+          .map(({ model }) => `key-1:${model}`)
+          .join(','),
+        ...params
+      }
+    }),
+    play
+  });
+
+const REJECTED_ANSWER = buildAnswer(
+  buildRejection(),
+  'deepseek/deepseek-chat',
+  { latencyMs: 6800, costUsd: 0.001 }
+);
+
+export const Ready = createDryRunStory();
+
+export const Loading = createDryRunStory({
+  replies: { 'GET /me': pendingReply }
+});
+
+export const Waiting = createDryRunStory({
+  answers: [
+    buildPendingAnswer('anthropic/claude-sonnet', 'askingModel'),
+    HOLD_ANSWER,
+    buildPendingAnswer('x-ai/grok', 'checkingLimits')
+  ]
+});
+
+export const ThreeModels = createDryRunStory({
+  answers: [TRIMMED_ANSWER, REJECTED_ANSWER, HOLD_ANSWER]
+});
+
+export const FourModelsWithFailure = createDryRunStory({
+  answers: [
+    buildAnswer(buildFailure(), 'anthropic/claude-sonnet'),
+    REJECTED_ANSWER,
+    HOLD_ANSWER,
+    {
+      ...TRIMMED_ANSWER,
+      model:
+        'open-lab/an-unlisted-model-with-a-very-long-name-2027-01-09-preview'
+    }
+  ]
+});
+
+export const Report = createDryRunStory({
+  answers: [TRIMMED_ANSWER],
+  play: pressButton(/Would buy/)
+});
+
+export const ExampleBalance = createDryRunStory({
+  values: { stopLossPct: '3' },
+  answers: [{ ...TRIMMED_ANSWER, exampleBalanceUsd: 1000 }]
+});
+
+export const Versions = createDryRunStory({
+  answers: [TRIMMED_ANSWER, { ...HOLD_ANSWER, model: TRIMMED_ANSWER.model }],
+  params: { compareVersion: 6, models: undefined }
+});
+
+export const Replay = createDryRunStory({
+  answers: [{ ...HOLD_ANSWER, model: TRIMMED_ANSWER.model }],
+  params: { replayDecisionId: 'decision-1' },
+  replies: { 'GET /decisions/decision-1': addDetail(buildDecision()) }
+});
+
+export const NoModel = createDryRunStory({ bot: { model: null } });
+
+export const NoKey = createDryRunStory({
+  bot: { providerKeyId: null },
+  replies: { 'GET /provider-keys': { items: [] } }
+});
+
+export const InvalidDraft = createDryRunStory({
+  values: { prompt: 'Buy low' },
+  play: pressButton('Run')
+});
+
+export const NotStarted = createDryRunStory({
+  replies: {
+    'POST /bots/bot-1/dry-run': errorReply(
+      429,
+      'Too many requests. Try again in a minute.'
+    )
+  },
+  play: pressButton('Run')
+});
