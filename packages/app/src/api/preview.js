@@ -4,8 +4,8 @@ import { api } from './client';
 import { NEW_BOT_ID } from './drafts';
 
 /**
- * The text that the model would receive for `settings`, with its tokens and cost. The route shares
- * its rate limit with dry runs, so it never refetches by itself.
+ * The text that the model would receive for `settings`, with its tokens and cost. The route is
+ * rate limited, so it never refetches by itself.
  *
  * @returns {import('@tanstack/react-query').UseQueryResult<import('./schema').components['schemas']['Preview']>}
  */

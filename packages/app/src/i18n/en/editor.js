@@ -187,7 +187,7 @@ export const editor = {
   preview: {
     open: 'Preview',
     title: 'What the model receives',
-    subtitle: 'The exact text, with the market data of this moment.',
+    subtitle: 'The exact text, with live market data.',
     tokens: 'Tokens',
     about: 'about {{value}}',
     costPerDecision: 'Per decision',

@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 
 import { buildSavedBot, TREND_PROMPT } from '../../../testing/editorFixtures';
 import {
@@ -177,6 +178,21 @@ describe('Prompt tab', () => {
         timeout: 5000
       }
     );
+  });
+
+  test('the open keyboard leaves the prompt the whole screen', async () => {
+    await renderEditor({ bot });
+    fireEvent(getPromptInput(), 'focus');
+    act(() => {
+      for (const name of ['keyboardWillShow', 'keyboardDidShow'])
+        DeviceEventEmitter.emit(name, {
+          endCoordinates: { screenY: 500, height: 344 }
+        });
+    });
+    expect([screen.queryByRole('tab'), screen.queryByText('Save')]).toEqual([
+      null,
+      null
+    ]);
   });
 
   test('a paste past the limit is kept and counted', async () => {

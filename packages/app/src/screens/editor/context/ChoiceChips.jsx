@@ -6,7 +6,12 @@ import { Chip, Field } from '../../../components';
 import { toggleChoice } from '../form/formValues';
 
 /** The form field `name`, which holds a subset of `choices`. */
-export const ChoiceChips = ({ name, choices, getLabel = choice => choice }) => {
+export const ChoiceChips = ({
+  name,
+  choices,
+  chipClassName,
+  getLabel = choice => choice
+}) => {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ name });
   return (
@@ -16,6 +21,7 @@ export const ChoiceChips = ({ name, choices, getLabel = choice => choice }) => {
           <Chip
             key={choice}
             label={getLabel(choice)}
+            className={chipClassName}
             isSelected={field.value.includes(choice)}
             onPress={() =>
               field.onChange(toggleChoice(choices, field.value, choice))

@@ -26,7 +26,11 @@ export const ContextTab = () => {
   return (
     <>
       <MarketsField />
-      <ChoiceChips name="timeframes" choices={TIMEFRAMES} />
+      <ChoiceChips
+        name="timeframes"
+        choices={TIMEFRAMES}
+        chipClassName="min-w-10 grow px-1"
+      />
       <ChoiceChips
         name="indicators"
         choices={INDICATOR_NAMES}

@@ -62,7 +62,13 @@ export const PromptTab = ({ isSelected, isWriting, onFocusChange }) => {
     >
       {!isWriting && <NameField />}
       {!isWriting && (
-        <View className="flex-row flex-wrap gap-1.5">
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          className="-my-1 grow-0"
+          contentContainerClassName="gap-1.5 py-1"
+        >
           <Chip
             icon="book-open"
             label={t('templates.title')}
@@ -83,7 +89,7 @@ export const PromptTab = ({ isSelected, isWriting, onFocusChange }) => {
             className="px-2.5"
             onPress={() => openSheet('preview')}
           />
-        </View>
+        </ScrollView>
       )}
       <View
         style={{ flexGrow: 1, minHeight: isWriting ? 0 : MIN_INPUT_HEIGHT }}

@@ -4,7 +4,7 @@ import { useFormContext } from 'react-hook-form';
 const SETTLE_DELAY_MS = 400;
 
 /** The form's values once typing has paused, so that nothing costly runs per keystroke. */
-export const useSettledValues = () => {
+export const useSettledValues = (minDelayMs = 0) => {
   const { getValues, subscribe } = useFormContext();
   const [values, setValues] = useState(() => ({ ...getValues() }));
 
@@ -16,7 +16,7 @@ export const useSettledValues = () => {
         clearTimeout(timer);
         timer = setTimeout(
           () => setValues({ ...getValues() }),
-          name === 'prompt' ? SETTLE_DELAY_MS : 0
+          Math.max(name === 'prompt' ? SETTLE_DELAY_MS : 0, minDelayMs)
         );
       }
     });
@@ -24,7 +24,7 @@ export const useSettledValues = () => {
       unsubscribe();
       clearTimeout(timer);
     };
-  }, [getValues, subscribe]);
+  }, [getValues, subscribe, minDelayMs]);
 
   return values;
 };
