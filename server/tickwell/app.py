@@ -21,8 +21,10 @@ from tickwell.decisions import routes as decision_routes
 from tickwell.errors import register_error_handlers
 from tickwell.exports import routes as export_routes
 from tickwell.extensions import db, limiter, migrate, socketio
+from tickwell.hosts import routes as host_routes
 from tickwell.market import routes as market_routes
 from tickwell.results import routes as result_routes
+from tickwell.trading import host_routes as hosted_trading_routes
 from tickwell.trading import routes as trading_routes
 from tickwell.worker import create_celery
 
@@ -34,6 +36,8 @@ BLUEPRINTS = [
     credential_routes.blueprint,
     decision_routes.blueprint,
     trading_routes.blueprint,
+    host_routes.blueprint,
+    hosted_trading_routes.blueprint,
     result_routes.blueprint,
     export_routes.blueprint,
 ]

@@ -74,10 +74,18 @@ class Settings:
     sign_in_email_rate_limit: str = "2 per minute; 10 per hour"
     max_bots_per_user: int = 50
 
+    heartbeat_interval_seconds: float = 30
+    takeover_after_seconds: float = 90
+    handback_after_seconds: float = 60
+
     def __post_init__(self) -> None:
         if len(self.session_secret) < MIN_SECRET_LENGTH:
             raise ConfigurationError(
                 f"SESSION_SECRET must have at least {MIN_SECRET_LENGTH} characters"
+            )
+        if not 0 < self.heartbeat_interval_seconds < self.takeover_after_seconds:
+            raise ConfigurationError(
+                "HEARTBEAT_INTERVAL_SECONDS must be above 0 and below TAKEOVER_AFTER_SECONDS"
             )
         validate_encryption_keys(self.encryption_keys)
         validate_choice("EXCHANGE_NETWORK", self.exchange_network, ("mainnet", "testnet"))

@@ -13,6 +13,7 @@ TASK_MODULES = [
     "tickwell.accounts.tasks",
     "tickwell.trading.dry_run_tasks",
     "tickwell.trading.tasks",
+    "tickwell.hosts.tasks",
 ]
 
 BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
@@ -25,6 +26,11 @@ BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
         "task": "tickwell.trading.tasks.recover_expired_claims",
         "schedule": 10,
         "options": {"expires": 10},
+    },
+    "check-hosts": {
+        "task": "tickwell.hosts.tasks.check_hosts",
+        "schedule": 2,
+        "options": {"expires": 2},
     },
     "dispatch-due-checks": {
         "task": "tickwell.trading.reconciliation.tasks.dispatch_due_checks",

@@ -6,7 +6,7 @@ import requests
 
 from tickwell.accounts.models import User
 from tickwell.accounts.service import accept_risk, get_or_create_user
-from tickwell.bots.models import Bot, HostType
+from tickwell.bots.models import Bot
 from tickwell.bots.service import create_bot
 from tickwell.bots.settings import BotSettings
 from tickwell.credentials import provider_keys
@@ -36,7 +36,7 @@ def seed_database(standins_url: str) -> None:
         _add_bot(user, settings, provider_key)
     running_bot = _add_bot(user, MOMENTUM_BOT, provider_key)
     accept_risk(user)
-    start_bot(user, running_bot, HostType.SERVER, None)
+    start_bot(user, running_bot)
 
 
 def _connect_exchange(user: User, standins_url: str) -> None:

@@ -52,6 +52,9 @@ class TimelineEvent(StrEnum):
     HALT = "halt"
     SKIPPED_TICK = "skippedTick"
     HOST_TAKEOVER = "hostTakeover"
+    HOST_HANDBACK = "hostHandback"
+    HOST_MOVED = "hostMoved"
+    HOST_OFFLINE = "hostOffline"
 
 
 class Decision(LiveResource, Model):
@@ -85,6 +88,8 @@ class Decision(LiveResource, Model):
 
     tick_at: Mapped[datetime | None]
     run_id: Mapped[Identifier | None]
+    # The lease under which the cycle started. Once that is stale, the cycle sends no order.
+    lease_token: Mapped[int | None]
     status: Mapped[DecisionStatus] = mapped_column(default=DecisionStatus.PENDING)
     # Both are set only while the status is pending.
     stage: Mapped[DecisionStage | None]

@@ -10,7 +10,14 @@ from tickwell.decisions.queries import select_timeline
 from tickwell.extensions import db
 from tickwell.risk.validation import Validation
 
-NOTICE_EVENTS = {TimelineEvent.HALT, TimelineEvent.SKIPPED_TICK, TimelineEvent.HOST_TAKEOVER}
+NOTICE_EVENTS = {
+    TimelineEvent.HALT,
+    TimelineEvent.SKIPPED_TICK,
+    TimelineEvent.HOST_TAKEOVER,
+    TimelineEvent.HOST_HANDBACK,
+    TimelineEvent.HOST_MOVED,
+    TimelineEvent.HOST_OFFLINE,
+}
 
 
 def record_timeline_event(

@@ -13,6 +13,7 @@ from tickwell.decisions import failures
 from tickwell.decisions.models import Decision, DecisionStage, DecisionStatus
 from tickwell.decisions.timeline import fail_decision
 from tickwell.extensions import db
+from tickwell.hosts.leases import get_lease_token
 
 MODEL_TIMEOUT = timedelta(seconds=120)
 STAGE_TIMEOUTS = {
@@ -59,8 +60,12 @@ def advance_stage(decision: Decision, stage: DecisionStage) -> None:
     db.session.commit()
 
 
+def has_current_lease(decision: Decision) -> bool:
+    return get_lease_token(decision.bot_id) == decision.lease_token
+
+
 def may_send_entry(decision: Decision) -> bool:
-    """Read whether the decision still holds its claim and its bot is still in the same run."""
+    """Read whether the decision still has its claim, its bot's run and its lease."""
     query = select(Decision.id).where(
         Decision.id == decision.id,
         Decision.claim_expires_at > utc_now(),
@@ -68,19 +73,9 @@ def may_send_entry(decision: Decision) -> bool:
         Bot.run_id == Decision.run_id,
         Bot.state == BotState.RUNNING,
     )
-    is_permitted = db.session.scalar(query) is not None
+    is_permitted = db.session.scalar(query) is not None and has_current_lease(decision)
     db.session.commit()
     return is_permitted
-
-
-def has_cycle_in_progress(bot: Bot) -> bool:
-    """A cycle of an earlier run does not count: it can no longer send an order."""
-    query = select(Decision.id).where(
-        Decision.claim_expires_at > utc_now(),
-        Decision.bot_id == bot.id,
-        Decision.run_id == bot.run_id,
-    )
-    return db.session.scalar(query.limit(1)) is not None
 
 
 def fail_expired_claims() -> None:

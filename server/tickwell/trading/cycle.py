@@ -15,7 +15,12 @@ from tickwell.risk.decision_format import ActionType
 from tickwell.risk.state import AccountState, MarketState
 from tickwell.trading import execution
 from tickwell.trading.bot_view import build_bot_view
-from tickwell.trading.claims import advance_stage, may_send_entry, take_queued_decision
+from tickwell.trading.claims import (
+    advance_stage,
+    has_current_lease,
+    may_send_entry,
+    take_queued_decision,
+)
 from tickwell.trading.context.snapshot import Json, build_snapshot, list_stale_symbols
 from tickwell.trading.outcomes import CycleFailedError, CycleSkippedError, record_outcome
 from tickwell.trading.steps import ask_model, check_limits, parse_answer
@@ -23,6 +28,7 @@ from tickwell.trading.stopping import finish_stop
 
 ENTRY_ACTIONS = {ActionType.OPEN_LONG, ActionType.OPEN_SHORT}
 RUN_ENDED_NOTE = "The bot stopped before this decision was carried out. No order was sent."
+LEASE_LOST_NOTE = "The bot changed host before this decision was carried out. No order was sent."
 
 
 @shared_task
@@ -73,6 +79,8 @@ def require_same_run(bot: Bot, decision: Decision, allowed_states: set[BotState]
     db.session.refresh(bot)
     if bot.run_id != decision.run_id or bot.state not in allowed_states:
         raise CycleSkippedError(RUN_ENDED_NOTE)
+    if not has_current_lease(decision):
+        raise CycleSkippedError(LEASE_LOST_NOTE)
 
 
 def apply_fee_rate(user_id: str, state: AccountState) -> AccountState:

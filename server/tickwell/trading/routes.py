@@ -13,6 +13,8 @@ from tickwell.credentials.models import ExchangeConnection
 from tickwell.credentials.schemas import ExchangeConnectionInputSchema, ExchangeConnectionSchema
 from tickwell.errors import ApiError, handle_api_error
 from tickwell.exchange.errors import ExchangeError
+from tickwell.hosts.choice import resolve_host
+from tickwell.hosts.schemas import HostSchema
 from tickwell.trading import bot_changes, credential_changes, schemas, starting, stopping
 from tickwell.trading.dry_runs import start_dry_run
 from tickwell.trading.preview import build_preview
@@ -52,11 +54,12 @@ def delete_bot(bot_id: str) -> None:
 
 @blueprint.route("/bots/<bot_id>/start", methods=["POST"])
 @require_sign_in
-@blueprint.arguments(schemas.StartSchema, required=False)
+@blueprint.arguments(HostSchema, required=False)
 @blueprint.response(200, BotSchema)
 def start_bot(body: Body, bot_id: str) -> Bot:
     """Start a bot. A repeat changes nothing."""
-    return starting.start_bot(get_current_user(), get_own_bot(bot_id), **body)
+    user = get_current_user()
+    return starting.start_bot(user, get_own_bot(bot_id), resolve_host(user.id, **body))
 
 
 @blueprint.route("/bots/<bot_id>/stop", methods=["POST"])

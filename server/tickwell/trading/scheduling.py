@@ -3,15 +3,19 @@
 import logging
 
 from kombu.exceptions import OperationalError
-from sqlalchemy import select
+from sqlalchemy import exists, false, select
 
-from tickwell.bots.models import Bot, BotState, HostType
+from tickwell.bots.models import Bot, BotState
 from tickwell.database import utc_now
 from tickwell.decisions.models import Decision, DecisionStage, TimelineEvent
+from tickwell.decisions.progress import has_cycle_in_progress
 from tickwell.decisions.timeline import record_timeline_event
 from tickwell.extensions import db
-from tickwell.trading.claims import has_cycle_in_progress, set_stage
+from tickwell.hosts.leases import find_lease, require_lease
+from tickwell.hosts.models import Device, Lease
+from tickwell.trading.claims import set_stage
 from tickwell.trading.cycle import run_cycle
+from tickwell.trading.states import lock_bot_row
 from tickwell.trading.ticks import compute_latest_tick, compute_next_tick, get_interval
 
 logger = logging.getLogger(__name__)
@@ -21,18 +25,38 @@ MISSED_NOTE = "Decisions were missed while the bot could not run. They are not m
 
 
 def dispatch_server_bots() -> None:
+    is_on_device = exists().where(Lease.bot_id == Bot.id, Lease.is_on_server == false())
     query = select(Bot.id).where(
-        Bot.state == BotState.RUNNING,
-        Bot.next_tick_at <= utc_now(),
-        Bot.host_type == HostType.SERVER,
+        Bot.state == BotState.RUNNING, Bot.next_tick_at <= utc_now(), ~is_on_device
     )
     for bot_id in db.session.scalars(query.order_by(Bot.next_tick_at)).all():
         dispatch_due_tick(bot_id)
 
 
 def dispatch_due_tick(bot_id: str) -> str | None:
-    """Claim the bot's due tick and enqueue its cycle. Return the decision's id, if one started."""
-    decision = claim_due_tick(bot_id)
+    """Start the due cycle of a bot that the server runs. Return the decision's id, if any."""
+    bot = db.session.scalar(
+        select(Bot)
+        .where(Bot.id == bot_id)
+        .with_for_update(skip_locked=True)
+        .execution_options(populate_existing=True)
+    )
+    lease = find_lease(bot_id)
+    if bot is None or (lease is not None and not lease.is_on_server):
+        db.session.commit()
+        return None
+    return enqueue_cycle(claim_due_tick(bot, lease.token if lease else None))
+
+
+def dispatch_for_device(bot: Bot, device: Device, lease_token: int) -> str | None:
+    """Start the due cycle for the lease's holder. Return the decision's id, if any."""
+    lock_bot_row(bot)
+    require_lease(bot, device, lease_token)
+    return enqueue_cycle(claim_due_tick(bot, lease_token))
+
+
+def enqueue_cycle(decision: Decision | None) -> str | None:
+    """Commit what `claim_due_tick` did, and hand its decision to a worker."""
     db.session.commit()
     if decision is None:
         return None
@@ -44,15 +68,10 @@ def dispatch_due_tick(bot_id: str) -> str | None:
     return decision.id
 
 
-def claim_due_tick(bot_id: str) -> Decision | None:
+def claim_due_tick(bot: Bot, lease_token: int | None) -> Decision | None:
+    """The caller has locked the bot's row, so only one caller finds a tick due."""
     now = utc_now()
-    bot = db.session.scalar(
-        select(Bot)
-        .where(Bot.id == bot_id, Bot.state == BotState.RUNNING, Bot.next_tick_at <= now)
-        .with_for_update(skip_locked=True)
-        .execution_options(populate_existing=True)
-    )
-    if bot is None or bot.next_tick_at is None:
+    if bot.state != BotState.RUNNING or bot.next_tick_at is None or bot.next_tick_at > now:
         return None
 
     due_at, interval = bot.next_tick_at, get_interval(bot)
@@ -75,6 +94,7 @@ def claim_due_tick(bot_id: str) -> Decision | None:
         model=bot.model,
         tick_at=tick_at,
         run_id=bot.run_id,
+        lease_token=lease_token,
     )
     set_stage(decision, DecisionStage.QUEUED)
     db.session.add(decision)

@@ -3,7 +3,6 @@ from typing import Any
 from marshmallow import fields, validate
 
 from tickwell.api import Number, Schema, Text, Token, WholeNumber
-from tickwell.bots.models import HostType
 from tickwell.bots.schemas import MAX_PROMPT_LENGTH, BotSettingsSchema, ChoiceList
 from tickwell.bots.settings import TIMEFRAMES
 from tickwell.decisions.schemas import NULLABLE, describe
@@ -12,11 +11,6 @@ from tickwell.market.context_schema import ContextSnapshotSchema
 
 MAX_VARIANT_COUNT = 4
 MAX_SYMBOL_COUNT = 10
-
-
-class StartSchema(Schema):
-    host_type = fields.Enum(HostType, by_value=True, load_default=None)
-    host_device_id = Token(load_default=None)
 
 
 class StopSchema(Schema):

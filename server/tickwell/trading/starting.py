@@ -1,27 +1,26 @@
 """Start, and the conditions under which it is refused."""
 
 from tickwell.accounts.models import User
-from tickwell.bots.models import Bot, BotState, HostType
+from tickwell.bots.models import Bot, BotState
 from tickwell.credentials.exchange_connections import find_connection
 from tickwell.credentials.models import ConnectionStatus, ProviderKeyStatus
 from tickwell.credentials.provider_keys import get_provider_key
 from tickwell.database import generate_id, utc_now
 from tickwell.errors import ApiError
 from tickwell.extensions import db
+from tickwell.hosts.leases import SERVER, Host, assign_host, get_lease_token
 from tickwell.ledger.daily_loss import get_daily_loss
 from tickwell.ledger.models import Ledger
 from tickwell.trading import execution
-from tickwell.trading.scheduling import dispatch_due_tick
+from tickwell.trading.scheduling import claim_due_tick, enqueue_cycle
 from tickwell.trading.states import lock_bot_row
 
 
-def start_bot(user: User, bot: Bot, host_type: HostType | None, host_device_id: str | None) -> Bot:
+def start_bot(user: User, bot: Bot, host: Host = SERVER) -> Bot:
     """Begin a new run, with a first cycle at once. A bot that is running is left as it is."""
     if bot.state == BotState.RUNNING:
         return bot
     address = check_start_conditions(user, bot)
-    if host_type not in (None, HostType.SERVER):
-        raise ApiError.for_field("hostType", "Bots can run only on the server for now.")
 
     with execution.lock_account(address) as account:
         ledger = execution.open_ledger(account, bot)
@@ -32,8 +31,9 @@ def start_bot(user: User, bot: Bot, host_type: HostType | None, host_device_id: 
         if check_start_conditions(user, bot) != address:
             raise ApiError(409, "exchange_changed", "Your exchange account changed. Start again.")
         check_daily_loss(bot, ledger)
-        begin_run(bot)
-    dispatch_due_tick(bot.id)
+        begin_run(bot, host)
+        first_decision = claim_due_tick(bot, get_lease_token(bot.id))
+    enqueue_cycle(first_decision)
     db.session.refresh(bot)
     return bot
 
@@ -62,11 +62,10 @@ def check_daily_loss(bot: Bot, ledger: Ledger) -> None:
         raise ApiError(409, "daily_loss_reached", reason)
 
 
-def begin_run(bot: Bot) -> None:
+def begin_run(bot: Bot, host: Host = SERVER) -> None:
     bot.state = BotState.RUNNING
     bot.state_reason = None
     bot.run_id = generate_id()
     bot.next_tick_at = utc_now()
     bot.consecutive_failure_count = 0
-    bot.host_type = HostType.SERVER
-    bot.host_device_id = None
+    assign_host(bot, host)
