@@ -321,6 +321,44 @@ def upgrade() -> None:
         op.f("ix_bots_state_next_tick_at"), "bots", ["state", "next_tick_at"], unique=False
     )
     op.create_table(
+        "devices",
+        sa.Column("id", sa.String(length=32), nullable=False),
+        sa.Column("user_id", sa.String(length=32), nullable=False),
+        sa.Column("session_id", sa.String(length=32), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "phone", "computer", "browser", name="devicekind", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("name", sa.String(length=60), nullable=False),
+        sa.Column("runs_in_background", sa.Boolean(), nullable=False),
+        sa.Column("push_token", sa.String(length=255), nullable=True),
+        sa.Column("backup_device_id", sa.String(length=32), nullable=True),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("last_heartbeat_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("online_since", mysql.DATETIME(fsp=6), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["backup_device_id"],
+            ["devices.id"],
+            name=op.f("fk_devices_backup_device_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["user_sessions.id"],
+            name=op.f("fk_devices_session_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_devices_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_devices")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
         "session_sockets",
         sa.Column("socket_id", sa.String(length=64), nullable=False),
         sa.Column("session_id", sa.String(length=32), nullable=False),
@@ -376,6 +414,9 @@ def upgrade() -> None:
                 "halt",
                 "skippedTick",
                 "hostTakeover",
+                "hostHandback",
+                "hostMoved",
+                "hostOffline",
                 name="timelineevent",
                 native_enum=False,
                 length=32,
@@ -385,6 +426,7 @@ def upgrade() -> None:
         sa.Column("symbol", sa.String(length=32), nullable=True),
         sa.Column("tick_at", mysql.DATETIME(fsp=6), nullable=True),
         sa.Column("run_id", sa.String(length=32), nullable=True),
+        sa.Column("lease_token", sa.Integer(), nullable=True),
         sa.Column(
             "status",
             sa.Enum(
@@ -512,6 +554,28 @@ def upgrade() -> None:
             ["user_id"], ["users.id"], name=op.f("fk_drafts_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("user_id", "draft_key", name=op.f("pk_drafts")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
+        "leases",
+        sa.Column("bot_id", sa.String(length=32), nullable=False),
+        sa.Column("user_id", sa.String(length=32), nullable=False),
+        sa.Column("is_on_server", sa.Boolean(), nullable=False),
+        sa.Column("device_id", sa.String(length=32), nullable=True),
+        sa.Column("token", sa.Integer(), nullable=False),
+        sa.Column("has_server_cover", sa.Boolean(), nullable=False),
+        sa.Column("silent_since", mysql.DATETIME(fsp=6), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["bot_id"], ["bots.id"], name=op.f("fk_leases_bot_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["device_id"], ["devices.id"], name=op.f("fk_leases_device_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_leases_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("bot_id", name=op.f("pk_leases")),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_bin",
     )
@@ -892,10 +956,12 @@ def downgrade() -> None:
     op.drop_table("decision_snapshots")
     op.drop_table("model_usage")
     op.drop_table("ledgers")
+    op.drop_table("leases")
     op.drop_table("drafts")
     op.drop_table("decisions")
     op.drop_table("bot_versions")
     op.drop_table("session_sockets")
+    op.drop_table("devices")
     op.drop_table("bots")
     op.drop_table("user_sessions")
     op.drop_table("provider_keys")
