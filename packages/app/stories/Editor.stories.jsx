@@ -1,4 +1,4 @@
-import { screen, userEvent } from 'storybook/test';
+import { fireEvent, screen } from 'storybook/test';
 
 import { EditorScreen } from '../src/screens/editor/EditorScreen';
 import {
@@ -33,7 +33,9 @@ const createEditorStory = ({
     replies: { ...server.replies, ...replies },
     play: async () => {
       for (const text of presses)
-        await userEvent.click(await screen.findByText(text));
+        await fireEvent.click(
+          await screen.findByText(text, {}, { timeout: 10000 })
+        );
     }
   });
 };

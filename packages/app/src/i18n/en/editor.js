@@ -199,7 +199,7 @@ export const editor = {
   },
   context: {
     useNews: 'Recent headlines on your markets',
-    useCalendar: 'Economic releases in the next 48 hours',
+    useCalendar: 'Economic releases in the next 7 days',
     useFunding: 'Which side pays to hold its positions',
     useOpenInterest: 'How much money is in open positions'
   },

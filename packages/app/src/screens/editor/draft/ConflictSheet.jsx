@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { getConflicts, resolveConflict } from './draftState';
+import { getFieldGroup } from './mergeValues';
 import { useProviderKeys } from '../../../api/providerKeys';
 import { Button, Card, SectionHeader, Sheet, Text } from '../../../components';
 import { describeValue } from '../form/describeValue';
@@ -38,7 +39,9 @@ const Conflict = ({ name, values, otherValues, isSaved, onResolve }) => {
       <DiffText parts={parts} side={side} isCondensed />
     ) : (
       <Text weight="semibold">
-        {describeValue(name, sideValues, providerKeys)}
+        {getFieldGroup(name)
+          .map(member => describeValue(member, sideValues, providerKeys))
+          .join(' · ')}
       </Text>
     );
 
@@ -48,7 +51,7 @@ const Conflict = ({ name, values, otherValues, isSaved, onResolve }) => {
       <Choice
         title={t('editor.conflict.here')}
         actionLabel={t('editor.conflict.keepHere')}
-        onChoose={() => onResolve(values[name])}
+        onChoose={() => onResolve(values)}
       >
         {renderValue(values, 'added')}
       </Choice>
@@ -59,7 +62,7 @@ const Conflict = ({ name, values, otherValues, isSaved, onResolve }) => {
             : 'editor.conflict.typedElsewhere'
         )}
         actionLabel={t('editor.conflict.useOther')}
-        onChoose={() => onResolve(otherValues[name])}
+        onChoose={() => onResolve(otherValues)}
       >
         {renderValue(otherValues, 'removed')}
       </Choice>
@@ -68,7 +71,9 @@ const Conflict = ({ name, values, otherValues, isSaved, onResolve }) => {
           icon="git-merge"
           label={t('editor.conflict.keepBoth')}
           onPress={() =>
-            onResolve(combineTexts(values.prompt, otherValues.prompt))
+            onResolve({
+              prompt: combineTexts(values.prompt, otherValues.prompt)
+            })
           }
         />
       )}
@@ -83,9 +88,9 @@ const ConflictList = ({ store }) => {
       key={conflict.name}
       {...conflict}
       values={state.values}
-      onResolve={value =>
+      onResolve={chosenValues =>
         store.setState(current =>
-          resolveConflict(current, conflict.name, value)
+          resolveConflict(current, conflict.name, chosenValues)
         )
       }
     />

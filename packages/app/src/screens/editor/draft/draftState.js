@@ -1,4 +1,4 @@
-import { mergeValues } from './mergeValues';
+import { getFieldGroup, isSameGroup, mergeValues } from './mergeValues';
 import { DEFAULT_SETTINGS } from '../form/fields';
 import {
   findChangedFields,
@@ -46,6 +46,10 @@ export const getEditedFields = ({ remote, values }) =>
 export const hasUnsentEdits = ({ remote, values }) =>
   findChangedFields(getRemoteValues(remote), values).length > 0;
 
+const getGroupNames = names => [
+  ...new Set(names.map(name => getFieldGroup(name)[0]))
+];
+
 /** Each conflict is `{name, otherValues, isSaved}`; `isSaved` if the other side is a saved version. */
 export const getConflicts = ({
   remote,
@@ -57,17 +61,17 @@ export const getConflicts = ({
     name => !reviewedFields.includes(name) && !conflictFields.includes(name)
   );
   return [
-    ...conflictFields.map(name => ({
+    ...getGroupNames(conflictFields).map(name => ({
       name,
       otherValues: getRemoteValues(remote),
-      isSaved: !(name in remote.values)
+      isSaved: !getFieldGroup(name).some(member => member in remote.values)
     })),
-    ...outdatedFields.map(name => ({
+    ...getGroupNames(outdatedFields).map(name => ({
       name,
       otherValues: getSavedValues(remote),
       isSaved: true
     }))
-  ].filter(({ name, otherValues }) => !isSameValue(name, values, otherValues));
+  ].filter(({ name, otherValues }) => !isSameGroup(name, values, otherValues));
 };
 
 // An upload that the server stored is this device's own edit, even if its answer was lost.
@@ -107,7 +111,7 @@ export const applyRemote = (state, remote) => {
     sentValues: null,
     conflictFields: [
       ...new Set([...state.conflictFields, ...conflictFields])
-    ].filter(name => !isSameValue(name, values, remoteValues)),
+    ].filter(name => !isSameGroup(name, values, remoteValues)),
     reviewedFields:
       remote.bot?.version === state.remote.bot?.version
         ? state.reviewedFields
@@ -127,11 +131,17 @@ export const applySave = (state, submittedValues, bot) => {
   return { ...savedState, values };
 };
 
-export const resolveConflict = (state, name, value) => ({
-  values: { ...state.values, [name]: value },
-  conflictFields: state.conflictFields.filter(field => field !== name),
-  reviewedFields: [...state.reviewedFields, name]
-});
+/** Takes the field `name`, and those linked to it, from `chosenValues`. */
+export const resolveConflict = (state, name, chosenValues) => {
+  const names = getFieldGroup(name);
+  return {
+    values: { ...state.values, ...pickValues(chosenValues, names) },
+    conflictFields: state.conflictFields.filter(
+      field => !names.includes(field)
+    ),
+    reviewedFields: [...state.reviewedFields, ...names]
+  };
+};
 
 export const discardEdits = ({ remote }) => ({
   values: getSavedValues(remote),

@@ -70,10 +70,21 @@ describe('edits to the same field', () => {
   test('upload the chosen value', () => {
     const resolvedState = {
       ...state,
-      ...resolveConflict(state, 'prompt', 'Phone')
+      ...resolveConflict(state, 'prompt', state.values)
     };
     expect(buildUpload(resolvedState).values).toEqual({ prompt: 'Phone' });
   });
+});
+
+test('an amount does not merge with a sizing mode chosen elsewhere', () => {
+  const state = applyRemote(
+    editValues({ sizingValue: '50' }),
+    buildRemote({ sizingMode: 'pctEquity' })
+  );
+  expect([state.values.sizingMode, getConflictNames(state)]).toEqual([
+    'fixedUsd',
+    ['sizingValue']
+  ]);
 });
 
 test('an upload whose answer was lost does not conflict with later typing', () => {
