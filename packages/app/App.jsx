@@ -5,6 +5,7 @@ import { useEffect, useLayoutEffect, useState } from 'react';
 
 import { AppProviders } from './src/AppProviders';
 import { setApiUrl } from './src/api/client';
+import { restoreOfflineCache } from './src/api/offlineCache';
 import { createQueryClient } from './src/api/queryClient';
 import { useServerConnection } from './src/api/useServerConnection';
 import { AppNavigator } from './src/navigation/AppNavigator';
@@ -32,10 +33,10 @@ export const App = ({ services }) => {
   useEffect(() => {
     // Unreadable storage leaves the defaults: signed out, system theme.
     Promise.allSettled([
-      restoreSession(),
+      restoreSession().then(() => restoreOfflineCache(queryClient)),
       usePreferences.persist.rehydrate()
     ]).then(() => setIsRestored(true));
-  }, []);
+  }, [queryClient]);
 
   if (!areFontsReady || !isRestored) return null;
 

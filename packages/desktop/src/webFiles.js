@@ -1,6 +1,12 @@
-import mime from 'mime';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
+
+// Browsers detect the type of images and fonts from their content.
+const CONTENT_TYPES = {
+  '.html': 'text/html; charset=utf-8',
+  '.css': 'text/css; charset=utf-8',
+  '.js': 'text/javascript; charset=utf-8'
+};
 
 const resolveFilePath = (webDirectory, url) => {
   const filePath = path.join(
@@ -22,7 +28,8 @@ export const serveWebFile = async (webDirectory, url) => {
     const filePath = resolveFilePath(webDirectory, url);
     return new Response(await readFile(filePath), {
       headers: {
-        'Content-Type': mime.getType(filePath) ?? 'application/octet-stream'
+        'Content-Type':
+          CONTENT_TYPES[path.extname(filePath)] ?? 'application/octet-stream'
       }
     });
   } catch {

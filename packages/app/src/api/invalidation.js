@@ -4,20 +4,33 @@ const isAffected = (meta, { resource, botId }) =>
   Boolean(meta?.resources?.includes(resource)) &&
   (!meta.botId || !botId || String(meta.botId) === String(botId));
 
+const invalidateMatching = async (queryClient, predicate) => {
+  // react-query lets a first load continue, although its response can predate the change.
+  const firstLoads = queryClient
+    .getQueryCache()
+    .findAll({ predicate, fetchStatus: 'fetching' })
+    .filter(({ state }) => state.data === undefined);
+
+  await queryClient.invalidateQueries({ predicate });
+  if (firstLoads.length > 0) {
+    await queryClient.invalidateQueries({
+      predicate: query => firstLoads.includes(query)
+    });
+  }
+};
+
 /**
  * Refetches the queries that declare a changed resource, as in `meta: {resources: ['decision'], botId}`.
  *
  * @param {{resource: string, botId?: string | null}[]} changes
  */
 export const invalidateChanges = (queryClient, changes) =>
-  queryClient.invalidateQueries({
-    predicate: ({ meta }) => changes.some(change => isAffected(meta, change))
-  });
+  invalidateMatching(queryClient, ({ meta }) =>
+    changes.some(change => isAffected(meta, change))
+  );
 
 export const invalidateLiveQueries = queryClient =>
-  queryClient.invalidateQueries({
-    predicate: ({ meta }) => Boolean(meta?.resources)
-  });
+  invalidateMatching(queryClient, ({ meta }) => Boolean(meta?.resources));
 
 /** For a mutation: `onSuccess: useInvalidateResources('bot', 'draft')`. */
 export const useInvalidateResources = (...resources) => {

@@ -1,3 +1,5 @@
+import { QueryObserver } from '@tanstack/react-query';
+
 import { invalidateChanges } from './invalidation';
 import { createQueryClient } from './queryClient';
 
@@ -43,3 +45,24 @@ test.each([
     expect(queryClient.getQueryState(['subject']).isInvalidated).toBe(expected);
   }
 );
+
+test('a change during the first load is fetched after it', async () => {
+  const queryClient = createQueryClient({ gcTime: Infinity });
+  const queryFn = jest
+    .fn()
+    .mockResolvedValueOnce('before')
+    .mockResolvedValueOnce('after');
+  const options = {
+    queryKey: ['subject'],
+    queryFn,
+    meta: { resources: ['bot'] }
+  };
+  const unsubscribe = new QueryObserver(queryClient, options).subscribe(
+    () => {}
+  );
+
+  await invalidateChanges(queryClient, [{ resource: 'bot' }]);
+  unsubscribe();
+
+  expect(queryClient.getQueryData(['subject'])).toBe('after');
+});

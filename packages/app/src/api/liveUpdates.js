@@ -1,9 +1,12 @@
+import { focusManager } from '@tanstack/react-query';
 import { io } from 'socket.io-client';
 
 import { invalidateChanges, invalidateLiveQueries } from './invalidation';
 import { probeApi } from './reachability';
 
 const POLL_INTERVAL_MS = 10000;
+// The server can lose an event while the socket stays open, such as when Redis restarts.
+const RESYNC_INTERVAL_MS = 120000;
 
 /** Keeps the queries current until the returned function is called. */
 export const startLiveUpdates = ({ apiUrl, token, queryClient }) => {
@@ -27,7 +30,13 @@ export const startLiveUpdates = ({ apiUrl, token, queryClient }) => {
     if (!socket.active) socket.connect();
   }, POLL_INTERVAL_MS);
 
+  const resyncTimer = setInterval(() => {
+    if (socket.connected && focusManager.isFocused())
+      invalidateLiveQueries(queryClient);
+  }, RESYNC_INTERVAL_MS);
+
   return () => {
+    clearInterval(resyncTimer);
     clearInterval(pollTimer);
     socket.disconnect();
   };

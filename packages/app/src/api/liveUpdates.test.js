@@ -2,6 +2,7 @@ import { EventEmitter } from 'node:events';
 import { io } from 'socket.io-client';
 
 import { startLiveUpdates } from './liveUpdates';
+import { createQueryClient } from './queryClient';
 
 jest.mock('socket.io-client', () => ({ io: jest.fn() }));
 jest.useFakeTimers();
@@ -12,7 +13,8 @@ const startWithSocket = socketState => {
     { connect: jest.fn(), disconnect: jest.fn() },
     socketState
   );
-  const queryClient = { invalidateQueries: jest.fn() };
+  const queryClient = createQueryClient();
+  jest.spyOn(queryClient, 'invalidateQueries');
   io.mockReturnValue(socket);
   startLiveUpdates({ apiUrl: 'http://127.0.0.1', token: 'token', queryClient });
   return { socket, invalidateQueries: queryClient.invalidateQueries };
@@ -48,4 +50,12 @@ test('reconnects a socket that the server closed', () => {
   jest.advanceTimersToNextTimer();
 
   expect(socket.connect).toHaveBeenCalled();
+});
+
+test('refetches after two minutes in case an event was lost', () => {
+  const { invalidateQueries } = startWithSocket({ connected: true });
+
+  jest.advanceTimersByTime(120000);
+
+  expect(invalidateQueries).toHaveBeenCalledTimes(1);
 });

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -20,6 +21,9 @@ export const ScreenHeader = ({
     navigation.canGoBack()
       ? navigation.goBack()
       : navigation.reset({ routes: [{ name: 'Tabs' }] });
+
+  // The browser's tab and the desktop window show it.
+  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
   return (
     <View className="min-h-14 flex-row items-center gap-2 py-1.5">

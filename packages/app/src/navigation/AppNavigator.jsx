@@ -109,7 +109,10 @@ export const AppNavigator = () => {
       ref={navigationRef}
       theme={theme}
       linking={linking}
-      documentTitle={{ formatter: () => t('common.appName') }}
+      documentTitle={{
+        formatter: options =>
+          [options?.title, t('common.appName')].filter(Boolean).join(' · ')
+      }}
     >
       <Stack.Navigator
         screenOptions={SCREEN_OPTIONS}
