@@ -1,6 +1,6 @@
 export const dryRun = {
   title: 'Dry run',
-  draft: 'Unsaved edits',
+  draft: 'Draft',
   marketAsOf: 'market as of {{time}}',
   nothingSent: 'Nothing is sent to the exchange.',
   exampleBalance:

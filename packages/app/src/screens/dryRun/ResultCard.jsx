@@ -6,7 +6,6 @@ import { StageProgress } from './StageProgress';
 import {
   Avatar,
   Badge,
-  Banner,
   Card,
   Divider,
   Icon,
@@ -15,6 +14,7 @@ import {
   Text,
   Touchable
 } from '../../components';
+import { mergeClasses } from '../../theme/classes';
 import { DecisionReport } from '../decision/DecisionReport';
 import {
   describeModelCall,
@@ -26,6 +26,7 @@ import {
 } from '../decision/describeDecision';
 
 const listOutcomeLines = (decision, t) => {
+  if (decision.failureMessage) return [decision.failureMessage];
   if (!decision.dryRun || decision.action.length === 0)
     return [getDecisionTitle(decision)];
   return decision.action.map(action =>
@@ -42,17 +43,23 @@ const Outcome = ({ decision }) => {
 
   return (
     <>
-      {failureMessage ? (
-        <Banner tone="loss" title={failureMessage} />
-      ) : (
-        <View className="gap-1 rounded-control bg-fill px-3 py-2.5">
-          {listOutcomeLines(decision, t).map((line, index) => (
-            <Text key={index} variant="small" weight="semibold">
-              {line}
-            </Text>
-          ))}
-        </View>
-      )}
+      <View
+        className={mergeClasses(
+          'gap-1 rounded-control px-3 py-2.5',
+          failureMessage ? 'bg-loss-tint' : 'bg-fill'
+        )}
+      >
+        {listOutcomeLines(decision, t).map((line, index) => (
+          <Text
+            key={index}
+            variant="small"
+            weight="semibold"
+            tone={failureMessage ? 'loss' : 'foreground'}
+          >
+            {line}
+          </Text>
+        ))}
+      </View>
       <View className="flex-row items-center gap-2">
         <Text
           variant="small"

@@ -30,6 +30,14 @@ const listCards = ({ ownModel, extraModels, queries, startingVariants }) => {
   return isAddingModel ? [...startedCards, ...startingCards] : startingCards;
 };
 
+/** All answers share one snapshot, but only a model that replied has counted its tokens. */
+const findSnapshotDecision = cards => {
+  const decisions = cards
+    .map(({ query }) => query?.data)
+    .filter(decision => decision?.contextSnapshot);
+  return decisions.find(({ inputTokens }) => inputTokens) ?? decisions[0];
+};
+
 const useRequest = (request, onRequest) => {
   const handleRequest = useEffectEvent(onRequest);
   const handledRequest = useRef(null);
@@ -83,9 +91,7 @@ export const useDryRun = ({
     queries,
     startingVariants: start.isPending && start.variables.variants
   });
-  const snapshotDecision = cards
-    .map(({ query }) => query?.data)
-    .find(decision => decision?.contextSnapshot);
+  const snapshotDecision = findSnapshotDecision(cards);
 
   const sendRun = (body, onStarted) => {
     const formValues = { ...form.getValues() };

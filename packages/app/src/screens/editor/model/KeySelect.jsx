@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { getDisplayStatus, STATUS_TONES } from '../../aiKeys/keyStatus';
 import { Badge, Select } from '../../../components';
+import { getDisplayStatus, STATUS_TONES } from '../../aiKeys/keyStatus';
 import { PROVIDERS } from '../../aiKeys/providers';
 
 const createOption = ({ id, provider, label, last4 }) => ({

@@ -1,0 +1,137 @@
+import { control, queueDecision } from '../support/controls.js';
+import { expect, signIn, test } from '../support/fixtures.js';
+import { createBot } from '../support/owners.js';
+
+const OVERSIZED_LONG = {
+  summary: 'The trend is up.',
+  actions: [
+    {
+      action: 'open_long',
+      symbol: 'BTC',
+      order_type: 'market',
+      notional_usd: 9000,
+      leverage: 10,
+      reason: 'Trend.'
+    }
+  ]
+};
+const HOLD = { summary: 'No edge after fees.', actions: [] };
+
+const getButton = (page, name) => page.getByRole('button', { name });
+
+const openEditor = async (page, owner, tab) => {
+  const bot = await createBot(owner);
+  await signIn(page, owner);
+  await page.goto(`/bots/${bot.id}/edit?tab=${tab}`);
+  return bot;
+};
+
+const countDryRuns = async (owner, bot) =>
+  (await owner.api.get(`/bots/${bot.id}/decisions?dryRun=true`)).items.length;
+
+test('acceptance check 5: unsaved limits trim a dry run as the Risk tab says, and no order is sent', async ({
+  page,
+  connectedOwner: owner
+}) => {
+  await openEditor(page, owner, 'risk');
+  await page.getByRole('radio', { name: 'Balanced' }).click();
+  await page.getByLabel('Per order').fill('$750');
+  await expect(page.getByText('$750', { exact: true })).toBeVisible();
+
+  await queueDecision(owner.apiKey, OVERSIZED_LONG);
+  await getButton(page, 'Dry run').click();
+
+  await expect(
+    getButton(page, /Trimmed.*Would buy .* BTC at 3x.*order limit is \$750/)
+  ).toBeVisible();
+  expect(
+    (await control.get(`/accounts/${owner.accountAddress}`)).orders
+  ).toEqual([]);
+});
+
+test('two models are compared, and a reload pays for no new run', async ({
+  page,
+  connectedOwner: owner
+}) => {
+  const bot = await openEditor(page, owner, 'model');
+  await queueDecision(owner.apiKey, HOLD);
+  await queueDecision(owner.apiKey, HOLD);
+  await getButton(page, 'Compare models on live data').click();
+  await page
+    .getByRole('dialog')
+    .getByRole('radio', { checked: false })
+    .first()
+    .click();
+  await expect(page.getByText('Would hold')).toHaveCount(2);
+
+  await page.reload();
+
+  await expect(page.getByText('Would hold')).toHaveCount(2);
+  expect(await countDryRuns(owner, bot)).toBe(2);
+});
+
+test('an unsaved bot gets a model and two answers before an exchange is connected', async ({
+  page,
+  connectedOwner: owner
+}) => {
+  await owner.api.delete('/exchange-connection');
+  await signIn(page, owner);
+  await page.goto('/bots/new');
+  await page
+    .getByPlaceholder(/^Tell the model/)
+    .fill('Follow the four-hour trend and exit when it reverses.');
+  await queueDecision(owner.apiKey, OVERSIZED_LONG);
+  await queueDecision(owner.apiKey, HOLD);
+  const unusedModels = page
+    .getByRole('dialog')
+    .getByRole('radio', { checked: false });
+
+  await getButton(page, 'Dry run').click();
+  await getButton(page, 'Choose a model').click();
+  await unusedModels.first().click();
+  await expect(page.getByText(/^Would buy .* BTC at 2x/)).toBeVisible();
+  await getButton(page, 'Add a model').click();
+  await unusedModels.first().click();
+
+  await expect(page.getByText('Would hold')).toBeVisible();
+  await expect(page.getByText(/example balance of \$1,000/)).toBeVisible();
+});
+
+test('a retired model leads back to the Model tab', async ({
+  page,
+  connectedOwner: owner
+}) => {
+  await openEditor(page, owner, 'risk');
+  await control.post('/replies', {
+    apiKey: owner.apiKey,
+    failure: 'modelNotFound'
+  });
+  await getButton(page, 'Dry run').click();
+  await getButton(page, /does not offer this model/).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /model$/ })
+    .click();
+  await expect(page.getByRole('tab', { name: 'Model' })).toHaveAttribute(
+    'aria-selected',
+    'true'
+  );
+});
+
+test(
+  'the panel beside the editor marks an answer as outdated after an edit',
+  { tag: '@wide' },
+  async ({ page, connectedOwner: owner }) => {
+    await openEditor(page, owner, 'risk');
+    const panel = page.getByRole('complementary', { name: 'Dry run' });
+    await queueDecision(owner.apiKey, HOLD);
+    await panel.getByRole('button', { name: 'Run', exact: true }).click();
+    await expect(panel.getByText('Would hold')).toBeVisible();
+
+    await page.getByLabel('Stop-loss').fill('3');
+
+    await expect(
+      panel.getByText('You have edited the bot since this run.')
+    ).toBeVisible();
+  }
+);
