@@ -34,7 +34,7 @@ export const ContextTab = () => {
       <ChoiceChips
         name="indicators"
         choices={INDICATOR_NAMES}
-        chipClassName="grow px-2"
+        chipClassName="px-2"
         getLabel={name =>
           t([`editor.shortIndicators.${name}`, `editor.indicators.${name}`])
         }
