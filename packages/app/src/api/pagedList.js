@@ -6,7 +6,8 @@ const NO_ITEMS = [];
 
 /** Puts `page` in front of the older rows of `list`. If they do not overlap, the older rows are dropped. */
 export const mergeFirstPage = (list, page) => {
-  if (!list || !page.nextCursor) return page;
+  // The offline cache stores only the first rows of a long list, and marks it `isTruncated`.
+  if (!list || list.isTruncated || !page.nextCursor) return page;
   const lastId = page.items[page.items.length - 1].id;
   const overlapIndex = list.items.findIndex(({ id }) => id === lastId);
   if (overlapIndex === -1) return page;

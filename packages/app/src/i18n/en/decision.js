@@ -146,7 +146,7 @@ export const decision = {
   answer: { title: 'Raw model answer', copy: 'Copy', copied: 'Copied' },
   snapshot: {
     title: 'What the bot saw',
-    takenAt: 'As of {{time}}',
+
     markets_one: '{{count}} market',
     markets_other: '{{count}} markets',
     headlines_one: '{{count}} headline',
@@ -176,7 +176,7 @@ export const decision = {
     openInterest: 'Open interest',
     maxLeverage: 'Max leverage',
     timeframe: 'Timeframe',
-    chart: '{{count}} {{timeframe}} candles of {{symbol}}',
+    chart: '{{symbol}} {{timeframe}} · {{count}} candles',
     noCandles: 'No candles arrived for this timeframe.',
     ohlc: { open: 'Open', high: 'High', low: 'Low', close: 'Close' },
     indicators: 'Indicators',

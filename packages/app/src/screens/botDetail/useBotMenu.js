@@ -6,6 +6,7 @@ import { useCopyMutation, useDeleteMutation } from '../../api/botControls';
 import { useConfirm } from '../../components';
 import { useOpenRoute } from '../../navigation/actions';
 import { showToast } from '../../store/toast';
+import { useExportOptions } from '../csvExport/useExportOptions';
 import { useOpenDryRun } from '../dryRun/useOpenDryRun';
 import { useSingleFlight } from '../trade/controls/useSingleFlight';
 
@@ -49,6 +50,7 @@ export const useBotMenu = bot => {
   const { t } = useTranslation();
   const openRoute = useOpenRoute();
   const openDryRun = useOpenDryRun();
+  const [exportDecisions, exportFills] = useExportOptions(bot);
   const params = { botId: bot.id };
 
   return {
@@ -72,6 +74,8 @@ export const useBotMenu = bot => {
       icon: 'copy',
       onPress: useDuplicateBot(bot)
     },
+    exportDecisions,
+    exportFills,
     delete: {
       label: t('botDetail.menu.delete'),
       icon: 'trash-2',

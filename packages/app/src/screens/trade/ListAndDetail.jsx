@@ -9,7 +9,7 @@ export const ListAndDetail = ({ botId }) => (
     <View className="w-[390px] border-r border-border">
       <BotList selectedBotId={botId} />
     </View>
-    <View className="flex-1 px-2">
+    <View className="flex-1">
       {botId && <BotDetail key={botId} botId={botId} />}
     </View>
   </View>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import { Chip, Tabs } from '../../../components';
+import { Chip, Divider, Tabs } from '../../../components';
 
 const TABS = ['decisions', 'closedTrades'];
 const FILTERS = ['all', 'trades', 'holds', 'trimmed', 'rejected', 'errors'];
@@ -15,15 +15,18 @@ export const HistoryControls = ({
   const { t } = useTranslation();
   return (
     <View className="gap-2">
-      <Tabs
-        options={TABS.map(value => ({
-          value,
-          label: t(`botDetail.history.${value}`)
-        }))}
-        value={tab}
-        className="max-w-[190px]"
-        onChange={onChangeTab}
-      />
+      <View>
+        <Divider className="absolute inset-x-0 bottom-0" />
+        <Tabs
+          options={TABS.map(value => ({
+            value,
+            label: t(`botDetail.history.${value}`)
+          }))}
+          value={tab}
+          className="self-start"
+          onChange={onChangeTab}
+        />
+      </View>
       {tab === 'decisions' && (
         <ScrollView
           horizontal

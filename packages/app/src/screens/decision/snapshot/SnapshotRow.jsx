@@ -26,9 +26,7 @@ export const SnapshotSheet = ({ snapshot, modelInput, ...sheetProps }) => {
   return (
     <Sheet
       isTall
-      subtitle={t('decision.snapshot.takenAt', {
-        time: formatDateTime(snapshot.takenAt)
-      })}
+      subtitle={formatDateTime(snapshot.takenAt)}
       header={<Tabs options={tabOptions} value={tab} onChange={setTab} />}
       {...sheetProps}
     >

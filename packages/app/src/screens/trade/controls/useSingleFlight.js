@@ -8,13 +8,16 @@ export const useSingleFlight = runAction => {
   // A ref, because the second tap of a double tap can arrive before the next render.
   const isInFlight = useRef(false);
 
-  return async (...args) => {
+  return (...args) => {
     if (isInFlight.current) return;
     isInFlight.current = true;
-    await runAction(...args).catch(error => {
-      playErrorHaptic();
-      showErrorToast(error);
-    });
-    isInFlight.current = false;
+    runAction(...args)
+      .catch(error => {
+        playErrorHaptic();
+        showErrorToast(error);
+      })
+      .finally(() => {
+        isInFlight.current = false;
+      });
   };
 };
