@@ -71,10 +71,15 @@ def upgrade() -> None:
         sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.Column("risk_accepted_at", mysql.DATETIME(fsp=6), nullable=True),
         sa.Column("messenger_chat_id", sa.BigInteger(), nullable=True),
+        sa.Column("deleted_at", mysql.DATETIME(fsp=6), nullable=True),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(op.f("ix_users_deleted_at"), "users", ["deleted_at"], unique=False)
+    op.create_index(
+        op.f("ix_users_messenger_chat_id"), "users", ["messenger_chat_id"], unique=False
     )
     op.create_table(
         "exchange_connections",
@@ -115,6 +120,54 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "messenger_links",
+        sa.Column("user_id", sa.String(length=32), nullable=False),
+        sa.Column("code_hash", sa.String(length=64), nullable=True),
+        sa.Column("code_expires_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("is_blocked", sa.Boolean(), nullable=False),
+        sa.Column("next_send_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_messenger_links_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_messenger_links")),
+        sa.UniqueConstraint("code_hash", name=op.f("uq_messenger_links_code_hash")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
+        "notification_preferences",
+        sa.Column("user_id", sa.String(length=32), nullable=False),
+        sa.Column(
+            "event",
+            sa.Enum(
+                "orderFilled",
+                "stopHit",
+                "liquidation",
+                "error",
+                "botStopped",
+                "haltedByLimit",
+                "hostOffline",
+                "apiWalletExpiring",
+                "dailySummary",
+                name="notificationevent",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("push", sa.Boolean(), nullable=False),
+        sa.Column("messenger", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_notification_preferences_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", "event", name=op.f("pk_notification_preferences")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
         "notifications",
         sa.Column("id", sa.String(length=32), nullable=False),
         sa.Column("user_id", sa.String(length=32), nullable=False),
@@ -142,6 +195,11 @@ def upgrade() -> None:
         sa.Column("decision_id", sa.String(length=32), nullable=True),
         sa.Column("deduplication_key", sa.String(length=160), nullable=True),
         sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("is_read", sa.Boolean(), nullable=False),
+        sa.Column("is_push_enabled", sa.Boolean(), nullable=False),
+        sa.Column("push_sequence", sa.BigInteger(), nullable=True),
+        sa.Column("is_message_pending", sa.Boolean(), nullable=False),
+        sa.Column("message_failure_count", sa.Integer(), nullable=False),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_notifications_user_id"), ondelete="CASCADE"
         ),
@@ -153,9 +211,27 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_bin",
     )
     op.create_index(
+        op.f("ix_notifications_is_message_pending_user_id"),
+        "notifications",
+        ["is_message_pending", "user_id"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_notifications_user_id_created_at"),
         "notifications",
         ["user_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_notifications_user_id_is_push_enabled_push_sequence"),
+        "notifications",
+        ["user_id", "is_push_enabled", "push_sequence"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_notifications_user_id_is_read"),
+        "notifications",
+        ["user_id", "is_read"],
         unique=False,
     )
     op.create_table(
@@ -216,6 +292,17 @@ def upgrade() -> None:
             ["user_id"], ["users.id"], name=op.f("fk_provider_keys_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_provider_keys")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
+        "push_counters",
+        sa.Column("user_id", sa.String(length=32), nullable=False),
+        sa.Column("last_sequence", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_push_counters_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_push_counters")),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_bin",
     )
@@ -964,8 +1051,11 @@ def downgrade() -> None:
     op.drop_table("devices")
     op.drop_table("bots")
     op.drop_table("user_sessions")
+    op.drop_table("push_counters")
     op.drop_table("provider_keys")
     op.drop_table("notifications")
+    op.drop_table("notification_preferences")
+    op.drop_table("messenger_links")
     op.drop_table("exchange_connections")
     op.drop_table("users")
     op.drop_table("transfers")
