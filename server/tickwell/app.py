@@ -23,9 +23,11 @@ from tickwell.exports import routes as export_routes
 from tickwell.extensions import db, limiter, migrate, socketio
 from tickwell.hosts import routes as host_routes
 from tickwell.market import routes as market_routes
+from tickwell.notifications import routes as notification_routes
 from tickwell.results import routes as result_routes
 from tickwell.trading import host_routes as hosted_trading_routes
 from tickwell.trading import routes as trading_routes
+from tickwell.trading.deletion import routes as deletion_routes
 from tickwell.worker import create_celery
 
 BLUEPRINTS = [
@@ -40,6 +42,8 @@ BLUEPRINTS = [
     hosted_trading_routes.blueprint,
     result_routes.blueprint,
     export_routes.blueprint,
+    notification_routes.blueprint,
+    deletion_routes.blueprint,
 ]
 
 MAX_BODY_BYTES = 512 * 1024

@@ -67,6 +67,10 @@ class Settings:
     calendar_feed_urls: tuple[str, ...] = ()
     contact_email: str = ""
 
+    telegram_bot_token: str = field(default="", repr=False)
+    telegram_bot_username: str = ""
+    telegram_url: str = "https://api.telegram.org"
+
     request_rate_limit: str = "600 per minute"
     # For routes that call a model provider or spend the exchange's request budget.
     outbound_rate_limit: str = "10 per minute"
@@ -87,6 +91,8 @@ class Settings:
             raise ConfigurationError(
                 "HEARTBEAT_INTERVAL_SECONDS must be above 0 and below TAKEOVER_AFTER_SECONDS"
             )
+        if self.telegram_bot_token and not self.telegram_bot_username:
+            raise ConfigurationError("TELEGRAM_BOT_TOKEN requires TELEGRAM_BOT_USERNAME")
         validate_encryption_keys(self.encryption_keys)
         validate_choice("EXCHANGE_NETWORK", self.exchange_network, ("mainnet", "testnet"))
         validate_choice("SMTP_SECURITY", self.smtp_security, ("starttls", "tls", "none"))

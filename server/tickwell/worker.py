@@ -14,6 +14,8 @@ TASK_MODULES = [
     "tickwell.trading.dry_run_tasks",
     "tickwell.trading.tasks",
     "tickwell.hosts.tasks",
+    "tickwell.notifications.tasks",
+    "tickwell.trading.deletion.tasks",
 ]
 
 BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
@@ -46,6 +48,33 @@ BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
         "task": "tickwell.trading.reconciliation.tasks.start_trading_day",
         "schedule": crontab(hour=0, minute=0),
         "options": {"expires": 60},
+    },
+    "dispatch-messages": {
+        "task": "tickwell.notifications.tasks.dispatch_messages",
+        "schedule": 1,
+        "options": {"expires": 1},
+    },
+    "poll-messenger": {
+        "task": "tickwell.notifications.tasks.poll_messenger",
+        "schedule": 2,
+        "options": {"expires": 2},
+    },
+    # After the reconciliation of the day's last fills. The second run replaces a lost first one.
+    "record-daily-summaries": {
+        "task": "tickwell.notifications.tasks.record_daily_summaries",
+        "schedule": crontab(hour=0, minute="10,50"),
+    },
+    "record-expiry-warnings": {
+        "task": "tickwell.notifications.tasks.record_expiry_warnings",
+        "schedule": crontab(minute=20),
+    },
+    "purge-deleted-accounts": {
+        "task": "tickwell.trading.deletion.tasks.purge_deleted_accounts",
+        "schedule": crontab(minute="*/10"),
+    },
+    "purge-expired-data": {
+        "task": "tickwell.trading.deletion.tasks.purge_expired_data",
+        "schedule": crontab(minute=30),
     },
     "purge-unused-accounts": {
         "task": "tickwell.trading.reconciliation.tasks.purge_unused_accounts",

@@ -1,5 +1,3 @@
-import { errorReply } from './mockApi';
-
 export const user = {
   id: 'user-1',
   email: 'mira@example.com',
@@ -9,10 +7,7 @@ export const user = {
 
 export const newAccountReplies = {
   'GET /me': user,
-  'GET /exchange-connection': errorReply(
-    404,
-    'No exchange account is connected.'
-  ),
+  'GET /exchange-connection': null,
   'GET /provider-keys': { items: [] }
 };
 

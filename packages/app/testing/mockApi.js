@@ -21,6 +21,12 @@ export const errorReply = (
 ) =>
   createReply(handler => handler.reply(status, { code, reason, ...details }));
 
+// A new account's answers to the requests that many screens make.
+const DEFAULT_REPLIES = {
+  'GET /exchange-connection': null,
+  'GET /notifications/unread-count': { unreadCount: 0 }
+};
+
 const REGISTER_METHODS = {
   GET: 'onGet',
   POST: 'onPost',
@@ -32,11 +38,14 @@ const REGISTER_METHODS = {
 /**
  * Answers the app's requests from `replies`, such as `{'GET /bots': {items: []}}`.
  * A value is a 200 body, one of the replies above, or `config => [status, body]`.
- * Any other request gets a 404.
+ * A request that is not in DEFAULT_REPLIES either gets a 404.
  */
 export const mockApi = replies => {
   const adapter = new MockAdapter(apiClient);
-  for (const [request, reply] of Object.entries(replies)) {
+  for (const [request, reply] of Object.entries({
+    ...DEFAULT_REPLIES,
+    ...replies
+  })) {
     const [method, path] = request.split(' ');
     const handler = adapter[REGISTER_METHODS[method]](path);
     if (typeof reply === 'function') handler.reply(reply);

@@ -2,6 +2,7 @@
 
 from urllib.parse import urlsplit
 
+from .messenger import BOT_USERNAME
 from .providers.catalog import MODELS
 
 
@@ -17,6 +18,9 @@ def build_environment(standins_url: str, smtp_port: int) -> dict[str, str]:
         "SMTP_USERNAME": "",
         "SMTP_PASSWORD": "",
         "MAIL_SENDER": "Tickwell <sign-in@tickwell.test>",
+        "TELEGRAM_URL": f"{standins_url}/telegram",
+        "TELEGRAM_BOT_TOKEN": "dev-telegram-token",
+        "TELEGRAM_BOT_USERNAME": BOT_USERNAME,
         "NEWS_FEED_URLS": f"{standins_url}/feeds/news.rss",
         "CALENDAR_FEED_URLS": f"{standins_url}/feeds/calendar.ics",
         "CONTACT_EMAIL": "operator@tickwell.test",

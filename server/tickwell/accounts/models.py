@@ -17,7 +17,9 @@ class User(LiveResource, Model):
     email: Mapped[str] = mapped_column(String(MAX_EMAIL_LENGTH), unique=True)
     created_at: Mapped[CreatedAt]
     risk_accepted_at: Mapped[datetime | None]
-    messenger_chat_id: Mapped[int | None] = mapped_column(BigInteger)
+    messenger_chat_id: Mapped[int | None] = mapped_column(BigInteger, index=True)
+    # Set from the deletion of the account until its data has been purged.
+    deleted_at: Mapped[datetime | None] = mapped_column(index=True)
 
     def describe_change(self) -> Change:
         return Change(self.id, self.resource_name, self.id)

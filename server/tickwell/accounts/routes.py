@@ -26,7 +26,9 @@ blueprint = Blueprint("accounts", __name__, template_folder="templates")
 @blueprint.response(204)
 def request_sign_in_link(email: str) -> None:
     """Mail a one-time sign-in link."""
-    with limiter.limit(get_settings().sign_in_email_rate_limit, key_func=lambda: email):
+    # The hash keeps the address out of Redis.
+    email_hash = service.hash_token(email)
+    with limiter.limit(get_settings().sign_in_email_rate_limit, key_func=lambda: email_hash):
         service.send_sign_in_link(email)
 
 

@@ -26,6 +26,10 @@ def store_models(provider_key: ProviderKey, models: list[ModelInfo]) -> None:
     get_redis().set(f"model-list:{provider_key.id}", content, ex=MODEL_LIST_TTL)
 
 
+def delete_models(provider_key: ProviderKey) -> None:
+    get_redis().delete(f"model-list:{provider_key.id}")
+
+
 def get_latencies(provider_key: ProviderKey) -> dict[str, int]:
     """Return the owner's average response time in milliseconds, by model id."""
     latencies = cast(dict[bytes, bytes], get_redis().hgetall(_build_latency_key(provider_key)))

@@ -2,6 +2,8 @@
 
 from typing import Any
 
+from flask import Response, jsonify
+
 from tickwell.accounts.authentication import get_current_user, limit_outbound_calls, require_sign_in
 from tickwell.api import Blueprint, create_list_schema
 from tickwell.credentials import exchange_connections, model_cache, provider_keys
@@ -23,10 +25,11 @@ blueprint.cli.add_command(rotate_keys)
 
 @blueprint.route("/exchange-connection")
 @require_sign_in
-@blueprint.response(200, ExchangeConnectionSchema)
-def get_connection() -> ExchangeConnection:
-    """Get the exchange connection. Answers 404 while there is none."""
-    return exchange_connections.get_connection(get_current_user().id)
+@blueprint.response(200, {"anyOf": [ExchangeConnectionSchema, {"type": "null"}]})
+def get_connection() -> Response:
+    """Get the exchange connection, or null while there is none."""
+    connection = exchange_connections.find_connection(get_current_user().id)
+    return jsonify(connection and ExchangeConnectionSchema().dump(connection))
 
 
 @blueprint.route("/exchange-connection/verify", methods=["POST"])

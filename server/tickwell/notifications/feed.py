@@ -1,14 +1,22 @@
-"""The notifications that a device has not seen yet. Heartbeats carry them."""
+"""The push feed: each device reads the notifications after its own cursor.
+
+Transactions commit in another order than they insert, so a cursor on ids or times would skip rows.
+Readers therefore number the committed rows, and the cursor is such a number.
+"""
 
 from dataclasses import dataclass
+from datetime import timedelta
 
-from sqlalchemy import select
+from sqlalchemy import select, update
+from sqlalchemy.dialects.mysql import insert
 
-from tickwell.database import generate_id
+from tickwell.database import utc_now
 from tickwell.extensions import db
-from tickwell.notifications.models import Notification
+from tickwell.notifications.models import Notification, PushCounter
 
-MAX_BATCH_SIZE = 20
+MAX_BATCH_SIZE = 50
+# Older notifications appear only in the in-app list.
+MAX_PUSH_AGE = timedelta(hours=6)
 
 
 @dataclass(frozen=True)
@@ -18,9 +26,53 @@ class NotificationBatch:
 
 
 def read_notifications_after(user_id: str, cursor: str | None) -> NotificationBatch:
-    """Return them oldest first, with the next cursor. Without a `cursor`, start from now."""
-    if cursor is None:
-        return NotificationBatch([], generate_id())
-    query = select(Notification).where(Notification.user_id == user_id, Notification.id > cursor)
-    items = list(db.session.scalars(query.order_by(Notification.id).limit(MAX_BATCH_SIZE)))
-    return NotificationBatch(items, items[-1].id if items else cursor)
+    """Return them oldest first, with the next cursor. Commits.
+
+    Without a `cursor`, or with that of another user, the feed starts from now.
+    """
+    assign_sequences(user_id)
+    sequence = parse_cursor(user_id, cursor)
+    if sequence is None:
+        return NotificationBatch([], f"{user_id}-{get_last_sequence(user_id)}")
+    query = (
+        select(Notification)
+        .filter_by(user_id=user_id, is_push_enabled=True)
+        .where(Notification.push_sequence > sequence)
+        .where(Notification.created_at > utc_now() - MAX_PUSH_AGE)
+        .order_by(Notification.push_sequence)
+        .limit(MAX_BATCH_SIZE)
+    )
+    items = list(db.session.scalars(query))
+    return NotificationBatch(items, f"{user_id}-{items[-1].push_sequence if items else sequence}")
+
+
+def parse_cursor(user_id: str, cursor: str | None) -> int | None:
+    cursor_user_id, _, sequence = (cursor or "").partition("-")
+    return int(sequence) if cursor_user_id == user_id and sequence.isdecimal() else None
+
+
+def get_last_sequence(user_id: str) -> int:
+    return db.session.scalar(select(PushCounter.last_sequence).filter_by(user_id=user_id)) or 0
+
+
+def assign_sequences(user_id: str) -> None:
+    unnumbered_ids = (
+        select(Notification.id)
+        .filter_by(user_id=user_id, is_push_enabled=True, push_sequence=None)
+        .order_by(Notification.id)
+    )
+    if db.session.scalar(unnumbered_ids.limit(1)) is None:
+        return
+    # The upsert locks the counter until the commit, which serializes concurrent readers.
+    counter = insert(PushCounter).values(user_id=user_id, last_sequence=0)
+    db.session.execute(counter.on_duplicate_key_update(user_id=user_id))
+    sequence = get_last_sequence(user_id)
+    for notification_id in db.session.scalars(unnumbered_ids).all():
+        sequence += 1
+        db.session.execute(
+            update(Notification).filter_by(id=notification_id).values(push_sequence=sequence)
+        )
+    db.session.execute(
+        update(PushCounter).filter_by(user_id=user_id).values(last_sequence=sequence)
+    )
+    db.session.commit()

@@ -9,14 +9,7 @@ const PATH = '/exchange-connection';
 const QUERY_KEY = ['exchangeConnection'];
 
 /** @returns {Promise<ExchangeConnection | null>} */
-const fetchConnection = async ({ signal }) => {
-  try {
-    return await api.get(PATH, { signal });
-  } catch (error) {
-    if (error.status === 404) return null;
-    throw error;
-  }
-};
+const fetchConnection = ({ signal }) => api.get(PATH, { signal });
 
 /** `data` is null while no account is connected. */
 export const useExchangeConnection = () =>

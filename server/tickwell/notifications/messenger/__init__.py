@@ -1,0 +1,1 @@
+"""Notifications in a Telegram chat."""

@@ -1,0 +1,1 @@
+"""Deleting an account, and purging data whose retention has ended."""
