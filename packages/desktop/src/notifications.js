@@ -11,7 +11,16 @@ const escapeBody = body =>
         .replaceAll('>', '&gt;')
     : body;
 
-export const showNotification = ({ title, body = '', onClick }) =>
-  new Notification(title, { body: escapeBody(body), icon: ICON_PATH })
+// A reference keeps each notification's click handler from being garbage-collected.
+const openNotifications = new Set();
+
+export const showNotification = ({ title, body = '', onClick }) => {
+  const notification = new Notification(title, {
+    body: escapeBody(body),
+    icon: ICON_PATH
+  })
     .on('click', onClick)
+    .on('close', () => openNotifications.delete(notification))
     .on('error', ({ error }) => console.error(error));
+  openNotifications.add(notification);
+};

@@ -1,0 +1,78 @@
+import { once } from 'node:events';
+
+import { canRunDesktop, Desktop } from '../support/desktop.js';
+import { expect, test } from '../support/fixtures.js';
+import {
+  connectOwner,
+  createBot,
+  createOwner,
+  requestSignInToken
+} from '../support/owners.js';
+
+// One window serves all tests, because its start takes most of the time.
+test.describe.serial('the desktop app', { tag: '@wide' }, () => {
+  test.skip(
+    !canRunDesktop && !process.env.CI,
+    'Needs Linux and the packages of packages/desktop; see docs/desktop.md'
+  );
+
+  const desktop = new Desktop();
+  let owner;
+  let bot;
+
+  const expectPageText = text =>
+    expect
+      .poll(() => desktop.readPageText(), { timeout: 60_000 })
+      .toContain(text);
+  const expectWindowTitles = titles =>
+    expect.poll(() => desktop.listWindowTitles()).toEqual(titles);
+  const expectTrayLabel = label =>
+    expect.poll(() => desktop.readTrayMenu()).toContain(`"${label}"`);
+
+  test.beforeAll(async () => {
+    owner = await connectOwner(await createOwner());
+    bot = await createBot(owner, { name: 'Trend Rider' });
+    await desktop.start();
+    desktop.launchApp(
+      `tickwell://sign-in?token=${await requestSignInToken(owner.email)}`
+    );
+    await expectPageText('Continue to Tickwell');
+    // The first Tab reaches Back.
+    await desktop.pressKeys('Tab', 'Tab', 'Return');
+  });
+
+  test.afterAll(() => desktop.stop());
+
+  test('shows the same bots', () => expectPageText('Trend Rider'));
+
+  test('shows a bot that another device creates', async () => {
+    await createBot(owner, { name: 'Funding Fade' });
+
+    await expectPageText('Funding Fade');
+  });
+
+  test('keeps counting running bots in the tray after its window is closed', async () => {
+    await expectTrayLabel('No bots running');
+    await desktop.closeWindow();
+    await expectWindowTitles([]);
+
+    await owner.api.post(`/bots/${bot.id}/start`);
+
+    await expectTrayLabel('1 bot running');
+    await owner.api.post(`/bots/${bot.id}/stop`);
+  });
+
+  test('a second start exits and brings back the one window', async () => {
+    const [exitCode] = await once(desktop.launchApp(), 'exit');
+
+    expect(exitCode).toBe(0);
+    await expectWindowTitles([expect.stringContaining('Tickwell')]);
+  });
+
+  test("loads a screen's URL directly and stays signed in", async () => {
+    desktop.launchApp('tickwell://settings');
+
+    await expectWindowTitles(['Settings · Tickwell']);
+    await expectPageText(owner.email);
+  });
+});

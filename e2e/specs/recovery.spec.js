@@ -1,0 +1,133 @@
+import { addresses } from '../support/addresses.js';
+import { controlProcess, queueDecision } from '../support/controls.js';
+import { expect, getButton, getText, test } from '../support/devices.js';
+import { createBot } from '../support/owners.js';
+
+const CONNECTION_ERROR = /net::ERR_|WebSocket/;
+const CONNECT_PACKET_PREFIX = '40';
+const API_URLS = `${addresses.api}/**`;
+
+/** Reloads `page` with its sockets passing through the returned switch. */
+const interceptSockets = async page => {
+  const openSockets = [];
+  let isBlocked = false;
+  await page.routeWebSocket(/socket\.io/, socket => {
+    if (isBlocked) return socket.close();
+    socket.connectToServer().onMessage(message => {
+      socket.send(message);
+      if (message.startsWith(CONNECT_PACKET_PREFIX)) openSockets.push(socket);
+    });
+  });
+  await page.reload();
+  await expect.poll(() => openSockets.length).toBe(1);
+  return {
+    getConnectionCount: () => openSockets.length,
+    block: () => {
+      isBlocked = true;
+      return Promise.all(openSockets.map(socket => socket.close()));
+    },
+    unblock: () => {
+      isBlocked = false;
+    }
+  };
+};
+
+const cutOffApi = async page => {
+  await page.route(API_URLS, route => route.abort());
+  await page.routeWebSocket(/socket\.io/, socket => socket.close());
+};
+
+test.beforeEach(({ expectedConsoleErrors }) => {
+  expectedConsoleErrors.push(CONNECTION_ERROR);
+});
+
+test('a dropped socket reconnects and catches up', async ({
+  phone,
+  connectedOwner
+}) => {
+  const sockets = await interceptSockets(phone);
+  await sockets.block();
+  await createBot(connectedOwner, { name: 'Missed while away' });
+
+  sockets.unblock();
+
+  await expect.poll(sockets.getConnectionCount).toBe(2);
+  await expect(getText(phone, 'Missed while away')).toBeVisible({
+    timeout: 5000
+  });
+});
+
+test('polling delivers a change while the socket stays blocked', async ({
+  phone,
+  connectedOwner
+}) => {
+  const sockets = await interceptSockets(phone);
+  await expect(getText(phone, 'Trend Rider')).toBeVisible();
+  await sockets.block();
+
+  await createBot(connectedOwner, { name: 'Found by polling' });
+
+  await expect(getText(phone, 'Found by polling')).toBeVisible();
+});
+
+test('history stays readable with its age after an offline reload', async ({
+  phone,
+  bot,
+  connectedOwner
+}) => {
+  await phone.goto(`/bots/${bot.id}`);
+  await queueDecision(connectedOwner.apiKey, {
+    summary: 'No edge after fees.',
+    actions: []
+  });
+  await connectedOwner.api.post(`/bots/${bot.id}/start`);
+  await expect(getText(phone, 'No edge after fees.')).toBeVisible();
+  await connectedOwner.api.post(`/bots/${bot.id}/stop`);
+
+  await cutOffApi(phone);
+  await phone.reload();
+
+  await expect(getText(phone, 'Waiting for network')).toBeVisible();
+  await expect(getText(phone, 'Last updated')).toBeVisible();
+  await expect(getText(phone, 'No edge after fees.')).toBeVisible();
+});
+
+test('an offline Start fails at once and is not sent later', async ({
+  phone,
+  bot,
+  connectedOwner
+}) => {
+  await cutOffApi(phone);
+  await phone.reload();
+
+  await getButton(phone, 'Start Trend Rider').click();
+  await expect(
+    getText(phone, 'The request did not reach Tickwell')
+  ).toBeVisible();
+  await phone.unroute(API_URLS);
+  await expect(getText(phone, 'Waiting for network')).toBeHidden();
+
+  expect(await connectedOwner.api.get(`/bots/${bot.id}`)).toMatchObject({
+    state: 'stopped'
+  });
+});
+
+test(
+  'both devices recover after the server restarts',
+  { tag: '@exclusive' },
+  async ({ phone, computer, connectedOwner }) => {
+    await controlProcess('api', 'kill');
+    try {
+      await expect(getText(phone, 'Waiting for network')).toBeVisible();
+    } finally {
+      await controlProcess('api', 'start');
+    }
+
+    await createBot(connectedOwner, { name: 'After the restart' });
+
+    for (const page of [phone, computer]) {
+      await expect(getText(page, 'After the restart')).toBeVisible();
+      await expect(getText(page, 'Waiting for network')).toBeHidden();
+    }
+  }
+);

@@ -1,0 +1,30 @@
+import { readFile } from 'node:fs/promises';
+
+import { expect, getButton, getText, test } from '../support/devices.js';
+
+test('the page title follows navigation, reload and Back', async ({
+  computer
+}) => {
+  await computer.getByRole('tab', { name: 'Settings' }).click();
+  await getText(computer, 'AI keys').click();
+  await expect(computer).toHaveTitle('AI keys · Tickwell');
+
+  await computer.reload();
+  await expect(computer).toHaveTitle('AI keys · Tickwell');
+
+  await computer.goBack();
+  await expect(computer).toHaveTitle('Settings · Tickwell');
+});
+
+test('fills download as a UTF-8 CSV file', async ({ computer }) => {
+  await getButton(computer, 'More actions').click();
+  const [download] = await Promise.all([
+    computer.waitForEvent('download'),
+    getText(computer, 'Export fills as CSV').click()
+  ]);
+
+  expect(download.suggestedFilename()).toMatch(/^Trend-Rider-fills-.*\.csv$/);
+  expect(await readFile(await download.path(), 'utf8')).toMatch(
+    /^\ufeffTime \(UTC\),Market,/
+  );
+});
