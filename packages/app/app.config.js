@@ -16,6 +16,15 @@ module.exports = {
   ios: { bundleIdentifier: 'app.tickwell', supportsTablet: true },
   android: {
     package: 'app.tickwell',
+    // For modules/bot-runner.
+    permissions: [
+      'FOREGROUND_SERVICE',
+      'FOREGROUND_SERVICE_SPECIAL_USE',
+      'POST_NOTIFICATIONS',
+      'RECEIVE_BOOT_COMPLETED',
+      'REQUEST_IGNORE_BATTERY_OPTIMIZATIONS',
+      'WAKE_LOCK'
+    ],
     adaptiveIcon: {
       foregroundImage: getAssetPath('adaptive-icon.png'),
       monochromeImage: getAssetPath('adaptive-icon.png'),
@@ -28,6 +37,7 @@ module.exports = {
     favicon: getAssetPath('favicon.png')
   },
   plugins: [
+    'expo-background-task',
     'expo-font',
     'expo-secure-store',
     [

@@ -1,12 +1,4 @@
 import { App } from '../App';
-import { TestLogin } from './TestLogin';
-import { devUrls } from './devUrls';
-import { createServices } from '../src/services';
-
-const services = {
-  ...createServices(),
-  ...devUrls,
-  AlternativeSignIn: TestLogin
-};
+import { services } from './services';
 
 export const DevApp = () => <App services={services} />;

@@ -9,6 +9,7 @@ import { useIsWide } from '../src/components';
 import { Sidebar } from '../src/navigation/Sidebar';
 import { TabBar } from '../src/navigation/TabBar';
 import { TABS } from '../src/navigation/tabs';
+import { useHostStatus } from '../src/platform/host/hostStore';
 import { useNetwork } from '../src/store/network';
 import { usePreferences } from '../src/store/preferences';
 import { useSession } from '../src/store/session';
@@ -51,6 +52,7 @@ const describeNavigation = ({ type, payload }) => {
  * @param {boolean} [options.isSignedIn]
  * @param {boolean} [options.isOffline] Shows the offline state over the data from `replies`.
  * @param {object} [options.preferences] Values for the preferences store.
+ * @param {object} [options.hostStatus] This device as a host. By default it is a browser.
  * @param {object} [options.services]
  */
 export const createHarness = (
@@ -62,6 +64,7 @@ export const createHarness = (
     isSignedIn = true,
     isOffline = false,
     preferences,
+    hostStatus,
     services
   } = {}
 ) => {
@@ -73,6 +76,7 @@ export const createHarness = (
     ...usePreferences.getInitialState(),
     ...preferences
   });
+  useHostStatus.setState({ ...useHostStatus.getInitialState(), ...hostStatus });
   useToast.setState(useToast.getInitialState());
   useNetwork.setState({
     ...useNetwork.getInitialState(),

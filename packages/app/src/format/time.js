@@ -24,6 +24,12 @@ export const formatDateTime = (time, now = Date.now()) => {
   return `${formatDate(time, now)}, ${values.time}`;
 };
 
+/** 09:39 today, otherwise Dec 30, 14:05. It follows the word "since". */
+export const formatSince = (time, now = Date.now()) =>
+  moment(time).isSame(now, 'day')
+    ? formatTime(time)
+    : `${formatDate(time, now)}, ${formatTime(time)}`;
+
 /** 40 s, 2 min, 3 h or 2 days */
 export const formatDuration = milliseconds => {
   const duration = moment.duration(milliseconds);

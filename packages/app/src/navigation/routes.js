@@ -1,6 +1,7 @@
 import { NotFoundScreen } from './NotFoundScreen';
 import { AddAiKeyScreen } from '../screens/aiKeys/AddAiKeyScreen';
 import { AiKeysScreen } from '../screens/aiKeys/AiKeysScreen';
+import { DevicesScreen } from '../screens/devices/DevicesScreen';
 import { DryRunScreen } from '../screens/dryRun/DryRunScreen';
 import { EditorScreen } from '../screens/editor/EditorScreen';
 import { VersionsScreen } from '../screens/editor/versions/VersionsScreen';
@@ -97,6 +98,12 @@ export const ROUTES = [
     name: 'DryRun',
     path: '/dry-run',
     component: DryRunScreen,
+    access: 'signedIn'
+  },
+  {
+    name: 'Devices',
+    path: '/settings/devices',
+    component: DevicesScreen,
     access: 'signedIn'
   },
   { name: 'NotFound', path: '*', component: NotFoundScreen, access: 'public' }

@@ -9,6 +9,8 @@ export const usePreferences = create(
       theme: 'system',
       isRiskAccepted: false,
       isNotificationStepSkipped: false,
+      // By bot id, the host that Start uses instead of this device.
+      chosenHosts: {},
       // Persisted because the sign-in link opens in a new tab or a new process.
       routeAfterSignIn: null
     }),

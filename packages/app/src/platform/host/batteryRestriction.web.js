@@ -1,0 +1,3 @@
+export const isBatteryRestricted = async () => false;
+
+export const requestBatteryExemption = async () => {};
