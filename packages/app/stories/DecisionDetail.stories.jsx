@@ -1,4 +1,4 @@
-import { within } from 'storybook/test';
+import { fireEvent, within } from 'storybook/test';
 
 import { DecisionDetailScreen } from '../src/screens/decision/DecisionDetailScreen';
 import {
@@ -31,10 +31,9 @@ const ENTRY = addDetail(buildDecision());
 
 const openSnapshotTab = name => async context => {
   await pressButton(/What the bot saw/)(context);
-  const { canvasElement, userEvent } = context;
-  await userEvent.click(
-    await within(canvasElement.ownerDocument.body).findByRole('tab', { name })
-  );
+  const page = within(context.canvasElement.ownerDocument.body);
+  // Not `userEvent`: its focus would scroll the sheet while that slides in.
+  await fireEvent.click(await page.findByRole('tab', { name }));
 };
 
 export const Trimmed = createDecisionStory(ENTRY);

@@ -23,7 +23,7 @@ export const HistoryControls = ({
             label: t(`botDetail.history.${value}`)
           }))}
           value={tab}
-          className="self-start"
+          className="w-52 max-w-full"
           onChange={onChangeTab}
         />
       </View>

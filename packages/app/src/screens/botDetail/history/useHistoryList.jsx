@@ -119,6 +119,8 @@ export const useHistoryList = ({
         />
       ),
       ListFooterComponentStyle: [columnStyle, { minHeight: footerHeight }],
+      // A browser's scroll anchoring would keep the footer in view, and so load page after page.
+      className: 'web:[overflow-anchor:none]',
       windowSize: 7,
       onEndReachedThreshold: 1.5,
       onEndReached: () => !visibleList.loadMoreError && visibleList.loadMore()

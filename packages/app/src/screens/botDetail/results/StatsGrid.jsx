@@ -12,21 +12,25 @@ import {
   formatUsd
 } from '../../../format';
 import { getSignTone } from '../../../theme/classes';
+import { formatModelCost } from '../../decision/describeDecision';
 
 const LARGE_FONT_SCALE = 1.3;
+
+// A value that is shown as 0.00 is neither a gain nor a loss.
+const getRoundedTone = value => getSignTone(Math.round(value * 100));
 
 const formatStats = stats => [
   {
     name: 'roi',
     value: formatSignedPercent(stats.roiPct),
-    tone: getSignTone(stats.roiPct)
+    tone: getRoundedTone(stats.roiPct)
   },
   {
     name: 'pnl',
     value: formatSignedUsd(stats.pnlUsd, {
       decimals: Math.abs(stats.pnlUsd) >= 1e4 ? 0 : 2
     }),
-    tone: getSignTone(stats.pnlUsd)
+    tone: getRoundedTone(stats.pnlUsd)
   },
   { name: 'winRate', value: formatPercent(stats.winRatePct, { decimals: 0 }) },
   { name: 'volume', value: formatCompactUsd(stats.volumeUsd) },
@@ -36,7 +40,7 @@ const formatStats = stats => [
     value: formatPercent(stats.maxDrawdownPct, { decimals: 1 })
   },
   { name: 'fees', value: formatUsd(stats.feesUsd) },
-  { name: 'modelCost', value: formatUsd(stats.modelCostUsd) },
+  { name: 'modelCost', value: formatModelCost(stats.modelCostUsd) },
   { name: 'funding', value: formatSignedUsd(stats.fundingUsd) }
 ];
 
