@@ -22,6 +22,7 @@ from tickwell.errors import register_error_handlers
 from tickwell.exports import routes as export_routes
 from tickwell.extensions import db, limiter, migrate, socketio
 from tickwell.hosts import routes as host_routes
+from tickwell.leaderboard import routes as leaderboard_routes
 from tickwell.market import routes as market_routes
 from tickwell.notifications import routes as notification_routes
 from tickwell.results import routes as result_routes
@@ -41,6 +42,7 @@ BLUEPRINTS = [
     host_routes.blueprint,
     hosted_trading_routes.blueprint,
     result_routes.blueprint,
+    leaderboard_routes.blueprint,
     export_routes.blueprint,
     notification_routes.blueprint,
     deletion_routes.blueprint,

@@ -14,6 +14,7 @@ TASK_MODULES = [
     "tickwell.trading.dry_run_tasks",
     "tickwell.trading.tasks",
     "tickwell.hosts.tasks",
+    "tickwell.leaderboard.tasks",
     "tickwell.notifications.tasks",
     "tickwell.trading.deletion.tasks",
 ]
@@ -43,6 +44,16 @@ BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
         "task": "tickwell.trading.reconciliation.tasks.watch_mark_prices",
         "schedule": 2,
         "options": {"expires": 2},
+    },
+    "refresh-rankings": {
+        "task": "tickwell.leaderboard.tasks.refresh_rankings",
+        "schedule": 2,
+        "options": {"expires": 2},
+    },
+    "delete-ineligible-rankings": {
+        "task": "tickwell.leaderboard.tasks.delete_ineligible_rankings",
+        "schedule": 10,
+        "options": {"expires": 10},
     },
     "start-trading-day": {
         "task": "tickwell.trading.reconciliation.tasks.start_trading_day",

@@ -12,7 +12,7 @@ from tickwell.database import utc_now
 from tickwell.extensions import db
 from tickwell.ledger.models import EquityPoint, Ledger, Trade, TradeStatus
 from tickwell.ledger.valuation import POINT_SPANS_MINUTES
-from tickwell.results.periods import Period, get_period_start
+from tickwell.results.periods import Opening, Period, get_opening
 from tickwell.results.valuation import calculate_roi_pct, value_ledger
 
 MAX_POINT_COUNT = 400
@@ -49,11 +49,11 @@ class EquityChart:
     markers: list[Marker] = field(default_factory=list)
 
 
-def get_point_spans(duration: timedelta) -> list[int]:
-    """Return the `span_minutes` values whose points fill `duration` without exceeding the limit."""
+def get_point_spans(duration: timedelta, max_count: int) -> list[int]:
+    """Return the `span_minutes` values whose points fill `duration` with about `max_count`."""
     if duration <= timedelta(days=2):
         return [*POINT_SPANS_MINUTES, 0]
-    min_span = duration / timedelta(minutes=1) / MAX_POINT_COUNT
+    min_span = duration / timedelta(minutes=1) / max_count
     return [span for span in POINT_SPANS_MINUTES if span >= min_span] or [max(POINT_SPANS_MINUTES)]
 
 
@@ -64,46 +64,38 @@ def downsample(values: list[T], max_count: int) -> list[T]:
     return [values[index * (len(values) - 1) // (max_count - 1)] for index in range(max_count)]
 
 
-def get_opening_totals(ledger: Ledger, start: datetime) -> tuple[Decimal, Decimal]:
-    """Return the ledger's cumulative PnL and transfers at `start`."""
-    if start <= ledger.started_at:
-        return ZERO, ZERO
-    row = db.session.execute(
-        select(EquityPoint.pnl_usd, EquityPoint.transfers_usd)
-        .where(EquityPoint.ledger_id == ledger.id, EquityPoint.at <= start)
-        .order_by(EquityPoint.at.desc())
-        .limit(1)
-    ).first()
-    return (row.pnl_usd, row.transfers_usd) if row else (ZERO, ZERO)
+def list_pnl_history(
+    ledger: Ledger, opening: Opening, end: datetime, max_count: int
+) -> list[tuple[datetime, Decimal]]:
+    """Return the stored PnL since `opening`, oldest first. It starts at zero."""
+    rows = db.session.execute(
+        select(EquityPoint.at, EquityPoint.pnl_usd).where(
+            EquityPoint.ledger_id == ledger.id,
+            EquityPoint.span_minutes.in_(get_point_spans(end - opening.at, max_count)),
+            EquityPoint.at > opening.at,
+        )
+    )
+    return [(opening.at, ZERO), *((at, pnl - opening.pnl_usd) for at, pnl in sorted(rows))]
 
 
 def get_equity_chart(ledger: Ledger | None, period: Period) -> EquityChart:
     if ledger is None:
         return EquityChart()
     end = ledger.closed_at or utc_now()
-    start = min(end, get_period_start(period, ledger.started_at))
-    opening_pnl, opening_transfers = get_opening_totals(ledger, start)
-    base_usd = ledger.starting_equity_usd + opening_transfers + opening_pnl
+    opening = get_opening(ledger, period)
     valuation = value_ledger(ledger)
-    rows = db.session.execute(
-        select(EquityPoint.at, EquityPoint.pnl_usd).where(
-            EquityPoint.ledger_id == ledger.id,
-            EquityPoint.span_minutes.in_(get_point_spans(end - start)),
-            EquityPoint.at > start,
-        )
-    )
-    history = [(start, opening_pnl), *sorted(rows), (end, valuation.pnl_usd)]
-    period_pnl = valuation.pnl_usd - opening_pnl
+    period_pnl = valuation.pnl_usd - opening.pnl_usd
+    history = [*list_pnl_history(ledger, opening, end, MAX_POINT_COUNT), (end, period_pnl)]
     return EquityChart(
         equity_usd=valuation.equity_usd,
         pnl_usd=period_pnl,
-        roi_pct=calculate_roi_pct(period_pnl, base_usd),
-        transfers_usd=ledger.transfers_usd - opening_transfers,
+        roi_pct=calculate_roi_pct(period_pnl, opening.equity_usd),
+        transfers_usd=ledger.transfers_usd - opening.transfers_usd,
         points=[
-            ChartPoint(at, base_usd + pnl - opening_pnl, pnl - opening_pnl)
+            ChartPoint(at, opening.equity_usd + pnl, pnl)
             for at, pnl in downsample(history, MAX_POINT_COUNT)
         ],
-        markers=list_markers(ledger, start, end),
+        markers=list_markers(ledger, opening.at, end),
     )
 
 
