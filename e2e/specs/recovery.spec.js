@@ -112,6 +112,29 @@ test('an offline Start fails at once and is not sent later', async ({
   });
 });
 
+test('a prompt typed offline is uploaded after its editor has closed', async ({
+  phone,
+  bot,
+  connectedOwner
+}) => {
+  await cutOffApi(phone);
+  await phone.goto(`/bots/${bot.id}/edit`);
+  await phone
+    .getByRole('textbox', { name: 'Prompt' })
+    .fill('Typed without a network.');
+  await getButton(phone, 'Back').click();
+  await expect(getText(phone, 'Waiting for network')).toBeVisible();
+
+  await phone.unroute(API_URLS);
+
+  await expect
+    .poll(
+      async () =>
+        (await connectedOwner.api.get(`/drafts/${bot.id}`)).values.prompt
+    )
+    .toBe('Typed without a network.');
+});
+
 test(
   'both devices recover after the server restarts',
   { tag: '@exclusive' },

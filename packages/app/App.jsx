@@ -9,6 +9,7 @@ import { restoreOfflineCache } from './src/api/offlineCache';
 import { createQueryClient } from './src/api/queryClient';
 import { useServerConnection } from './src/api/useServerConnection';
 import { AppNavigator } from './src/navigation/AppNavigator';
+import { useUploadUnsentDrafts } from './src/screens/editor/draft/useUploadUnsentDrafts';
 import { usePreferences } from './src/store/preferences';
 import { restoreSession } from './src/store/session';
 import { useAppFonts } from './src/theme/useAppFonts';
@@ -17,6 +18,7 @@ SplashScreen.preventAutoHideAsync();
 
 const ConnectedApp = () => {
   useServerConnection();
+  useUploadUnsentDrafts();
   useEffect(() => SplashScreen.hide(), []);
   return <AppNavigator />;
 };

@@ -9,8 +9,13 @@ const ME_KEY = ['me'];
 const fetchMe = () => api.get('/me');
 const acceptRisk = () => api.patch('/me', { riskAccepted: true });
 
-export const useMe = () =>
-  useQuery({ queryKey: ME_KEY, queryFn: fetchMe, meta: { resources: ['me'] } });
+export const ME_QUERY = {
+  queryKey: ME_KEY,
+  queryFn: fetchMe,
+  meta: { resources: ['me'] }
+};
+
+export const useMe = () => useQuery(ME_QUERY);
 
 export const useAcceptRisk = () => {
   const queryClient = useQueryClient();

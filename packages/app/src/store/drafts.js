@@ -27,6 +27,15 @@ export const loadDraftStore = async (userId, botId) => {
   return storesByKey.get(name);
 };
 
+/** Resolves to the `botId` of each draft that `userId` has on this device. */
+export const listDraftBotIds = async userId => {
+  const userPrefix = `${KEY_PREFIX}${userId}.`;
+  const keys = await AsyncStorage.getAllKeys();
+  return keys
+    .filter(key => key.startsWith(userPrefix))
+    .map(key => key.slice(userPrefix.length));
+};
+
 export const deleteLocalDrafts = async () => {
   storesByKey.clear();
   const keys = await AsyncStorage.getAllKeys();

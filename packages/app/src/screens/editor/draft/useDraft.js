@@ -50,7 +50,7 @@ const useUploadAfterEdit = (store, botId, refetch) =>
     return () => {
       unsubscribe();
       clearTimeout(timer);
-      // If this last upload fails, the edits stay on the device until the editor opens again.
+      // If this last upload fails, useUploadUnsentDrafts repeats it after a reconnect.
       if (
         token === useSession.getState().token &&
         hasUnsentEdits(store.getState())
