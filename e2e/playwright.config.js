@@ -27,7 +27,9 @@ const webApp = {
   name: 'Web app',
   command: [
     'npx expo export --platform web --source-maps --output-dir dist/web',
-    `npx vite preview --outDir dist/web --port ${getPort(addresses.app)} --strictPort`
+    // The production web server, so that a content security policy violation fails its test.
+    'cd ../../server',
+    `exec .venv/bin/gunicorn --bind 127.0.0.1:${getPort(addresses.app)} --log-level warning 'tickwell.web:create_web_app("../packages/app/dist/web")'`
   ].join(' && '),
   cwd: '../packages/app',
   env: { API_URL: addresses.api, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },

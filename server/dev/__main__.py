@@ -9,6 +9,7 @@ from typing import Any
 
 import click
 
+from dev.memory.stack import MemoryStack
 from dev.prerequisites import find_lan_address
 from dev.process_control import start_control_server
 from dev.processes import StackError
@@ -61,18 +62,23 @@ def supervise_processes(stack: DevelopmentStack) -> None:
 @click.option("--database", "database_name", help="Replace the database name of DATABASE_URL.")
 @click.option("--fresh", "has_fresh_database", is_flag=True, help="Drop the database first.")
 @click.option("--private-redis", "has_private_redis", is_flag=True, help="Start an own Redis.")
+@click.option("--memory", is_flag=True, help="Use temporary storage in place of MySQL and Redis.")
 @click.option("--seed/--no-seed", default=True, help="Create the test login and its bots.")
 @click.option("--ready-fd", type=int, help="File descriptor that receives a line when ready.")
 def run_stack(
-    control_port: int | None, lan: bool, seed: bool, ready_fd: int | None, **options: Any
+    control_port: int | None,
+    lan: bool,
+    memory: bool,
+    seed: bool,
+    ready_fd: int | None,
+    **options: Any,
 ) -> None:
     """Run the stand-ins, API, worker and beat until Ctrl-C or SIGTERM."""
     for stop_signal in STOP_SIGNALS:
         signal.signal(stop_signal, handle_stop_signal)
     lan_address = find_lan_address() if lan else None
-    stack = DevelopmentStack(
-        StackOptions(lan_address=lan_address, keeps_exchange_state=True, **options)
-    )
+    stack_class = MemoryStack if memory else DevelopmentStack
+    stack = stack_class(StackOptions(lan_address=lan_address, keeps_exchange_state=True, **options))
     settings = Settings.from_environment(stack.environment)
     with contextlib.suppress(KeyboardInterrupt), stack:
         if seed:

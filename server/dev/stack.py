@@ -53,6 +53,8 @@ class DevelopmentStack:
     Redis, "redis" to processes that can be stopped, killed and started singly.
     """
 
+    entry_module = "tickwell.wsgi"
+
     def __init__(self, options: StackOptions) -> None:
         self.options = options
         self.api_url = f"http://{LOOPBACK}:{options.api_port}"
@@ -126,22 +128,25 @@ class DevelopmentStack:
         if subprocess.run(command, cwd=SERVER_DIRECTORY, env=self.environment).returncode:
             raise StackError("The migration failed. To discard the database, pass --fresh.")
 
+    def _build_redis_command(self, state_directory: str) -> list[str]:
+        command = ["redis-server", "--bind", LOOPBACK, "--port", str(self._redis_port)]
+        return [*command, "--save", "", "--dir", state_directory, "--logfile", "redis.log"]
+
     def _define_processes(self, state_directory: str) -> list[ManagedProcess]:
         options, environment = self.options, self.environment
         bind_host = "0.0.0.0" if options.lan_address else LOOPBACK
         python = [sys.executable, "-m"]
-        celery = [*python, "celery", "--quiet", "--app=tickwell.wsgi:celery"]
+        celery = [*python, "celery", "--quiet", f"--app={self.entry_module}:celery"]
 
-        redis = ["redis-server", "--bind", LOOPBACK, "--port", str(self._redis_port)]
-        redis += ["--save", "", "--dir", state_directory, "--logfile", "redis.log"]
+        redis = self._build_redis_command(state_directory)
         standins = [*python, "dev.standins", f"--host={bind_host}"]
         standins += [f"--port={options.standins_port}", f"--smtp-port={options.smtp_port}"]
         if options.keeps_exchange_state:
             EXCHANGE_STATE_DIRECTORY.mkdir(exist_ok=True)
             standins += [f"--state-file={self._get_exchange_state_path()}"]
-        api = [*python, "gunicorn", "--worker-class=gevent", "--log-level=warning"]
+        api = [*python, "gunicorn", "--log-level=warning"]
         api += [f"--bind={bind_host}:{options.api_port}", "--graceful-timeout=1"]
-        api += ["tickwell.wsgi:app"]
+        api += [f"{self.entry_module}:app"]
         worker = [*celery, "worker", "--pool=gevent", f"--concurrency={WORKER_CONCURRENCY}"]
         worker += ["--without-gossip", "--without-mingle", "--without-heartbeat"]
         beat = [*celery, "beat", f"--schedule={state_directory}/beat"]

@@ -1,6 +1,5 @@
 """The application factory."""
 
-import logging
 from pathlib import Path
 from urllib.parse import urlsplit
 
@@ -25,7 +24,11 @@ from tickwell.hosts import routes as host_routes
 from tickwell.leaderboard import routes as leaderboard_routes
 from tickwell.market import routes as market_routes
 from tickwell.notifications import routes as notification_routes
+from tickwell.observability import metrics
+from tickwell.observability.logs import configure_logging
+from tickwell.request_limit import apply_request_limit
 from tickwell.results import routes as result_routes
+from tickwell.socket_queue import BoundedRedisManager
 from tickwell.trading import host_routes as hosted_trading_routes
 from tickwell.trading import routes as trading_routes
 from tickwell.trading.deletion import routes as deletion_routes
@@ -56,9 +59,9 @@ MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 
 
 def create_app(settings: Settings) -> Flask:
-    logging.basicConfig(level=settings.log_level)
     app = Flask("tickwell", static_folder=None)
     app.extensions["settings"] = settings
+    configure_logging(app, settings)
     configure_storage(app, settings)
     configure_api(app, settings)
     configure_sockets(app, settings)
@@ -94,28 +97,29 @@ def configure_api(app: Flask, settings: Settings) -> None:
         OPENAPI_VERSION="3.1.0",
         RATELIMIT_STORAGE_URI=settings.redis_url,
         RATELIMIT_STORAGE_OPTIONS={"connection_pool": app.extensions["redis"].connection_pool},
-        RATELIMIT_APPLICATION=settings.request_rate_limit,
         # Stop must work while Redis is down.
         RATELIMIT_IN_MEMORY_FALLBACK_ENABLED=True,
     )
     limiter.init_app(app)
+    app.before_request(apply_request_limit)
     CORS(app, origins=get_allowed_origins(settings), max_age=7200)
     api = Api(app)
     api.spec.components.security_scheme("sessionToken", {"type": "http", "scheme": "bearer"})
     for blueprint in BLUEPRINTS:
         api.register_blueprint(blueprint)
+    app.register_blueprint(metrics.blueprint)
     register_error_handlers(app)
     app.after_request(add_security_headers)
 
 
 def configure_sockets(app: Flask, settings: Settings) -> None:
+    # Redis channels span its numbered databases, so the name separates installations.
+    channel = f"tickwell:{make_url(settings.database_url).database}"
     socketio.init_app(
         app,
         async_mode="gevent",
         transports=["websocket"],
-        message_queue=settings.redis_url,
-        # Redis channels span its numbered databases, so the name separates installations.
-        channel=f"tickwell:{make_url(settings.database_url).database}",
+        client_manager=BoundedRedisManager(settings.redis_url, channel),
         # A socket is authorized by its session token, never by a cookie, and phones send an
         # Origin header of their own.
         cors_allowed_origins="*",

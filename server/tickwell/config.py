@@ -7,6 +7,7 @@ from typing import Any, Self
 
 from cryptography.fernet import Fernet
 from flask import current_app
+from limits import parse_many
 
 from tickwell.providers import DEFAULT_BASE_URLS, Provider
 
@@ -43,6 +44,7 @@ class Settings:
     trusted_proxy_count: int = 0
     database_pool_size: int = 10
     log_level: str = "INFO"
+    metrics_token: str = field(default="", repr=False)
 
     smtp_host: str
     smtp_port: int = 587
@@ -93,6 +95,12 @@ class Settings:
             )
         if self.telegram_bot_token and not self.telegram_bot_username:
             raise ConfigurationError("TELEGRAM_BOT_TOKEN requires TELEGRAM_BOT_USERNAME")
+        if 0 < len(self.metrics_token) < MIN_SECRET_LENGTH:
+            raise ConfigurationError(
+                f"METRICS_TOKEN must have at least {MIN_SECRET_LENGTH} characters"
+            )
+        validate_choice("LOG_LEVEL", self.log_level, ("DEBUG", "INFO", "WARNING", "ERROR"))
+        validate_rate_limits(self)
         validate_encryption_keys(self.encryption_keys)
         validate_choice("EXCHANGE_NETWORK", self.exchange_network, ("mainnet", "testnet"))
         validate_choice("SMTP_SECURITY", self.smtp_security, ("starttls", "tls", "none"))
@@ -116,6 +124,16 @@ class Settings:
         return cls(**values)
 
     @property
+    def secret_values(self) -> list[str]:
+        """The values of the fields that are declared with `repr=False`."""
+        secrets: list[str] = []
+        for setting in fields(self):
+            if not setting.repr:
+                value = getattr(self, setting.name)
+                secrets += value if isinstance(value, tuple) else [value]
+        return secrets
+
+    @property
     def provider_urls(self) -> dict[str, str]:
         return {provider: getattr(self, f"{provider}_url") for provider in Provider}
 
@@ -123,6 +141,18 @@ class Settings:
 def validate_choice(name: str, value: str, choices: tuple[str, ...]) -> None:
     if value not in choices:
         raise ConfigurationError(f"{name} must be one of {', '.join(choices)}, got {value!r}")
+
+
+def validate_rate_limits(settings: Settings) -> None:
+    """Flask-Limiter would only log a malformed limit and then apply none."""
+    for name, value in vars(settings).items():
+        if name.endswith("_rate_limit"):
+            try:
+                parse_many(value)
+            except ValueError:
+                raise ConfigurationError(
+                    f"{name.upper()} must have the form '10 per minute', got {value!r}"
+                ) from None
 
 
 def validate_encryption_keys(keys: tuple[str, ...]) -> None:

@@ -1,12 +1,20 @@
 """The API's one error shape: {"code", "reason", "fields"}. `reason` is text for the user."""
 
+import logging
 from collections.abc import Iterator
 from typing import Any, Self
 
+import kombu.exceptions
+import redis
+import sqlalchemy.exc
 from flask import Flask
 from flask.typing import ResponseReturnValue
 from marshmallow import Schema, fields
 from werkzeug.exceptions import HTTPException
+
+from tickwell.exchange.errors import ExchangeError
+
+logger = logging.getLogger(__name__)
 
 HTTP_ERRORS = {
     400: ("bad_request", "The request could not be read."),
@@ -16,6 +24,15 @@ HTTP_ERRORS = {
     429: ("rate_limited", "Too many requests. Wait a moment and try again."),
 }
 SERVER_ERROR = ("server_error", "Something went wrong on our side. Try again.")
+# MySQL or Redis is unreachable or has no free connection. kombu wraps the broker's Redis errors.
+OUTAGE_ERRORS = (
+    sqlalchemy.exc.OperationalError,
+    sqlalchemy.exc.InterfaceError,
+    sqlalchemy.exc.TimeoutError,
+    redis.ConnectionError,
+    redis.TimeoutError,
+    kombu.exceptions.OperationalError,
+)
 
 
 class ErrorSchema(Schema):
@@ -74,6 +91,20 @@ def handle_http_exception(error: HTTPException) -> ResponseReturnValue:
     return handle_api_error(ApiError(status, *HTTP_ERRORS.get(status, fallback)))
 
 
+def handle_outage(error: Exception) -> ResponseReturnValue:
+    logger.error("Storage is unavailable: %s: %s", type(error).__name__, error)
+    reason = "The service is temporarily unavailable. Try again in a moment."
+    return handle_api_error(ApiError(503, "unavailable", reason))
+
+
+def handle_exchange_error(error: ExchangeError) -> ResponseReturnValue:
+    reason = "The exchange is busy or not answering. Try again in a minute."
+    return handle_api_error(ApiError(503, "exchange_unavailable", reason))
+
+
 def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(ApiError, handle_api_error)
     app.register_error_handler(HTTPException, handle_http_exception)
+    app.register_error_handler(ExchangeError, handle_exchange_error)
+    for error_class in OUTAGE_ERRORS:
+        app.register_error_handler(error_class, handle_outage)

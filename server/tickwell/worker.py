@@ -7,6 +7,7 @@ from celery.schedules import crontab
 from flask import Flask
 
 from tickwell.config import Settings
+from tickwell.observability.logs import bind_log_fields
 
 TASK_MODULES = [
     "tickwell.trading.reconciliation.tasks",
@@ -102,6 +103,7 @@ def create_celery(app: Flask, settings: Settings) -> Celery:
     class AppContextTask(Task):
         def __call__(self, *args: Any, **kwargs: Any) -> Any:
             with app.app_context():
+                bind_log_fields(task=self.name, task_id=self.request.id)
                 return self.run(*args, **kwargs)
 
     celery = Celery("tickwell", task_cls=AppContextTask, include=TASK_MODULES)
@@ -109,11 +111,11 @@ def create_celery(app: Flask, settings: Settings) -> Celery:
         broker_url=settings.redis_url,
         broker_connection_retry_on_startup=True,
         broker_connection_max_retries=None,
+        broker_pool_limit=10,
         task_ignore_result=True,
         # Without it, each gevent task rescans the installed packages' entry points.
         result_backend_thread_safe=True,
         worker_prefetch_multiplier=1,
-        worker_hijack_root_logger=False,
         timezone="UTC",
         beat_schedule=BEAT_SCHEDULE,
     )

@@ -26,14 +26,20 @@ def create_session_token(user: User) -> str:
     return jwt.encode({"sid": session.id}, load_signing_key(), ALGORITHM)
 
 
-def resume_session(token: str) -> UserSession | None:
-    """Return the session of `token` and extend it, or None if it is invalid, revoked or expired."""
+def decode_session_id(token: str) -> str | None:
+    """Return None unless `token` has a valid signature. The session may have ended."""
     try:
         claims = jwt.decode(token, load_signing_key(), [ALGORITHM], options={"require": ["sid"]})
     except jwt.InvalidTokenError:
         return None
+    return claims["sid"]
+
+
+def resume_session(token: str) -> UserSession | None:
+    """Return the session of `token` and extend it, or None if it is invalid, revoked or expired."""
     now = utc_now()
-    session = db.session.get(UserSession, claims["sid"])
+    session_id = decode_session_id(token)
+    session = db.session.get(UserSession, session_id) if session_id else None
     if session is None or session.expires_at <= now:
         return None
     if session.expires_at < now + IDLE_LIFETIME - RENEWAL_INTERVAL:

@@ -15,6 +15,7 @@ PRIORITY_RESERVE_PCT = 20
 WINDOW_BUCKET_COUNT = 61
 BACKOFF_SECONDS = 10
 PRIORITY_BACKOFF_SECONDS = 1
+WEIGHTS_KEY_PREFIX = "exchange:weight:"
 
 # KEYS: weight by second, time of the last 429. ARGV: now, weight, limit, bucket count, backoff.
 # Returns the seconds to wait, or 0 after recording the weight.
@@ -47,11 +48,17 @@ return bucket_count
 """
 
 
+def list_egress_names(redis: Redis) -> list[str]:
+    """Return the names that have recorded weight in the last minute."""
+    keys = redis.scan_iter(f"{WEIGHTS_KEY_PREFIX}*", count=1000)
+    return [key.decode().removeprefix(WEIGHTS_KEY_PREFIX) for key in keys]
+
+
 class RateLimiter:
     def __init__(self, redis: Redis, egress_name: str, weight_limit: int) -> None:
         self._redis = redis
         self._weight_limit = weight_limit
-        self._weights_key = f"exchange:weight:{egress_name}"
+        self._weights_key = WEIGHTS_KEY_PREFIX + egress_name
         self._throttled_at_key = f"exchange:throttled-at:{egress_name}"
         self._acquire_script = redis.register_script(_ACQUIRE_SCRIPT)
 
