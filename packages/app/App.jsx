@@ -9,6 +9,7 @@ import { restoreOfflineCache } from './src/api/offlineCache';
 import { createQueryClient } from './src/api/queryClient';
 import { useServerConnection } from './src/api/useServerConnection';
 import { AppNavigator } from './src/navigation/AppNavigator';
+import { useBotHost } from './src/platform/host/useBotHost';
 import { useUploadUnsentDrafts } from './src/screens/editor/draft/useUploadUnsentDrafts';
 import { usePreferences } from './src/store/preferences';
 import { restoreSession } from './src/store/session';
@@ -18,6 +19,7 @@ SplashScreen.preventAutoHideAsync();
 
 const ConnectedApp = () => {
   useServerConnection();
+  useBotHost();
   useUploadUnsentDrafts();
   useEffect(() => SplashScreen.hide(), []);
   return <AppNavigator />;

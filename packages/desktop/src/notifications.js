@@ -17,7 +17,10 @@ const openNotifications = new Set();
 export const showNotification = ({ title, body = '', onClick }) => {
   const notification = new Notification(title, {
     body: escapeBody(body),
-    icon: ICON_PATH
+    icon: ICON_PATH,
+    // On Linux, only a notification with the action "default" reports a click.
+    persistent: true,
+    actions: [{ action: 'default', title: 'Open' }]
   })
     .on('click', onClick)
     .on('close', () => openNotifications.delete(notification))

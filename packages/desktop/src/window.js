@@ -21,10 +21,8 @@ const EDIT_MENU = {
   ]
 };
 
-/** Returns whether the window may load `url`, and hands a web address to the system browser. */
-const routeUrl = url => {
+const openExternalUrl = ({ url }) => {
   if (isExternalUrl(url)) openInSystem(url).catch(console.error);
-  return isAppUrl(url);
 };
 
 /**
@@ -61,12 +59,11 @@ export const createWindow = (application, { link, messageHandlers }) => {
     preload: `window.tickwellDesktop = ${JSON.stringify({ computerName: hostname() })};`,
     clipboard: true,
     enableDevtools: false,
-    navigationHandler: routeUrl,
-    newWindowHandler: ({ url }) => {
-      routeUrl(url);
-      return false;
-    }
+    navigationHandler: isAppUrl,
+    newWindowHandler: () => false
   });
+  webview.on('navigation', openExternalUrl);
+  webview.on('new-window', openExternalUrl);
   webview.on('title-changed', ({ title }) =>
     browserWindow.setTitle(title || 'Tickwell')
   );
