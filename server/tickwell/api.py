@@ -63,6 +63,11 @@ class Token(Text):
         return INVISIBLE_CHARACTERS.sub("", text).strip().strip("\"'`“”‘’<>").strip()
 
 
+class LowercaseToken(Token):
+    def _deserialize(self, value: Any, attr: Any, data: Any, **kwargs: Any) -> str:
+        return super()._deserialize(value, attr, data, **kwargs).lower()
+
+
 class Number(fields.Decimal):
     """A Decimal in Python and a number in JSON."""
 

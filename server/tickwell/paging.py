@@ -1,7 +1,7 @@
 """Keyset paging, newest first."""
 
 from dataclasses import dataclass
-from datetime import UTC, datetime, timedelta
+from datetime import datetime, timedelta
 from typing import Any
 
 from marshmallow import validate
@@ -9,11 +9,11 @@ from sqlalchemy import Select, and_, or_
 from sqlalchemy.orm import InstrumentedAttribute
 
 from tickwell.api import Schema, Token, WholeNumber
+from tickwell.exchange.timestamps import EPOCH
 from tickwell.extensions import db
 
 DEFAULT_PAGE_SIZE = 30
 MAX_PAGE_SIZE = 100
-EPOCH = datetime(1970, 1, 1, tzinfo=UTC)
 MICROSECOND = timedelta(microseconds=1)
 
 

@@ -83,3 +83,18 @@ def test_copy_of_a_public_bot_is_a_private_draft_without_a_key(other_client, cre
 
 def test_another_users_private_bot_cannot_be_copied(other_client, create_bot):
     assert other_client.post(f"/bots/{create_bot().id}/copy").status_code == 404
+
+
+def test_bot_that_was_read_can_be_sent_back_with_a_change(client):
+    bot = post_bot(client).json
+    response = client.patch(f"/bots/{bot['id']}", json=bot | {"name": "Renamed"})
+    assert (response.status_code, response.json["name"]) == (200, "Renamed")
+
+
+def test_read_only_fields_have_no_effect(client):
+    bot = post_bot(client, state="running", startingEquityUsd=1, version=7).json
+    assert (bot["state"], bot["startingEquityUsd"], bot["version"]) == ("stopped", None, 1)
+
+
+def test_misspelled_limit_is_refused_instead_of_taking_its_default(client):
+    assert list(post_bot(client, stopLossPercent=1).json["fields"]) == ["stopLossPercent"]

@@ -170,3 +170,8 @@ def test_holds_no_database_connection_during_the_call(user, add_provider_key, mo
     provider_keys.verify_provider_key(provider_key)
 
     assert connection_counts == [0]
+
+
+def test_provider_name_ignores_letter_case(client):
+    response = client.post("/provider-keys", json={"provider": "OpenAI", "key": "dev-key-0001"})
+    assert response.json["provider"] == "openai"

@@ -1,11 +1,11 @@
-from collections.abc import Sequence
+from collections.abc import Collection
 from dataclasses import asdict
 from decimal import Decimal
 from typing import Any
 
-from marshmallow import ValidationError, fields, validate, validates
+from marshmallow import ValidationError, fields, pre_load, validate, validates
 
-from tickwell.api import Number, Schema, Text, Token, WholeNumber
+from tickwell.api import LowercaseToken, Number, Schema, Text, Token, WholeNumber
 from tickwell.bots.models import (
     MAX_IDEMPOTENCY_KEY_LENGTH,
     MAX_MODEL_LENGTH,
@@ -13,13 +13,16 @@ from tickwell.bots.models import (
     BotState,
     HostType,
 )
-from tickwell.bots.settings import FREQUENCIES_MIN, ORDER_TYPES, RISK_FIELDS, TIMEFRAMES, SizingMode
+from tickwell.bots.settings import FREQUENCIES_MIN, ORDER_TYPES, RISK_FIELDS, SizingMode
+from tickwell.exchange.rounding import MIN_ORDER_NOTIONAL_USD
 from tickwell.market.indicator_catalog import INDICATORS, validate_periods
+from tickwell.market.timeframes import TIMEFRAMES
+from tickwell.providers import ReasoningEffort
 
 MIN_PROMPT_LENGTH = 20
 MAX_PROMPT_LENGTH = 8000
 MAX_AMOUNT_USD = 100_000_000
-REASONING_EFFORTS = ("none", "minimal", "low", "medium", "high", "xhigh", "max")
+MAX_SYMBOL_COUNT = 10
 
 
 class Name(Text):
@@ -27,16 +30,11 @@ class Name(Text):
         return " ".join(super()._deserialize(value, attr, data, **kwargs).split())
 
 
-class LowercaseToken(Token):
-    def _deserialize(self, value: Any, attr: Any, data: Any, **kwargs: Any) -> str:
-        return super()._deserialize(value, attr, data, **kwargs).lower()
-
-
 class ChoiceList(fields.List):
     """A subset of `choices`, in their order, so that equal selections compare equal."""
 
-    def __init__(self, choices: Sequence[str], **kwargs: Any) -> None:
-        is_choice = validate.OneOf(choices, error="Choose from {choices}")
+    def __init__(self, choices: Collection[str], **kwargs: Any) -> None:
+        is_choice = validate.OneOf(list(choices), error="Choose from {choices}")
         super().__init__(LowercaseToken(validate=is_choice), **kwargs)
         self.choices = choices
 
@@ -45,7 +43,9 @@ class ChoiceList(fields.List):
         return [choice for choice in self.choices if choice in selected]
 
 
-def create_range(label: str, minimum: str | int, maximum: int, unit: str = "") -> validate.Range:
+def create_range(
+    label: str, minimum: Decimal | str | int, maximum: int, unit: str = ""
+) -> validate.Range:
     error = f"{label} must be between {minimum}{unit} and {maximum:,}{unit}"
     return validate.Range(Decimal(minimum), maximum, error=error)
 
@@ -75,13 +75,13 @@ class BotSettingsSchema(Schema):
     symbols = fields.List(
         Token(validate=validate.Length(1, 32, error="This market does not exist")),
         required=True,
-        validate=validate.Length(1, 10, error="Choose {min} to {max} markets"),
+        validate=validate.Length(1, MAX_SYMBOL_COUNT, error="Choose {min} to {max} markets"),
         error_messages={"required": "Choose a market"},
     )
     timeframes = ChoiceList(
         TIMEFRAMES, validate=validate.Length(min=1, error="Choose at least one timeframe")
     )
-    indicators = ChoiceList(tuple(INDICATORS))
+    indicators = ChoiceList(INDICATORS)
     indicator_periods = fields.Dict(
         LowercaseToken(),
         fields.List(WholeNumber()),
@@ -102,7 +102,9 @@ class BotSettingsSchema(Schema):
     take_profit_pct = Number(
         allow_none=True, validate=create_range("Take-profit", "0.1", 1000, "%")
     )
-    max_exposure_usd = Number(validate=create_range("Total exposure", 10, MAX_AMOUNT_USD, " USD"))
+    max_exposure_usd = Number(
+        validate=create_range("Total exposure", MIN_ORDER_NOTIONAL_USD, MAX_AMOUNT_USD, " USD")
+    )
     max_open_positions = WholeNumber(validate=create_range("Open positions", 1, 10))
     max_daily_loss_pct = Number(validate=create_range("Daily loss limit", 1, 100, "%"))
     allow_long = fields.Boolean()
@@ -121,9 +123,19 @@ class BotSettingsSchema(Schema):
             error="Enter the model's name as its provider writes it, without spaces",
         ),
     )
-    reasoning_effort = LowercaseToken(allow_none=True, validate=validate.OneOf(REASONING_EFFORTS))
+    reasoning_effort = LowercaseToken(
+        allow_none=True, validate=validate.OneOf([*map(str, ReasoningEffort)])
+    )
 
     is_public = fields.Boolean()
+
+    @pre_load
+    def discard_read_only_fields(self, data: Any, **kwargs: Any) -> Any:
+        """Let a client send back a bot that it has read. Any other unknown key is refused."""
+        if not isinstance(data, dict):
+            return data
+        read_only_keys = BOT_KEYS - {field.data_key for field in self.load_fields.values()}
+        return {key: value for key, value in data.items() if key not in read_only_keys}
 
     @validates("indicator_periods")
     def validate_indicator_periods(self, value: dict[str, list[int]], data_key: str) -> None:
@@ -171,6 +183,9 @@ class BotSchema(BotSettingsSchema):
     created_at = fields.DateTime(required=True)
     updated_at = fields.DateTime(required=True)
     deleted_at = fields.DateTime(required=True, allow_none=True)
+
+
+BOT_KEYS = frozenset(field.data_key for field in BotSchema().fields.values())
 
 
 class BotVersionSchema(BotSettingsSchema):

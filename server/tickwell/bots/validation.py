@@ -9,12 +9,11 @@ from tickwell.bots.models import Bot
 from tickwell.bots.settings import BotSettings, SizingMode
 from tickwell.credentials.models import ProviderKey
 from tickwell.errors import ApiError
-from tickwell.exchange.errors import ExchangeError
+from tickwell.exchange.rounding import MIN_ORDER_NOTIONAL_USD
 from tickwell.extensions import db
 from tickwell.market.prices import get_market_snapshot
 from tickwell.risk.parser import normalize_symbol
 
-MIN_ORDER_USD = 10
 MAX_MARKET_LIST_AGE = timedelta(minutes=5)
 
 
@@ -27,14 +26,10 @@ def resolve_symbols(symbols: list[str], current_symbols: Collection[str] = ()) -
     """Return `symbols` in the exchange's spelling, without duplicates.
 
     A delisted market passes only if it is among `current_symbols`. Commits first, because the
-    market list can need an exchange request.
+    market list can need an exchange request. Raises ExchangeError without that list.
     """
     db.session.commit()
-    try:
-        markets = get_market_snapshot(MAX_MARKET_LIST_AGE).markets
-    except ExchangeError as error:
-        reason = "The exchange's market list is unavailable. Try again in a moment."
-        raise ApiError(503, "exchange_unavailable", reason) from error
+    markets = get_market_snapshot(MAX_MARKET_LIST_AGE).markets
     resolved_symbols = list(dict.fromkeys(normalize_symbol(text, markets) for text in symbols))
     for symbol in resolved_symbols:
         if symbol in current_symbols:
@@ -49,9 +44,13 @@ def resolve_symbols(symbols: list[str], current_symbols: Collection[str] = ()) -
 def validate_settings(user_id: str, settings: BotSettings) -> None:
     if settings.sizing_mode == SizingMode.PCT_EQUITY and settings.sizing_value > 100:
         raise ApiError.for_field("sizingValue", "Order size must be at most 100% of equity")
-    if settings.sizing_mode == SizingMode.FIXED_USD and settings.sizing_value < MIN_ORDER_USD:
+    if (
+        settings.sizing_mode == SizingMode.FIXED_USD
+        and settings.sizing_value < MIN_ORDER_NOTIONAL_USD
+    ):
         raise ApiError.for_field(
-            "sizingValue", f"Order size must be at least the exchange's ${MIN_ORDER_USD} minimum"
+            "sizingValue",
+            f"Order size must be at least the exchange's ${MIN_ORDER_NOTIONAL_USD} minimum",
         )
     if not (settings.allow_long or settings.allow_short):
         raise ApiError.for_field("allowLong", "Allow long positions, short positions or both")

@@ -4,7 +4,7 @@ from typing import Any
 
 from marshmallow import ValidationError, fields, validate, validates_schema
 
-from tickwell.api import Number, Schema, Text
+from tickwell.api import LowercaseToken, Number, Schema, Text
 from tickwell.credentials.fields import AccountAddress, ApiWalletPrivateKey, ProviderApiKey
 from tickwell.credentials.models import (
     MAX_LABEL_LENGTH,
@@ -52,7 +52,7 @@ class ExchangeConnectionSchema(Schema):
 
 
 class ProviderKeyInputSchema(Schema):
-    provider = Text(
+    provider = LowercaseToken(
         required=True,
         validate=validate.OneOf([*map(str, Provider)], error="Choose one of {choices}"),
         error_messages={"required": "Choose a provider."},

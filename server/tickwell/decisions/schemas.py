@@ -10,10 +10,11 @@ from tickwell.api import Number, Schema
 from tickwell.decisions.failures import CycleFailureReason
 from tickwell.decisions.models import DecisionKind, DecisionStage, DecisionStatus, TimelineEvent
 from tickwell.decisions.queries import DecisionFilter
+from tickwell.exchange.timestamps import EPOCH
 from tickwell.ledger.models import OrderStatus
 from tickwell.ledger.schemas import OrderSchema
 from tickwell.market.context_schema import ContextSnapshotSchema
-from tickwell.paging import EPOCH, PageQuerySchema
+from tickwell.paging import PageQuerySchema
 from tickwell.providers import FailureReason
 from tickwell.risk.checks import CheckName, CheckResult
 from tickwell.risk.decision_format import ActionType

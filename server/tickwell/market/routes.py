@@ -1,6 +1,4 @@
 from tickwell.api import Blueprint, create_list_schema
-from tickwell.errors import ApiError
-from tickwell.exchange.errors import ExchangeError
 from tickwell.market.indicator_catalog import INDICATORS
 from tickwell.market.prices import list_active_markets
 from tickwell.market.schemas import IndicatorSchema, MarketSchema
@@ -13,12 +11,7 @@ blueprint = Blueprint("market", __name__)
 @blueprint.response(200, create_list_schema(MarketSchema))
 def list_markets() -> Page:
     """List the exchange's markets, the most traded first."""
-    try:
-        return Page(list_active_markets())
-    except ExchangeError:
-        raise ApiError(
-            503, "exchange_unavailable", "The exchange is not answering. Try again in a moment."
-        ) from None
+    return Page(list_active_markets())
 
 
 @blueprint.route("/indicators")
