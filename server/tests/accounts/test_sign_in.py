@@ -49,7 +49,10 @@ def test_untidy_address_reaches_the_same_user(
     assert verify_link(visitor_client, request_link(typed_email)).json["isNewUser"] is False
 
 
-@pytest.mark.parametrize("email", ["ada", f"{EMAIL}\nBcc: eve@tickwell.test", "a" * 300 + "@b.co"])
+@pytest.mark.parametrize(
+    "email",
+    ["ada", f"{EMAIL}\nBcc: eve@tickwell.test", "a" * 300 + "@b.co", "=?utf-8?q?a=0Ab?=@b.co"],
+)
 def test_invalid_address_is_refused_at_the_field(visitor_client, email):
     response = visitor_client.post("/auth/request", json={"email": email})
     assert (response.status_code, list(response.json["fields"])) == (422, ["email"])

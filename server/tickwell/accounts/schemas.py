@@ -15,7 +15,8 @@ class EmailAddress(Token):
         text = super()._deserialize(value, attr, data, **kwargs)
         # Mail programs copy addresses as "Name <address>" or "mailto:address".
         address = text.rpartition("<")[2].lower().removeprefix("mailto:")
-        if len(address) > MAX_EMAIL_LENGTH:
+        # A mail header would decode "=?" as the start of an RFC 2047 encoded word.
+        if len(address) > MAX_EMAIL_LENGTH or "=?" in address:
             raise ValidationError(INVALID_EMAIL)
         return validate.Email(error=INVALID_EMAIL)(address)
 
