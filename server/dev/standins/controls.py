@@ -21,7 +21,7 @@ def create_control_blueprint(standins: "Standins") -> Blueprint:
     exchange, providers, messenger = standins.exchange, standins.providers, standins.messenger
     controls: dict[str, Callable[..., Any]] = {
         "POST /reset": standins.reset,
-        "POST /accounts": exchange.create_account,
+        "POST /accounts": partial(_create_account, standins),
         "GET /accounts/<address>": exchange.get_account,
         "PATCH /accounts/<address>": exchange.update_account,
         "DELETE /accounts/<address>/api-wallet": exchange.revoke_api_wallet,
@@ -73,6 +73,20 @@ def create_control_blueprint(standins: "Standins") -> Blueprint:
         return {"code": "invalid_input", "reason": str(error)}, 400
 
     return blueprint
+
+
+def _create_account(
+    standins: "Standins", include_main_wallet_key: bool = False, **options: Any
+) -> Json:
+    """By default, the answer is exactly the body of the API's PUT /exchange-connection."""
+    account = standins.exchange.create_account(**options)
+    answer = {
+        "accountAddress": account.account_address,
+        "apiWalletPrivateKey": account.api_wallet_private_key,
+    }
+    if include_main_wallet_key:
+        answer["mainWalletPrivateKey"] = account.main_wallet_private_key
+    return answer
 
 
 def _read_body() -> Json:

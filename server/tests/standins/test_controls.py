@@ -49,3 +49,8 @@ def test_invalid_input_is_refused_with_a_reason(call_control, path, body, expect
 
 def test_browsers_may_call_controls(call_control):
     assert call_control("OPTIONS", "/usage").headers["Access-Control-Allow-Origin"] == "*"
+
+
+def test_new_account_is_the_body_of_an_exchange_connection(client, call_control):
+    account = call_control("POST", "/accounts", {"equityUsd": 500}).json()
+    assert client.put("/exchange-connection", json=account).json["status"] == "ok"
