@@ -1,6 +1,7 @@
-"""Mark prices and the asset list: one exchange request every 10 s while anything reads them."""
+"""Mark prices and the asset list: one exchange request every 10 s, and one before an entry."""
 
-from datetime import timedelta
+from collections.abc import Callable
+from datetime import datetime, timedelta
 from decimal import Decimal
 from typing import Any
 
@@ -8,9 +9,10 @@ from redis import RedisError
 
 from tickwell.database import utc_now
 from tickwell.exchange.errors import NotSentError, RateLimitedError
+from tickwell.exchange.transport import DEFAULT_TIMEOUT_SECONDS
 from tickwell.exchange.types import Asset, MarginTier, Market, MarketSnapshot
 from tickwell.market.exchange_client import get_exchange_client
-from tickwell.market.shared_cache import SharedCache
+from tickwell.market.shared_cache import MAX_WAIT_WITH_COPY_SECONDS, SharedCache
 
 REFRESH_INTERVAL = timedelta(seconds=10)
 STALE_AGE = timedelta(seconds=30)
@@ -23,14 +25,25 @@ class PricesUnavailableError(NotSentError):
 def get_market_snapshot(max_age: timedelta = REFRESH_INTERVAL) -> MarketSnapshot:
     """Return prices at most max_age old or, if the refresh fails, the last copy.
 
-    Check is_snapshot_stale before opening a position. Raises ExchangeError without any copy.
+    Raises ExchangeError without any copy.
     """
+    return _get_snapshot(
+        lambda snapshot: abs(utc_now() - snapshot.fetched_at) < max_age, MAX_WAIT_WITH_COPY_SECONDS
+    )
+
+
+def get_market_snapshot_since(since: datetime) -> MarketSnapshot:
+    """Like get_market_snapshot, for prices that were requested at or after `since`."""
+    return _get_snapshot(lambda snapshot: snapshot.fetched_at >= since, DEFAULT_TIMEOUT_SECONDS)
+
+
+def _get_snapshot(
+    is_current: Callable[[MarketSnapshot], bool], max_wait_seconds: float
+) -> MarketSnapshot:
     # Stops and closes are priced from this request, so it may use the reserved budget.
     client = get_exchange_client().with_priority()
     lookup = _cache.get_value(
-        client.network,
-        is_current=lambda snapshot: abs(utc_now() - snapshot.fetched_at) < max_age,
-        fetch=lambda _: client.fetch_market_snapshot(),
+        client.network, is_current, lambda _: client.fetch_market_snapshot(), max_wait_seconds
     )
     if lookup.value:
         return lookup.value

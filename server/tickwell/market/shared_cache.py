@@ -60,15 +60,22 @@ class SharedCache(Generic[T]):
         return value
 
     def get_value(
-        self, key: str, is_current: Callable[[T], bool], fetch: Callable[[T | None], T]
+        self,
+        key: str,
+        is_current: Callable[[T], bool],
+        fetch: Callable[[T | None], T],
+        max_wait_seconds: float = MAX_WAIT_WITH_COPY_SECONDS,
     ) -> Lookup[T]:
-        """Return the stored copy, first replacing it with fetch(copy) unless it is current."""
+        """Return the stored copy, first replacing it with fetch(copy) unless it is current.
+
+        If a copy exists, the wait for another worker's fetch ends after `max_wait_seconds`.
+        """
         value = self.read_value(key)
         if value is not None and is_current(value):
             return Lookup(value)
 
         redis, lock_key = get_redis(), f"{self._get_redis_key(key)}:lock"
-        deadline = math.inf if value is None else time.monotonic() + MAX_WAIT_WITH_COPY_SECONDS
+        deadline = math.inf if value is None else time.monotonic() + max_wait_seconds
         while not redis.set(lock_key, _FETCHING, nx=True, px=LOCK_TIMEOUT):
             while (lock_state := redis.get(lock_key)) == _FETCHING and time.monotonic() < deadline:
                 time.sleep(LOCK_POLL_SECONDS)
