@@ -1,10 +1,5 @@
 import { EditorScreen } from '../src/screens/editor/EditorScreen';
-import {
-  createStory,
-  errorReply,
-  pendingReply,
-  pressButton
-} from '../testing/createStory';
+import { createStory, pendingReply, pressButton } from '../testing/createStory';
 import { buildSavedBot } from '../testing/editorFixtures';
 import { createLimitsOptions } from '../testing/modelFixtures';
 
@@ -20,7 +15,7 @@ export const Saved = createRiskStory();
 
 export const NewBotOnExampleBalance = createRiskStory({
   bot: null,
-  replies: { 'GET /exchange-connection': errorReply(404, 'No connection') }
+  replies: { 'GET /exchange-connection': null }
 });
 
 export const LoadingBalance = createRiskStory({

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { View } from 'react-native';
 
 import { mockApi } from './mockApi';
+import { createFakePushChannel } from '../dev/fakePushChannel';
 import { AppProviders } from '../src/AppProviders';
 import { createQueryClient } from '../src/api/queryClient';
 import { useIsWide } from '../src/components';
@@ -89,7 +90,11 @@ export const createHarness = (
 
   const element = (
     <AppProviders
-      services={{ apiUrl: '', ...services }}
+      services={{
+        apiUrl: '',
+        pushChannel: createFakePushChannel(),
+        ...services
+      }}
       queryClient={queryClient}
       initialMetrics={SAFE_AREA_METRICS}
     >

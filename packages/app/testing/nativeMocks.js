@@ -59,6 +59,11 @@ jest.mock('expo-notifications', () => ({
   })),
   setNotificationChannelAsync: jest.fn(async () => null),
   setNotificationHandler: jest.fn(),
+  getLastNotificationResponse: jest.fn(() => null),
+  clearLastNotificationResponse: jest.fn(),
+  addNotificationResponseReceivedListener: jest.fn(() => ({
+    remove: jest.fn()
+  })),
   scheduleNotificationAsync: jest.fn(async () => 'notification-id')
 }));
 

@@ -50,13 +50,24 @@ const revokeSession = token =>
     headers: { Authorization: `Bearer ${token}` }
   });
 
+const clearLocalAccount = () => {
+  // The next person on this device accepts the risk warning for their own account.
+  usePreferences.setState({ isRiskAccepted: false, routeAfterSignIn: null });
+  return endSession();
+};
+
+/** Resolves to a note on each position or order that stays open at the exchange. */
+export const deleteAccount = async () => {
+  // The server first waits for the exchange to cancel entries and confirm stops.
+  const { notes } = await api.delete('/me', { timeout: 120000 });
+  await clearLocalAccount();
+  return notes;
+};
+
 const signOut = async ({ isEverywhere }) => {
   const { token } = useSession.getState();
   if (isEverywhere) await api.delete('/auth/sessions');
-
-  // The next person on this device accepts the risk warning for their own account.
-  usePreferences.setState({ isRiskAccepted: false, routeAfterSignIn: null });
-  await endSession();
+  await clearLocalAccount();
 
   // Not awaited: this device is signed out even when the server is out of reach.
   if (!isEverywhere) revokeSession(token).catch(() => {});

@@ -19,6 +19,7 @@ export * from './ListCard';
 export * from './ListRow';
 export * from './Logo';
 export * from './NetworkBanner';
+export * from './NextPageStatus';
 export * from './ProgressBar';
 export * from './QueryState';
 export * from './RadioRow';

@@ -19,6 +19,7 @@ import { ROUTES } from './routes';
 import { isTab, TABS } from './tabs';
 import { useNavigationTheme } from './useNavigationTheme';
 import { RecoveryScreen, useIsWide } from '../components';
+import { usePushNotifications } from '../screens/notifications/usePushNotifications';
 
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
@@ -103,6 +104,7 @@ export const AppNavigator = () => {
   const { t } = useTranslation();
   const theme = useNavigationTheme();
   const [linking] = useState(() => createLinking(ROUTES));
+  usePushNotifications(navigationRef);
 
   return (
     <NavigationContainer

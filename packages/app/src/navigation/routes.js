@@ -1,18 +1,23 @@
 import { NotFoundScreen } from './NotFoundScreen';
 import { AddAiKeyScreen } from '../screens/aiKeys/AddAiKeyScreen';
 import { AiKeysScreen } from '../screens/aiKeys/AiKeysScreen';
+import { BotDetailScreen } from '../screens/botDetail/BotDetailScreen';
+import { DecisionDetailScreen } from '../screens/decision/DecisionDetailScreen';
 import { DevicesScreen } from '../screens/devices/DevicesScreen';
 import { DryRunScreen } from '../screens/dryRun/DryRunScreen';
 import { EditorScreen } from '../screens/editor/EditorScreen';
 import { VersionsScreen } from '../screens/editor/versions/VersionsScreen';
 import { ExchangeConnectionScreen } from '../screens/exchange/ExchangeConnectionScreen';
 import { ReplaceApiWalletScreen } from '../screens/exchange/ReplaceApiWalletScreen';
-import { DecisionDetailScreen } from '../screens/decision/DecisionDetailScreen';
-import { BotDetailScreen } from '../screens/botDetail/BotDetailScreen';
-import { TradeScreen } from '../screens/trade/TradeScreen';
+import { NotificationSettingsScreen } from '../screens/notifications/NotificationSettingsScreen';
+import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { DeleteAccountScreen } from '../screens/settings/deletion/DeleteAccountScreen';
+import { DeletedBotScreen } from '../screens/settings/deletion/DeletedBotScreen';
+import { DeletedBotsScreen } from '../screens/settings/deletion/DeletedBotsScreen';
 import { SetupScreen } from '../screens/setup/SetupScreen';
 import { SignInScreen } from '../screens/signIn/SignInScreen';
+import { TradeScreen } from '../screens/trade/TradeScreen';
 import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
 
 /**
@@ -105,6 +110,36 @@ export const ROUTES = [
     path: '/settings/devices',
     component: DevicesScreen,
     access: 'signedIn'
+  },
+  {
+    name: 'Notifications',
+    path: '/notifications',
+    component: NotificationsScreen,
+    access: 'signedIn'
+  },
+  {
+    name: 'NotificationSettings',
+    path: '/settings/notifications',
+    component: NotificationSettingsScreen,
+    access: 'signedIn'
+  },
+  {
+    name: 'DeletedBots',
+    path: '/settings/deleted-bots',
+    component: DeletedBotsScreen,
+    access: 'signedIn'
+  },
+  {
+    name: 'DeletedBot',
+    path: '/settings/deleted-bots/:botId',
+    component: DeletedBotScreen,
+    access: 'signedIn'
+  },
+  {
+    name: 'DeleteAccount',
+    path: '/settings/delete-account',
+    component: DeleteAccountScreen,
+    access: 'public'
   },
   { name: 'NotFound', path: '*', component: NotFoundScreen, access: 'public' }
 ];

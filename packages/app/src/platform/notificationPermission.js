@@ -11,12 +11,18 @@ const toStatus = ({ granted, canAskAgain }) => {
 export const getNotificationPermission = async () =>
   toStatus(await Notifications.getPermissionsAsync());
 
-export const requestNotificationPermission = async () => {
-  // Android shows the prompt only once a channel exists. On iOS this does nothing.
-  await Notifications.setNotificationChannelAsync('default', {
+export const NOTIFICATION_CHANNEL_ID = 'default';
+
+/** Creates Android's channel if it is missing. On iOS this does nothing. */
+export const createNotificationChannel = () =>
+  Notifications.setNotificationChannelAsync(NOTIFICATION_CHANNEL_ID, {
     name: i18n.t('setup.notifications.channelName'),
     importance: Notifications.AndroidImportance.HIGH
   });
+
+export const requestNotificationPermission = async () => {
+  // Android shows the prompt only once a channel exists.
+  await createNotificationChannel();
   return toStatus(await Notifications.requestPermissionsAsync());
 };
 

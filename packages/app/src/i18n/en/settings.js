@@ -13,6 +13,11 @@ export const settings = {
     aiKeys: 'AI keys',
     statuses: { missing: 'Not set up', ok: 'Works', error: 'Check' }
   },
+  devices: {
+    title: 'Devices and alerts',
+    devices: 'Devices',
+    notifications: 'Notifications'
+  },
   appearance: {
     title: 'Appearance',
     system: 'System',

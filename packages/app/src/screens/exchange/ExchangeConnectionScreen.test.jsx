@@ -207,7 +207,7 @@ describe('connected', () => {
     const { api } = renderConnected(buildConnection(), {
       'GET /bots': { items: [] },
       'DELETE /exchange-connection': () => {
-        api.onGet('/exchange-connection').reply(404);
+        api.onGet('/exchange-connection').reply(200, null);
         return [200, { notes: ['A long position of 0.1 BTC is still open.'] }];
       }
     });

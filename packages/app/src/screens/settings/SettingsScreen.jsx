@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AboutSection } from './AboutSection';
 import { AccountCard } from './AccountCard';
 import { AppearanceSection } from './AppearanceSection';
+import { DevicesSection } from './DevicesSection';
 import { SignOutCard } from './SignOutCard';
 import { TradingSection } from './TradingSection';
 import { VisitorCard } from './VisitorCard';
@@ -24,6 +25,7 @@ export const SettingsScreen = () => {
     >
       {isSignedIn ? <AccountCard /> : <VisitorCard />}
       {isSignedIn && <TradingSection />}
+      {isSignedIn && <DevicesSection />}
       <AppearanceSection />
       <AboutSection />
       {isSignedIn && <SignOutCard />}

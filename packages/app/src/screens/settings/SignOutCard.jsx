@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useSignOut } from '../../api/account';
 import { ListCard, ListRow, Spinner, useConfirm } from '../../components';
+import { useOpenRoute } from '../../navigation/actions';
 import { showErrorToast } from '../../store/toast';
 
 const SignOutRow = ({ scope, icon }) => {
@@ -34,9 +35,19 @@ const SignOutRow = ({ scope, icon }) => {
   );
 };
 
-export const SignOutCard = () => (
-  <ListCard className="mt-1">
-    <SignOutRow scope="here" icon="log-out" />
-    <SignOutRow scope="everywhere" icon="globe" />
-  </ListCard>
-);
+export const SignOutCard = () => {
+  const { t } = useTranslation();
+  const openRoute = useOpenRoute();
+  return (
+    <ListCard className="mt-1">
+      <SignOutRow scope="here" icon="log-out" />
+      <SignOutRow scope="everywhere" icon="globe" />
+      <ListRow
+        icon="trash-2"
+        tone="loss"
+        title={t('deletion.account.title')}
+        onPress={() => openRoute('DeleteAccount')}
+      />
+    </ListCard>
+  );
+};

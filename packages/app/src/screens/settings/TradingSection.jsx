@@ -50,6 +50,11 @@ export const TradingSection = () => {
           right={renderStatus('aiKey')}
           onPress={() => openRoute('AiKeys')}
         />
+        <ListRow
+          icon="archive"
+          title={t('deletion.deletedBots.title')}
+          onPress={() => openRoute('DeletedBots')}
+        />
       </ListCard>
     </>
   );

@@ -7,7 +7,6 @@ import {
   pressRadio,
   renderEditorTab
 } from '../../../../testing/renderLimits';
-import { errorReply } from '../../../../testing/renderScreen';
 
 const renderRiskTab = options =>
   renderEditorTab('risk', /^Your stop at/, options);
@@ -29,7 +28,7 @@ describe('the summary', () => {
 
   test('states its example balance without a connection', async () => {
     await renderRiskTab({
-      replies: { 'GET /exchange-connection': errorReply(404, 'No connection') }
+      replies: { 'GET /exchange-connection': null }
     });
     await expectText(/^On an example balance of \$1,000/);
   });

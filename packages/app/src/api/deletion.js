@@ -1,0 +1,23 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { api } from './client';
+
+export const useDeletedBots = () =>
+  useQuery({
+    queryKey: ['deletedBots'],
+    queryFn: async ({ signal }) =>
+      (await api.get('/deleted-bots', { signal })).items,
+    meta: { resources: ['bot'] }
+  });
+
+/** The positions and resting entries of all the user's bots. */
+export const fetchOpenTrades = async () =>
+  (await api.get('/open-trades')).items;
+
+export const useOpenTrades = () =>
+  useQuery({
+    queryKey: ['openTrades'],
+    queryFn: fetchOpenTrades,
+    staleTime: 0,
+    meta: { resources: ['trade'] }
+  });
