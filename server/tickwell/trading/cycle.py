@@ -10,7 +10,7 @@ from tickwell.database import utc_now
 from tickwell.decisions import failures
 from tickwell.decisions.models import Decision, DecisionStage
 from tickwell.extensions import db
-from tickwell.market.prices import get_market_snapshot, is_snapshot_stale
+from tickwell.market.prices import get_market_snapshot, get_market_snapshot_since
 from tickwell.risk.decision_format import ActionType
 from tickwell.risk.state import AccountState, MarketState
 from tickwell.trading import execution
@@ -58,9 +58,10 @@ def run_cycle(decision_id: str) -> None:
         with execution.lock_account(address) as account:
             # A halt blocks only entries: an exit that the model has decided on still goes out.
             require_same_run(bot, decision, {BotState.RUNNING, BotState.HALTED_BY_LIMIT})
+            account.is_urgent = any(action.action == ActionType.CLOSE for action in answer.actions)
             view = execution.read_account_view(account, bot, include_open_orders=has_entry)
             state = apply_fee_rate(bot.user_id, view.state)
-            market = read_market_state(snapshot)
+            market = read_market_state(snapshot, has_entry)
             plans = check_limits(decision, answer, bot.settings, state, market).plans
             advance_stage(decision, DecisionStage.PLACING_ORDERS)
 
@@ -89,10 +90,12 @@ def apply_fee_rate(user_id: str, state: AccountState) -> AccountState:
     return replace(state, taker_fee_rate=connection.taker_fee_rate) if connection else state
 
 
-def read_market_state(snapshot: Json) -> MarketState:
-    """Return current prices. A symbol is stale if they are, or if the model saw stale data."""
-    prices = get_market_snapshot()
-    if is_snapshot_stale(prices):
+def read_market_state(snapshot: Json, has_entry: bool) -> MarketState:
+    """Return prices. A symbol is stale if they are not new, or if the model saw stale data."""
+    requested_at = utc_now()
+    # A short fills at any higher price, so sizing it from the shared copy could exceed its limit.
+    prices = get_market_snapshot_since(requested_at) if has_entry else get_market_snapshot()
+    if prices.fetched_at < requested_at:
         return MarketState(prices.markets, utc_now(), frozenset(prices.markets))
     return MarketState(prices.markets, utc_now(), list_stale_symbols(snapshot))
 

@@ -2,8 +2,6 @@
 
 from typing import Any
 
-from flask.typing import ResponseReturnValue
-
 from tickwell.accounts.authentication import get_current_user, limit_outbound_calls, require_sign_in
 from tickwell.api import Blueprint
 from tickwell.bots.models import Bot
@@ -11,8 +9,6 @@ from tickwell.bots.schemas import BotSchema, BotUpdateSchema
 from tickwell.bots.service import get_owned_bot, list_bots
 from tickwell.credentials.models import ExchangeConnection
 from tickwell.credentials.schemas import ExchangeConnectionInputSchema, ExchangeConnectionSchema
-from tickwell.errors import ApiError, handle_api_error
-from tickwell.exchange.errors import ExchangeError
 from tickwell.hosts.choice import resolve_host
 from tickwell.hosts.schemas import HostSchema
 from tickwell.trading import bot_changes, credential_changes, schemas, starting, stopping
@@ -22,12 +18,6 @@ from tickwell.trading.preview import build_preview
 blueprint = Blueprint("trading", __name__)
 
 Body = dict[str, Any]
-
-
-@blueprint.errorhandler(ExchangeError)
-def handle_exchange_error(error: ExchangeError) -> ResponseReturnValue:
-    reason = "The exchange is busy or not answering. Try again in a minute."
-    return handle_api_error(ApiError(503, "exchange_unavailable", reason))
 
 
 def get_own_bot(bot_id: str) -> Bot:

@@ -13,7 +13,7 @@ from tickwell.decisions.failures import Failure
 from tickwell.decisions.models import Decision, DecisionStage
 from tickwell.decisions.snapshots import store_model_input, store_model_output
 from tickwell.extensions import db
-from tickwell.providers import Generation, GenerationRequest, ProviderError
+from tickwell.providers import FailureReason, Generation, GenerationRequest, ProviderError
 from tickwell.risk.decision_format import DECISION_JSON_SCHEMA, ModelDecision
 from tickwell.risk.json_extraction import UnreadableReplyError
 from tickwell.risk.parser import parse_reply
@@ -54,6 +54,8 @@ def ask_model(decision: Decision, settings: BotSettings, snapshot: dict[str, Any
     except ProviderError as error:
         if error.generation is not None:
             record_generation(decision, error.generation)
+            if error.reason == FailureReason.TRUNCATED:
+                reject_reply(decision, error.message)
             db.session.commit()
         raise CycleFailedError(Failure(error.reason, error.message, error.next_step)) from error
     record_generation(decision, generation)
@@ -70,6 +72,11 @@ def record_generation(decision: Decision, generation: Generation) -> None:
         decision.output_tokens = generation.usage.output_tokens
 
 
+def reject_reply(decision: Decision, explanation: str) -> None:
+    decision.validation = Validation.REJECTED
+    decision.notes = [f"Rejected with no action. {explanation}"]
+
+
 def parse_answer(decision: Decision, reply: str, snapshot: dict[str, Any]) -> ModelDecision:
     known_symbols = {
         item["symbol"] for part in ("markets", "positions", "openOrders") for item in snapshot[part]
@@ -77,8 +84,7 @@ def parse_answer(decision: Decision, reply: str, snapshot: dict[str, Any]) -> Mo
     try:
         answer = parse_reply(reply, known_symbols)
     except UnreadableReplyError as error:
-        decision.validation = Validation.REJECTED
-        decision.notes = [f"Rejected with no action. {error}"]
+        reject_reply(decision, str(error))
         db.session.commit()
         raise CycleFailedError(failures.UNPARSEABLE) from error
     decision.summary = answer.summary

@@ -1,0 +1,51 @@
+"""What a cycle does between the model's answer and its orders."""
+
+from decimal import Decimal
+
+from tests.support.trading import OPEN_BTC
+from tickwell.market.exchange_client import get_exchange_client
+
+SHORT_BTC = {"action": "open_short", "symbol": "BTC"}
+CLOSE_BTC = {"action": "close", "symbol": "BTC"}
+
+
+def test_short_stays_within_its_size_limit_after_a_price_rise(trader, during_model_call):
+    during_model_call(lambda: trader.standins.exchange.set_prices({"BTC": "101500"}))
+
+    trader.start(SHORT_BTC)
+
+    [row] = trader.get_account()["positions"]
+    assert Decimal(row["position"]["positionValue"]) <= trader.bot.sizing_value
+
+
+def test_entry_is_refused_if_only_prices_from_before_the_answer_exist(trader, during_model_call):
+    during_model_call(
+        lambda: trader.standins.exchange.add_fault("serverError", request_type="metaAndAssetCtxs")
+    )
+
+    decision = trader.start(OPEN_BTC)
+
+    assert (decision["checks"][-1]["name"], decision["orders"]) == ("marketData", [])
+
+
+def test_close_by_the_model_uses_the_reserved_budget(trader, during_model_call, override_settings):
+    def spend_regular_budget():
+        override_settings(exchange_weight_limit=1_200)
+        rate_limiter = get_exchange_client().transport.rate_limiter
+        rate_limiter.add_weight(960 - rate_limiter.get_used_weight())
+
+    trader.start(OPEN_BTC)
+    during_model_call(spend_regular_budget)
+
+    trader.run_tick(CLOSE_BTC)
+
+    assert trader.get_account()["positions"] == []
+
+
+def test_truncated_reply_is_rejected_with_no_action(trader):
+    trader.queue_reply('{"summary": "Buy', finish="truncated")
+
+    decision = trader.start()
+
+    assert decision["validation"] == "rejected"
+    assert "no action" in decision["notes"][0]
