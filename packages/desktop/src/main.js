@@ -1,6 +1,9 @@
 import { Application } from '@webviewjs/webview';
+import { hostname } from 'node:os';
+import path from 'node:path';
 
 import { Account } from './account.js';
+import { ComputerHost } from './computerHost.js';
 import { showNotification } from './notifications.js';
 import { DATA_DIRECTORY } from './paths.js';
 import { claimSingleInstance } from './singleInstance.js';
@@ -17,11 +20,23 @@ const application = new Application();
 await application.whenReady();
 
 const account = new Account();
+const host = new ComputerHost({
+  name: hostname(),
+  storagePath: path.join(DATA_DIRECTORY, 'device.json')
+});
 
 const appWindow = createWindow(application, {
   link,
   messageHandlers: {
-    session: ({ session }) => account.setSession(session),
+    session: ({ session }) => {
+      account.setSession(session);
+      host.setSession(session);
+    },
+    refreshHost: () => {
+      // A page that has just loaded needs the status, also while a heartbeat is slow.
+      sendHostStatus();
+      host.refresh();
+    },
     notification: ({ title, body, data }) =>
       showNotification({
         title,
@@ -34,13 +49,20 @@ const appWindow = createWindow(application, {
   }
 });
 
-const quitApplication = () => {
+const sendHostStatus = () =>
+  appWindow.sendMessage({ type: 'hostStatus', status: host.status });
+host.on('update', sendHostStatus);
+
+const quitApplication = async () => {
+  await host.stop();
   instance.close();
   application.exit();
   process.exit(0);
 };
 
-createTray(application, account, {
+createTray(application, {
+  account,
+  host,
   onOpen: appWindow.show,
   // application.exit() deadlocks inside a menu handler.
   onQuit: () => setTimeout(quitApplication)

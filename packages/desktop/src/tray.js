@@ -12,8 +12,9 @@ const createMenu = status => ({
   ]
 });
 
-export const createTray = (application, account, { onOpen, onQuit }) => {
-  let status = describeStatus(account);
+export const createTray = (application, { account, host, onOpen, onQuit }) => {
+  const getStatus = () => describeStatus(account, host.status.botIds.length);
+  let status = getStatus();
   const tray = application.createTrayIcon({
     id: 'tickwell',
     icon: { data: readFileSync(ICON_PATH) },
@@ -21,12 +22,14 @@ export const createTray = (application, account, { onOpen, onQuit }) => {
     menu: createMenu(status)
   });
 
-  account.on('update', () => {
+  const updateMenu = () => {
     // Replacing the menu closes it if it is open.
-    if (describeStatus(account) === status) return;
-    status = describeStatus(account);
+    if (getStatus() === status) return;
+    status = getStatus();
     tray.setMenu(createMenu(status));
-  });
+  };
+  account.on('update', updateMenu);
+  host.on('update', updateMenu);
 
   application.on('custom-menu-click', ({ customMenuEvent: { id } }) => {
     if (id === 'open') onOpen();

@@ -19,3 +19,12 @@ for (const [account, expected] of [
   test(`says "${expected}"`, () =>
     assert.equal(describeStatus(account), expected));
 }
+
+test('says how many of the running bots are on this computer', () => {
+  const account = { session, bots: createBots('running', 'running') };
+
+  assert.equal(
+    describeStatus(account, 1),
+    '2 bots running, 1 on this computer'
+  );
+});

@@ -9,9 +9,16 @@ from dev.stack_client import Owner
 
 
 @pytest.fixture(scope="module")
-def stack():
+def stack_settings():
+    """Environment variables for the stack. A test module overrides this fixture to add some."""
+    return {}
+
+
+@pytest.fixture(scope="module")
+def stack(stack_settings):
     with create_temporary_database(read_environment()["DATABASE_URL"]) as database_url:
         overrides = {"DATABASE_URL": database_url, "EXCHANGE_WEIGHT_LIMIT": "1000000"}
+        overrides |= stack_settings
         with DevelopmentStack(StackOptions(has_private_redis=True, overrides=overrides)) as stack:
             yield stack
 
