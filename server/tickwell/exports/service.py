@@ -3,7 +3,7 @@
 from collections.abc import Iterator, Sequence
 from typing import Any
 
-from sqlalchemy import Row, Select, and_, or_, select
+from sqlalchemy import Row, Select, and_, func, or_, select
 
 from tickwell.decisions.models import Decision, DecisionStatus
 from tickwell.decisions.queries import select_timeline
@@ -81,12 +81,26 @@ def stream_decisions(bot_id: str) -> Iterator[str]:
     return stream_csv(list(DECISION_COLUMNS), batches)
 
 
-def stream_fills(bot_id: str) -> Iterator[str]:
+def read_fill_batches(bot_id: str) -> Iterator[Sequence[Row[Any]]]:
+    """Read one account after another along its index, so that no batch sorts all the fills."""
     query = (
         select(*FILL_COLUMNS.values())
         .select_from(Fill)
+        .prefix_with("STRAIGHT_JOIN")
+        .with_hint(Fill, "FORCE INDEX (ix_fills_account_id_at)", "mysql")
         .join(Trade, Fill.trade_id == Trade.id)
         .outerjoin(Order, Fill.order_id == Order.id)
         .where(Trade.bot_id == bot_id)
     )
-    return stream_csv(list(FILL_COLUMNS), read_batches(query, Fill))
+    accounts_query = (
+        select(Trade.account_id)
+        .filter_by(bot_id=bot_id)
+        .group_by(Trade.account_id)
+        .order_by(func.max(Trade.created_at).desc())
+    )
+    for account_id in db.session.scalars(accounts_query).all():
+        yield from read_batches(query.where(Fill.account_id == account_id), Fill)
+
+
+def stream_fills(bot_id: str) -> Iterator[str]:
+    return stream_csv(list(FILL_COLUMNS), read_fill_batches(bot_id))

@@ -46,6 +46,7 @@ class Fill(Model):
     __tablename__ = "fills"
     __table_args__ = (
         UniqueConstraint("account_id", "exchange_order_id", "exchange_trade_id"),
+        Index(None, "account_id", "at"),
         TABLE_OPTIONS,
     )
 
