@@ -1099,6 +1099,7 @@ def upgrade() -> None:
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_bin",
     )
+    op.create_index(op.f("ix_fills_account_id_at"), "fills", ["account_id", "at"], unique=False)
 
 
 def downgrade() -> None:
