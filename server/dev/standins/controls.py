@@ -42,6 +42,7 @@ def create_control_blueprint(standins: "Standins") -> Blueprint:
         "POST /replies": providers.queue_reply,
         "POST /providers": providers.configure_defaults,
         "GET /providers/requests": providers.list_requests,
+        "GET /providers/replies": providers.list_sent_replies,
         "GET /mail": standins.mailbox.list_messages,
         "POST /mail": standins.mailbox.set_down,
         "POST /messenger/updates": messenger.send_user_message,

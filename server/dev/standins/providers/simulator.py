@@ -1,6 +1,7 @@
 """Queued replies, default behaviour and the request log of the model providers."""
 
 import threading
+import time
 from collections import defaultdict, deque
 from dataclasses import dataclass, replace
 from typing import Any
@@ -14,6 +15,7 @@ from .strategy import write_reply
 
 VALID_KEY_PREFIX = "dev-"
 MAX_LOGGED_REQUEST_COUNT = 1000
+MAX_LOGGED_REPLY_COUNT = 50_000
 
 
 @dataclass(frozen=True)
@@ -45,6 +47,12 @@ class Defaults:
         validate_fields(self)
 
 
+@dataclass(frozen=True)
+class SentReply:
+    api_key: str
+    time_ms: int
+
+
 class Providers:
     def __init__(self) -> None:
         self._lock = threading.Lock()
@@ -55,6 +63,7 @@ class Providers:
             self._defaults = Defaults()
             self._replies: defaultdict[str, deque[Reply]] = defaultdict(deque)
             self._requests: deque[Prompt] = deque(maxlen=MAX_LOGGED_REQUEST_COUNT)
+            self._sent_replies: deque[SentReply] = deque(maxlen=MAX_LOGGED_REPLY_COUNT)
 
     def queue_reply(
         self, api_key: str, text: str | None = None, *, count: int = 1, **fields: Any
@@ -73,6 +82,11 @@ class Providers:
         with self._lock:
             return [prompt for prompt in self._requests if api_key in (None, prompt.api_key)]
 
+    def list_sent_replies(self) -> list[SentReply]:
+        """Return when each completion was produced, after its delay, oldest first."""
+        with self._lock:
+            return list(self._sent_replies)
+
     def take_reply(self, prompt: Prompt) -> Reply:
         with self._lock:
             self._requests.append(prompt)
@@ -88,6 +102,8 @@ class Providers:
         return reply
 
     def complete_prompt(self, prompt: Prompt, reply: Reply) -> Completion:
+        with self._lock:
+            self._sent_replies.append(SentReply(prompt.api_key, int(time.time() * 1000)))
         if reply.text is not None:
             return Completion(prompt, reply.text, reply.finish)
         text = write_reply(prompt, self._defaults.trade_probability)
