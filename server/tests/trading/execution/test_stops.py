@@ -48,6 +48,17 @@ def test_partly_filled_resting_entry_gets_a_stop_within_15_seconds(account_drive
     assert account_driver.list_triggers() == [(HALF, 1_805)]
 
 
+def test_partial_fill_between_two_sampled_prices_gets_a_stop_within_15_seconds(
+    account_driver, bot_driver
+):
+    bot_driver.decide(rest_long())
+
+    account_driver.fill_entry(HALF)
+    account_driver.run_beat()
+
+    assert account_driver.list_triggers() == [(HALF, 1_805)]
+
+
 def test_stop_of_a_partial_fill_is_cancelled_once_the_attached_stop_is_active(
     account_driver, bot_driver
 ):

@@ -2,7 +2,7 @@
 
 from sqlalchemy import delete, func, select
 
-from tests.support.execution import build_action, open_long
+from tests.support.execution import build_action, open_long, rest_long
 from tickwell.bots.models import Bot
 from tickwell.extensions import db
 from tickwell.ledger.models import TradingAccount
@@ -71,6 +71,19 @@ def test_close_uses_the_reserve_when_the_budget_is_spent(
 
     assert account_driver.list_orders(status="open") == []
     assert account_driver.get_position() == 0
+
+
+def test_distant_entry_is_not_polled_once_half_of_the_budget_is_used(
+    account_driver, bot_driver, override_settings
+):
+    bot_driver.decide(rest_long())
+    override_settings(exchange_weight_limit=1_200)
+    get_exchange_client().transport.rate_limiter.add_weight(600)
+    previous_weight = account_driver.get_weight()
+
+    account_driver.run_beat(30)
+
+    assert account_driver.get_weight() == previous_weight
 
 
 def test_account_is_purged_after_its_last_bot(account_driver, bot_driver):
