@@ -4,7 +4,6 @@ from decimal import Decimal
 import pytest
 
 from tickwell.credentials import exchange_connections
-from tickwell.credentials.models import ExchangeConnection
 from tickwell.database import utc_now
 from tickwell.exchange.client import ExchangeClient
 from tickwell.exchange.types import FeeRates
@@ -171,7 +170,10 @@ def test_an_outage_is_not_reported_as_a_bad_key(client, standins, connect_exchan
 
 
 def test_a_rejected_signature_fails_the_authorization_check(client, connect_exchange):
-    exchange_connections.record_revoked_api_wallet(connect_exchange())
+    connection = connect_exchange()
+    exchange_connections.record_revoked_api_wallet(
+        connection.user_id, connection.api_wallet_address
+    )
 
     assert get_failed_titles(client.get(PATH)) == ["API wallet no longer authorized"]
 
@@ -180,8 +182,6 @@ def test_a_late_rejection_of_a_replaced_wallet_changes_nothing(user, client, con
     old_wallet_address = connect_exchange().api_wallet_address
     connect_exchange()
 
-    exchange_connections.record_revoked_api_wallet(
-        ExchangeConnection(user_id=user.id, api_wallet_address=old_wallet_address)
-    )
+    exchange_connections.record_revoked_api_wallet(user.id, old_wallet_address)
 
     assert client.get(PATH).json["status"] == "ok"

@@ -84,10 +84,9 @@ def verify_connection(connection: ExchangeConnection) -> ExchangeConnection:
     return get_connection(connection.user_id)
 
 
-def record_revoked_api_wallet(connection: ExchangeConnection) -> None:
-    """Record that the exchange rejected this connection's signature. Commits."""
-    api_wallet_address = connection.api_wallet_address
-    current = _lock_connection(connection.user_id)
+def record_revoked_api_wallet(user_id: str, api_wallet_address: str) -> None:
+    """Record that the exchange rejected this wallet's signature, if it is still stored. Commits."""
+    current = _lock_connection(user_id)
     if current is not None and current.api_wallet_address == api_wallet_address:
         checks = [check for check in current.checks if check["name"] != CheckName.AUTHORIZATION]
         _apply_checks(current, [*checks, REVOKED_WALLET_CHECK])

@@ -191,9 +191,11 @@ def sign_for_user(
 
 @contextmanager
 def detect_revoked_signer(account: LockedAccount, user_id: str) -> Iterator[None]:
+    # Read first, because the owner can replace the wallet while the request is in flight.
+    api_wallet_address = get_connection(account, user_id).api_wallet_address
     try:
         yield
     except SignerRejectedError as error:
         account.commit()
-        exchange_connections.record_revoked_api_wallet(get_connection(account, user_id))
+        exchange_connections.record_revoked_api_wallet(user_id, api_wallet_address)
         raise SignerUnavailableError("The exchange no longer accepts the API wallet.") from error

@@ -84,9 +84,13 @@ def create_ledger(account: LockedAccount, bot: Bot) -> Ledger:
     if has_active_trades(bot_id=bot.id):
         reason = "This bot has a position or an order on your previous account. Close it first."
         raise ApiError(409, "position_open", reason)
+    equity_usd = account.state.equity_usd
+    # A ledger keeps its starting equity, and a zero would give it no ROI and no daily loss limit.
+    if equity_usd <= 0:
+        reason = "Your exchange account has no collateral in perps. Add some, then start again."
+        raise ApiError(409, "no_collateral", reason)
     if previous_ledger := get_current_ledger(bot.id):
         previous_ledger.closed_at = utc_now()
-    equity_usd = account.state.equity_usd
     ledger = Ledger(
         user_id=bot.user_id,
         bot_id=bot.id,
