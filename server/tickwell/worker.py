@@ -82,7 +82,7 @@ BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
     },
     "purge-deleted-accounts": {
         "task": "tickwell.trading.deletion.tasks.purge_deleted_accounts",
-        "schedule": crontab(minute="*/10"),
+        "schedule": crontab(minute="*/2"),
     },
     "purge-expired-data": {
         "task": "tickwell.trading.deletion.tasks.purge_expired_data",

@@ -19,6 +19,7 @@ export const buildListedBot = overrides => ({
   id: 'bot-1',
   name: 'Trend Rider',
   model: 'claude-sonnet-4-5',
+  modelName: 'Claude Sonnet 4.5',
   state: 'running',
   stateReason: null,
   hostType: 'server',
@@ -178,6 +179,7 @@ export const buildBotReplies = (botOverrides, replies) => {
         closeCause: 'stop'
       })
     ]),
+    'GET /open-trades': buildPage([]),
     ...replies
   };
 };

@@ -14,7 +14,8 @@ from tickwell.ledger.models import Trade
 from tickwell.ledger.queries import IS_ACTIVE_TRADE, list_trades
 from tickwell.notifications.messenger.links import unlink_chat
 from tickwell.trading.credential_changes import describe_remainder, remove_connection
-from tickwell.trading.deletion.purge import delete_unreferenced_addresses
+from tickwell.trading.execution.lock import is_account_at
+from tickwell.trading.reconciliation.schedule import delete_unreferenced_accounts
 from tickwell.trading.stopping import stop_bots
 
 
@@ -27,7 +28,7 @@ def delete_account(user: User) -> list[str]:
     stop_bots(list_bots(user))
     if connection := exchange_connections.find_connection(user.id):
         remove_connection(user.id)
-        delete_unreferenced_addresses([connection.account_address])
+        delete_unreferenced_accounts(is_account_at(connection.account_address))
     notes = [note for trade in list_open_trades(user.id) for note in describe_remainder(trade)]
 
     deleted_keys = provider_keys.list_provider_keys(user.id)

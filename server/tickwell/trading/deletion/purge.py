@@ -1,6 +1,5 @@
 """Deletes expired data in short transactions. An interrupted purge continues in the next run."""
 
-from collections.abc import Collection
 from datetime import timedelta
 from typing import Any
 
@@ -11,9 +10,11 @@ from tickwell.bots.models import Bot
 from tickwell.database import generate_id, utc_now
 from tickwell.decisions.models import Decision
 from tickwell.extensions import db, get_redis
-from tickwell.ledger.models import EquityPoint, Fill, Ledger, Trade, TradingAccount, Transfer
+from tickwell.ledger.models import EquityPoint, Ledger, Trade
 from tickwell.notifications.models import Notification
 from tickwell.trading import execution
+from tickwell.trading.execution.lock import is_account_at
+from tickwell.trading.reconciliation.schedule import delete_unreferenced_accounts
 
 DELETED_BOT_RETENTION = timedelta(days=30)
 DRY_RUN_RETENTION = timedelta(days=30)
@@ -68,6 +69,13 @@ def list_deleted_user_ids() -> list[str]:
 
 def purge_account(user_id: str) -> None:
     """Delete all that remains of a deleted account. Raises AccountBusyError."""
+    has_running_cycle = exists().where(
+        Decision.claim_expires_at > utc_now(), Decision.user_id == user_id
+    )
+    if db.session.scalar(select(has_running_cycle)):
+        # The cycle still writes its outcome. `purge_deleted_accounts` repeats the attempt.
+        return
+
     addresses = set(db.session.scalars(select(Ledger.address).filter_by(user_id=user_id)))
     for address in addresses:
         # Reconciliation writes these rows while it holds the lock.
@@ -76,7 +84,7 @@ def purge_account(user_id: str) -> None:
             delete_in_batches(Trade, Trade.ledger_id.in_(ledger_ids))
             delete_in_batches(EquityPoint, EquityPoint.ledger_id.in_(ledger_ids))
             delete_in_batches(Ledger, Ledger.user_id == user_id, Ledger.address == address)
-        delete_unreferenced_addresses([address])
+        delete_unreferenced_accounts(is_account_at(address))
 
     delete_in_batches(Decision, Decision.user_id == user_id)
     delete_in_batches(Notification, Notification.user_id == user_id)
@@ -84,18 +92,3 @@ def purge_account(user_id: str) -> None:
     for key in get_redis().scan_iter(f"*{user_id}*", count=1000):
         get_redis().delete(key)
     delete_in_batches(User, User.id == user_id)
-
-
-def delete_unreferenced_addresses(addresses: Collection[str]) -> None:
-    """Keep an address that is locked or that a ledger refers to, such as another owner's."""
-    has_ledger = exists().where(Ledger.account_id == TradingAccount.id)
-    account_ids = db.session.scalars(
-        select(TradingAccount.id)
-        .where(TradingAccount.address.in_(addresses), TradingAccount.lock_token.is_(None))
-        .where(~has_ledger)
-        .with_for_update()
-    ).all()
-    db.session.execute(delete(Fill).where(Fill.account_id.in_(account_ids)))
-    db.session.execute(delete(Transfer).where(Transfer.account_id.in_(account_ids)))
-    db.session.execute(delete(TradingAccount).where(TradingAccount.id.in_(account_ids)))
-    db.session.commit()

@@ -1,3 +1,5 @@
+from contextlib import suppress
+
 from celery import shared_task
 
 from tickwell.trading.deletion import purge
@@ -9,13 +11,14 @@ def purge_expired_data() -> None:
     purge.purge_expired_data()
 
 
-@shared_task(autoretry_for=(AccountBusyError,))
+@shared_task
 def purge_account(user_id: str) -> None:
-    purge.purge_account(user_id)
+    with suppress(AccountBusyError):
+        purge.purge_account(user_id)
 
 
 @shared_task
 def purge_deleted_accounts() -> None:
-    """Repeat the purges whose task was lost or failed."""
+    """Repeat the purges that were postponed, lost or interrupted."""
     for user_id in purge.list_deleted_user_ids():
         purge_account.delay(user_id)

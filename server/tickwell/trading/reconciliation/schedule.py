@@ -6,7 +6,7 @@ from datetime import datetime, timedelta
 from sqlalchemy import ColumnElement, delete, exists, or_, select
 
 from tickwell.config import get_settings
-from tickwell.database import utc_now
+from tickwell.database import generate_id, utc_now
 from tickwell.extensions import db
 from tickwell.ledger.models import Fill, Ledger, Trade, TradeStatus, TradingAccount, Transfer
 from tickwell.trading.execution.lock import is_account_at, update_account
@@ -59,12 +59,18 @@ def list_addresses_with_positions() -> list[str]:
 
 
 def delete_unused_accounts() -> None:
-    """Delete the addresses, fills and transfers that no bot's ledger refers to any more."""
+    # The id gives the creation time of a row whose state was never read.
+    cutoff = utc_now() - timedelta(days=1)
+    is_unread = TradingAccount.state_read_at.is_(None) & (TradingAccount.id < generate_id(cutoff))
+    delete_unreferenced_accounts((TradingAccount.state_read_at < cutoff) | is_unread)
+
+
+def delete_unreferenced_accounts(condition: ColumnElement[bool]) -> None:
+    """Delete the matching addresses, with their fills and transfers, that no ledger refers to."""
     has_ledger = exists().where(Ledger.account_id == TradingAccount.id)
-    is_idle = TradingAccount.state_read_at < utc_now() - timedelta(days=1)
     account_ids = db.session.scalars(
         select(TradingAccount.id)
-        .where(~has_ledger, is_idle, TradingAccount.lock_token.is_(None))
+        .where(~has_ledger, condition, TradingAccount.lock_token.is_(None))
         .with_for_update()
     ).all()
     db.session.execute(delete(Fill).where(Fill.account_id.in_(account_ids)))

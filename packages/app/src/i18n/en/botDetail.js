@@ -20,7 +20,7 @@ export const botDetail = {
   delete: {
     title: 'Delete {{name}}?',
     message:
-      'Its prompt, versions and results are removed from all your devices and from the leaderboard. Its decisions are erased after 30 days. This cannot be undone.',
+      'The bot leaves all your devices and the leaderboard, and cannot be restored. Its decisions stay in Settings, under Recently deleted, for 30 days.',
     confirm: 'Delete bot',
     running: 'Stop this bot before you delete it.',
     done: '{{name}} was deleted.'

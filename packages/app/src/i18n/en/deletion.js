@@ -11,7 +11,7 @@ export const deletion = {
   },
   bot: {
     openTrades:
-      'Still open at the exchange: {{trades}}. Deleting closes this at the market price first.',
+      'Still open at the exchange: {{trades}}. Positions are first closed at the market price.',
     closeAndDelete: 'Close and delete'
   },
   deletedBots: {

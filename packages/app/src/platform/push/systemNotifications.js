@@ -3,7 +3,7 @@ import * as Notifications from 'expo-notifications';
 import {
   createNotificationChannel,
   NOTIFICATION_CHANNEL_ID
-} from '../notificationPermission';
+} from './notificationChannel';
 
 // Without a handler, the system shows nothing while the app is in the foreground.
 Notifications.setNotificationHandler({

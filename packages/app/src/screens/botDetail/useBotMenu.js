@@ -2,8 +2,8 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useCopyMutation, useDeleteMutation } from '../../api/botControls';
-import { useConfirm } from '../../components';
+import { useDeleteBot } from './useDeleteBot';
+import { useCopyMutation } from '../../api/botControls';
 import { useOpenRoute } from '../../navigation/actions';
 import { showToast } from '../../store/toast';
 import { useExportOptions } from '../csvExport/useExportOptions';
@@ -22,26 +22,6 @@ const useDuplicateBot = bot => {
     setIdempotencyKey(randomUUID());
     showToast(t('botDetail.duplicated'));
     openRoute('BotEditor', { botId: copy.id });
-  });
-};
-
-const useDeleteBot = ({ id, name, state }) => {
-  const { t } = useTranslation();
-  const openRoute = useOpenRoute();
-  const confirm = useConfirm();
-  const mutation = useDeleteMutation(id);
-
-  return useSingleFlight(async () => {
-    if (state === 'running') throw new Error(t('botDetail.delete.running'));
-    const isConfirmed = await confirm({
-      title: t('botDetail.delete.title', { name }),
-      message: t('botDetail.delete.message'),
-      confirmLabel: t('botDetail.delete.confirm')
-    });
-    if (!isConfirmed) return;
-    await mutation.mutateAsync();
-    showToast(t('botDetail.delete.done', { name }));
-    openRoute('Trade');
   });
 };
 

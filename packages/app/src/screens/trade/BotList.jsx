@@ -20,6 +20,7 @@ import {
 import { useNow } from '../../format';
 import { useOpenRoute } from '../../navigation/actions';
 import { ExpiryBanner } from '../exchange/ExpiryBanner';
+import { NotificationBell } from '../notifications/NotificationBell';
 import { SetupProgressCard } from '../setup/SetupProgressCard';
 
 const BotCardSkeleton = () => (
@@ -85,16 +86,19 @@ export const BotList = ({ selectedBotId }) => {
       isLarge
       title={t('trade.title')}
       right={
-        botsQuery.data?.length !== 0 && (
-          <>
-            <IconButton variant="filled" iconSize={18} {...copyBotProps} />
-            {isWide ? (
-              <Button size="medium" {...newBotProps} />
-            ) : (
-              <IconButton variant="primary" {...newBotProps} />
-            )}
-          </>
-        )
+        <>
+          <NotificationBell />
+          {botsQuery.data?.length !== 0 && (
+            <>
+              <IconButton variant="filled" iconSize={18} {...copyBotProps} />
+              {isWide ? (
+                <Button size="medium" {...newBotProps} />
+              ) : (
+                <IconButton variant="primary" {...newBotProps} />
+              )}
+            </>
+          )}
+        </>
       }
       list={{
         data: botsQuery.data,

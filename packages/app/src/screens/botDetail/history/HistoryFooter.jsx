@@ -1,12 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import {
-  Banner,
   Card,
   EmptyState,
-  QueryState,
-  Spinner
+  NextPageStatus,
+  QueryState
 } from '../../../components';
 
 const EMPTY_HINTS = { all: 'all', closedTrades: 'closedTrades' };
@@ -14,7 +12,7 @@ const EMPTY_HINTS = { all: 'all', closedTrades: 'closedTrades' };
 /** What follows the rows of `pagedList`. `name` is the filter, or 'closedTrades'. */
 export const HistoryFooter = ({ pagedList, name }) => {
   const { t } = useTranslation();
-  const { query, items, hasMore, loadMoreError, loadMore } = pagedList;
+  const { query, items } = pagedList;
 
   const renderFooter = () => {
     if (items.length === 0) {
@@ -32,21 +30,7 @@ export const HistoryFooter = ({ pagedList, name }) => {
         </Card>
       );
     }
-    if (!hasMore) return null;
-    return (
-      <View className="py-3">
-        {loadMoreError ? (
-          <Banner
-            tone="warning"
-            message={loadMoreError.reason}
-            actionLabel={t('common.retry')}
-            onAction={loadMore}
-          />
-        ) : (
-          <Spinner />
-        )}
-      </View>
-    );
+    return <NextPageStatus pagedList={pagedList} />;
   };
 
   return (
