@@ -32,7 +32,7 @@ SETTING_FIELDS = split_names("""
 DECISION_FIELDS = split_names("""
     id bot_id bot_version at event symbol kind status stage failure_reason failure_message
     validation summary action checks notes orders fees_usd hold_count holding_since provider model
-    served_model input_tokens output_tokens cost_usd latency_ms
+    model_name served_model input_tokens output_tokens cost_usd latency_ms
 """)
 
 

@@ -5,7 +5,7 @@ from webargs.fields import DelimitedList
 
 from tickwell.api import Number, Schema, Token
 from tickwell.bots.models import MAX_MODEL_LENGTH
-from tickwell.bots.schemas import BotSettingsSchema, LowercaseToken
+from tickwell.bots.schemas import BotSettingsSchema, LowercaseToken, ModelName
 from tickwell.decisions.schemas import DecisionQuerySchema
 from tickwell.leaderboard.comparison import MAX_BOT_COUNT
 from tickwell.leaderboard.models import RANKED_PERIODS
@@ -17,7 +17,6 @@ from tickwell.leaderboard.public_schemas import (
 )
 from tickwell.leaderboard.rankings import Sort
 from tickwell.paging import PageQuerySchema
-from tickwell.providers.catalog import format_model_name
 from tickwell.results.periods import Period
 
 MAX_SEARCH_LENGTH = 80
@@ -26,16 +25,6 @@ MAX_SEARCH_LENGTH = 80
 def create_choice(choices: Any, default: str) -> LowercaseToken:
     is_choice = validate.OneOf([*map(str, choices)], error="Choose from {choices}")
     return LowercaseToken(load_default=str(default), validate=is_choice)
-
-
-class ModelName(fields.String):
-    """The display name of the row's `model`."""
-
-    def __init__(self) -> None:
-        super().__init__(attribute="model", dump_only=True, required=True, allow_none=True)
-
-    def _serialize(self, value: Any, attr: Any, obj: Any, **kwargs: Any) -> str | None:
-        return value and format_model_name(value)
 
 
 class PeriodQuerySchema(Schema):

@@ -2,6 +2,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { api } from './client';
 import { useInvalidateResources } from './invalidation';
+import { useIsSignedIn } from '../store/session';
 
 /** @typedef {import('./schema').components['schemas']['ProviderKey']} ProviderKey */
 /** @typedef {import('./schema').components['schemas']['ProviderModel']} ProviderModel */
@@ -14,6 +15,7 @@ export const useProviderKeys = () =>
   useQuery({
     queryKey: ['providerKeys'],
     queryFn: async ({ signal }) => (await api.get(PATH, { signal })).items,
+    enabled: useIsSignedIn(),
     meta: { resources: ['providerKey'] }
   });
 

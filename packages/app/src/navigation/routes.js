@@ -11,6 +11,12 @@ import { ExchangeConnectionScreen } from '../screens/exchange/ExchangeConnection
 import { ReplaceApiWalletScreen } from '../screens/exchange/ReplaceApiWalletScreen';
 import { NotificationSettingsScreen } from '../screens/notifications/NotificationSettingsScreen';
 import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
+import { LeaderboardScreen } from '../screens/leaderboard/LeaderboardScreen';
+import { CompareScreen } from '../screens/compare/CompareScreen';
+import { PublicProfileScreen } from '../screens/publicProfile/PublicProfileScreen';
+import { PublicVersionsScreen } from '../screens/publicProfile/PublicVersionsScreen';
+import { PublicDecisionScreen } from '../screens/publicProfile/PublicDecisionScreen';
+import { CopyBotScreen } from '../screens/publicProfile/CopyBotScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { DeleteAccountScreen } from '../screens/settings/deletion/DeleteAccountScreen';
 import { DeletedBotScreen } from '../screens/settings/deletion/DeletedBotScreen';
@@ -140,6 +146,42 @@ export const ROUTES = [
     path: '/settings/delete-account',
     component: DeleteAccountScreen,
     access: 'public'
+  },
+  {
+    name: 'Leaderboard',
+    path: '/leaderboard',
+    component: LeaderboardScreen,
+    access: 'public'
+  },
+  {
+    name: 'Compare',
+    path: '/compare',
+    component: CompareScreen,
+    access: 'public'
+  },
+  {
+    name: 'PublicProfile',
+    path: '/arena/:botId',
+    component: PublicProfileScreen,
+    access: 'public'
+  },
+  {
+    name: 'PublicVersions',
+    path: '/arena/:botId/versions',
+    component: PublicVersionsScreen,
+    access: 'public'
+  },
+  {
+    name: 'PublicDecision',
+    path: '/arena/:botId/decisions/:decisionId',
+    component: PublicDecisionScreen,
+    access: 'public'
+  },
+  {
+    name: 'CopyBot',
+    path: '/arena/:botId/copy',
+    component: CopyBotScreen,
+    access: 'signedIn'
   },
   { name: 'NotFound', path: '*', component: NotFoundScreen, access: 'public' }
 ];

@@ -1,6 +1,7 @@
 export { aiKeys } from './aiKeys';
 export { botDetail } from './botDetail';
 export { common } from './common';
+export { compare } from './compare';
 export { csvExport } from './csvExport';
 export { decision } from './decision';
 export { deletion } from './deletion';
@@ -10,8 +11,10 @@ export { dryRun } from './dryRun';
 export { editor } from './editor';
 export { exchange } from './exchange';
 export { hosts } from './hosts';
+export { leaderboard } from './leaderboard';
 export { modelChoice } from './modelChoice';
 export { notifications } from './notifications';
+export { publicProfile } from './publicProfile';
 export { risk } from './risk';
 export { settings } from './settings';
 export { setup } from './setup';

@@ -21,7 +21,7 @@ import { formatDateTime } from '../../format';
 import { useOpenRoute } from '../../navigation/actions';
 import { useOpenDryRun } from '../dryRun/useOpenDryRun';
 
-const DecisionSkeleton = () => (
+export const DecisionSkeleton = () => (
   <>
     <Card className="gap-2.5">
       <Skeleton className="h-3 w-1/2" />
@@ -33,7 +33,7 @@ const DecisionSkeleton = () => (
   </>
 );
 
-const getHeaderProps = (decision, t) => {
+export const getHeaderProps = (decision, t) => {
   if (!decision) return { title: t('decision.title') };
   const badge = getDecisionBadge(decision);
   return {

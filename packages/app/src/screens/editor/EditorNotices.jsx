@@ -8,9 +8,18 @@ import { Banner } from '../../components';
 export const EditorNotices = ({ store, syncError }) => {
   const { t } = useTranslation();
   const stopsBot = useStore(store, stopsRunningBot);
+  const bot = useStore(store, state => state.remote.bot);
 
   if (syncError?.status === 404)
     return <Banner tone="loss" message={t('editor.deleted')} />;
+  if (bot?.state === 'draft' && bot.copiedFromName)
+    return (
+      <Banner
+        icon="copy"
+        title={t('publicProfile.copying.source', { name: bot.copiedFromName })}
+        message={t('publicProfile.copying.nextStep')}
+      />
+    );
   return (
     stopsBot && (
       <Banner

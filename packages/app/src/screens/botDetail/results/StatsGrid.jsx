@@ -19,7 +19,7 @@ const LARGE_FONT_SCALE = 1.3;
 // A value that is shown as 0.00 is neither a gain nor a loss.
 const getRoundedTone = value => getSignTone(Math.round(value * 100));
 
-const formatStats = stats => [
+export const formatStats = stats => [
   {
     name: 'roi',
     value: formatSignedPercent(stats.roiPct),

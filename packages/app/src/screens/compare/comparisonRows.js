@@ -1,0 +1,31 @@
+import { i18n } from '../../i18n';
+import { formatStats } from '../botDetail/results/StatsGrid';
+import { describeValue } from '../editor/form/describeValue';
+import { PUBLIC_SETTINGS_BY_TAB } from '../publicProfile/settingNames';
+
+export const MAX_BOT_COUNT = 4;
+/** The colour of each bot's line, by its index. Green and red are reserved for gain and loss. */
+export const SERIES_TONES = ['primary', 'orange', 'purple', 'teal'];
+
+/** The ids of the route's `botIds` parameter. */
+export const parseBotIds = (text = '') =>
+  [...new Set(text.split(',').filter(Boolean))].slice(0, MAX_BOT_COUNT);
+
+/** Rows of `{label, cells}`, with a `{value, tone?}` for each bot. */
+export const buildResultRows = bots => {
+  const statsByBot = bots.map(({ stats }) => formatStats(stats));
+  return statsByBot[0].map(({ name }, index) => ({
+    label: i18n.t(`botDetail.stats.${name}`),
+    cells: statsByBot.map(stats => stats[index])
+  }));
+};
+
+/** The same rows for the settings whose values are not all equal. */
+export const buildDifferenceRows = bots =>
+  Object.values(PUBLIC_SETTINGS_BY_TAB)
+    .flat()
+    .map(name => ({
+      label: i18n.t(`editor.fields.${name}`),
+      cells: bots.map(bot => ({ value: describeValue(name, bot) }))
+    }))
+    .filter(({ cells }) => cells.some(({ value }) => value !== cells[0].value));

@@ -1,0 +1,38 @@
+import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PUBLIC_SETTINGS_BY_TAB } from './settingNames';
+import { Card, ListCard, ListRow, SectionHeader, Text } from '../../components';
+import { describeValue } from '../editor/form/describeValue';
+
+/** The whole prompt and every public setting, as the children of a Screen or a Sheet. */
+export const SettingsSummary = ({ settings }) => {
+  const { t } = useTranslation();
+  return (
+    <>
+      <SectionHeader title={t('editor.fields.prompt')} />
+      <Card>
+        <Text selectable>{settings.prompt}</Text>
+      </Card>
+      {Object.entries(PUBLIC_SETTINGS_BY_TAB).map(([tab, names]) => (
+        <Fragment key={tab}>
+          <SectionHeader title={t(`editor.tabs.${tab}`)} />
+          <ListCard>
+            {names.map(name => (
+              <ListRow
+                accessible
+                key={name}
+                title={t(`editor.fields.${name}`)}
+                right={
+                  <Text weight="medium" className="max-w-[55%] text-right">
+                    {describeValue(name, settings)}
+                  </Text>
+                }
+              />
+            ))}
+          </ListCard>
+        </Fragment>
+      ))}
+    </>
+  );
+};
