@@ -25,6 +25,8 @@ class ArgumentsParser(FlaskParser):
             return super().load_json(req, schema)
         except RecursionError:
             raise BadRequest("The JSON body is nested too deeply") from None
+        except ValueError:
+            raise BadRequest("The JSON body holds an integer with too many digits") from None
 
 
 class Blueprint(flask_smorest.Blueprint):
