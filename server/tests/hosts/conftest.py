@@ -8,7 +8,7 @@ from tests.hosts.driven_device import DrivenDevice, EventLoop
 
 @pytest.fixture
 def loop(app):
-    """The clock stands still until the test advances it. It starts at noon, far from a day's end."""
+    """The clock stands still until the test advances it. It starts at noon UTC."""
     noon = datetime.now(UTC).replace(hour=12, minute=0, second=0, microsecond=0)
     with time_machine.travel(noon, tick=False) as traveller:
         yield EventLoop(traveller)

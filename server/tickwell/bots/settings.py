@@ -5,7 +5,6 @@ from decimal import Decimal
 from enum import StrEnum
 from typing import Any
 
-TIMEFRAMES = ("1m", "5m", "15m", "1h", "4h", "1d")
 FREQUENCIES_MIN = (1, 5, 15, 60, 240, 1440)
 ORDER_TYPES = ("market", "limit")
 

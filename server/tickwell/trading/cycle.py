@@ -11,6 +11,7 @@ from tickwell.decisions import failures
 from tickwell.decisions.models import Decision, DecisionStage
 from tickwell.extensions import db
 from tickwell.market.prices import get_market_snapshot, get_market_snapshot_since
+from tickwell.observability.cycles import record_cycle_start
 from tickwell.risk.decision_format import ActionType
 from tickwell.risk.state import AccountState, MarketState
 from tickwell.trading import execution
@@ -36,6 +37,7 @@ def run_cycle(decision_id: str) -> None:
     decision = take_queued_decision(decision_id)
     if decision is None:
         return
+    record_cycle_start(decision)
     bot = db.session.get_one(Bot, decision.bot_id)
 
     with record_outcome(decision):

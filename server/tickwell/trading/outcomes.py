@@ -12,6 +12,7 @@ from tickwell.decisions.timeline import complete_decision, fail_decision, skip_d
 from tickwell.decisions.usage import record_model_usage
 from tickwell.exchange.errors import ExchangeError, RateLimitedError
 from tickwell.extensions import db
+from tickwell.observability.cycles import record_cycle_end
 from tickwell.trading import execution
 from tickwell.trading.claims import ClaimLostError, lock_claim
 from tickwell.trading.states import count_failed_cycle
@@ -85,6 +86,7 @@ def end_decision(decision: Decision, problem: Failure | str | None) -> None:
             elif isinstance(problem, Failure) and problem not in UNCOUNTED_FAILURES:
                 count_failed_cycle(bot, decision.id, problem)
     db.session.commit()
+    record_cycle_end(decision)
 
 
 def lock_bot_of(decision: Decision) -> Bot | None:

@@ -3,14 +3,13 @@ from typing import Any
 from marshmallow import fields, validate
 
 from tickwell.api import Number, Schema, Text, Token, WholeNumber
-from tickwell.bots.schemas import MAX_PROMPT_LENGTH, BotSettingsSchema, ChoiceList
-from tickwell.bots.settings import TIMEFRAMES
+from tickwell.bots.schemas import MAX_PROMPT_LENGTH, MAX_SYMBOL_COUNT, BotSettingsSchema, ChoiceList
 from tickwell.decisions.schemas import NULLABLE, describe
 from tickwell.ledger.schemas import TradeSchema
 from tickwell.market.context_schema import ContextSnapshotSchema
+from tickwell.market.timeframes import TIMEFRAMES
 
 MAX_VARIANT_COUNT = 4
-MAX_SYMBOL_COUNT = 10
 
 
 class StopSchema(Schema):

@@ -4,7 +4,7 @@ import zlib
 from datetime import datetime, timedelta
 
 from tickwell.bots.models import Bot
-from tickwell.paging import EPOCH
+from tickwell.exchange.timestamps import EPOCH
 
 
 def get_interval(bot: Bot) -> timedelta:
