@@ -1,21 +1,12 @@
-import { control, queueDecision } from '../support/controls.js';
+import {
+  control,
+  getExchangeAccount,
+  listModelInputs,
+  queueDecision
+} from '../support/controls.js';
+import { HOLD, LONG_BTC, OVERSIZED_LONG } from '../support/decisions.js';
 import { expect, signIn, test } from '../support/fixtures.js';
 import { createBot } from '../support/owners.js';
-
-const OVERSIZED_LONG = {
-  summary: 'The trend is up.',
-  actions: [
-    {
-      action: 'open_long',
-      symbol: 'BTC',
-      order_type: 'market',
-      notional_usd: 9000,
-      leverage: 10,
-      reason: 'Trend.'
-    }
-  ]
-};
-const HOLD = { summary: 'No edge after fees.', actions: [] };
 
 const getButton = (page, name) => page.getByRole('button', { name });
 
@@ -44,9 +35,7 @@ test('acceptance check 5: unsaved limits trim a dry run as the Risk tab says, an
   await expect(
     getButton(page, /Trimmed.*Would buy .* BTC at 3x.*order limit is \$750/)
   ).toBeVisible();
-  expect(
-    (await control.get(`/accounts/${owner.accountAddress}`)).orders
-  ).toEqual([]);
+  expect((await getExchangeAccount(owner)).orders).toEqual([]);
 });
 
 test('two models are compared, and a reload pays for no new run', async ({
@@ -68,6 +57,52 @@ test('two models are compared, and a reload pays for no new run', async ({
 
   await expect(page.getByText('Would hold')).toHaveCount(2);
   expect(await countDryRuns(owner, bot)).toBe(2);
+});
+
+test('two prompt versions answer on one snapshot', async ({
+  page,
+  connectedOwner: owner
+}) => {
+  const bot = await createBot(owner);
+  const newPrompt = 'Fade every breakout and take profit early.';
+  await owner.api.patch(`/bots/${bot.id}`, { version: 1, prompt: newPrompt });
+  await signIn(page, owner);
+  await page.goto(`/bots/${bot.id}/edit`);
+  await queueDecision(owner.apiKey, HOLD);
+  await queueDecision(owner.apiKey, HOLD);
+
+  await getButton(page, 'Version 2').click();
+  await getButton(page, /^Version 1/).click();
+  await getButton(page, 'Compare with draft in a dry run').click();
+
+  await expect(getButton(page, /Current prompt.*Would hold/)).toBeVisible();
+  await expect(getButton(page, /Version 1.*Would hold/)).toBeVisible();
+  const inputs = (await listModelInputs(owner.apiKey)).slice(-2);
+  const oldInput = inputs.find(text => text.includes(bot.prompt));
+  expect(inputs).toContain(oldInput.replace(bot.prompt, newPrompt));
+});
+
+test('a past decision is replayed with the draft, and no order is sent', async ({
+  page,
+  connectedOwner: owner
+}) => {
+  const bot = await openEditor(page, owner, 'prompt');
+  const draftPrompt = 'Buy every dip of more than one percent.';
+  await page.getByRole('textbox', { name: 'Prompt' }).fill(draftPrompt);
+  await expect(page.getByText('Draft saved')).toBeVisible();
+  await queueDecision(owner.apiKey, HOLD);
+  await page.goto(`/bots/${bot.id}`);
+  await getButton(page, `Start ${bot.name}`).click();
+  await getButton(page, /^Held/).click();
+
+  await queueDecision(owner.apiKey, LONG_BTC);
+  await getButton(page, 'Replay with my current draft').click();
+
+  await expect(getButton(page, /Held.*No edge after fees/)).toBeVisible();
+  await expect(getButton(page, /Would buy .* BTC at 2x/)).toBeVisible();
+  const [past, replay] = (await listModelInputs(owner.apiKey)).slice(-2);
+  expect(replay).toBe(past.replace(bot.prompt, draftPrompt));
+  expect((await getExchangeAccount(owner)).orders).toEqual([]);
 });
 
 test('an unsaved bot gets a model and two answers before an exchange is connected', async ({

@@ -37,6 +37,19 @@ test('a newcomer pastes the mailed link and reaches the setup checklist', async 
   await expect(page.getByText('Set up Tickwell')).toBeVisible();
 });
 
+test('the tab on "Check your inbox" follows a sign-in in another tab', async ({
+  page
+}) => {
+  const link = await requestLinkAsNewcomer(page);
+  const otherTab = await page.context().newPage();
+
+  await otherTab.goto(link);
+  await otherTab.getByRole('link', { name: /browser/ }).click();
+  await otherTab.getByRole('button', { name: 'Continue to Tickwell' }).click();
+
+  await expect(page.getByText('No bots yet')).toBeVisible();
+});
+
 test(
   'the session survives a reload',
   { tag: '@wide' },

@@ -20,6 +20,16 @@ export const controlProcess = (name, action) =>
 export const queueDecision = (apiKey, decision) =>
   control.post('/replies', { apiKey, text: JSON.stringify(decision) });
 
+/** The stand-in's `positions`, `openOrders` and `orders` of an exchange account. */
+export const getExchangeAccount = ({ accountAddress }) =>
+  control.get(`/accounts/${accountAddress}`);
+
+/** The texts that the model has received with `apiKey`, oldest first. */
+export const listModelInputs = async apiKey => {
+  const { items } = await control.get(`/providers/requests?apiKey=${apiKey}`);
+  return items.map(({ system, user }) => `${system}\n${user}`);
+};
+
 const listMail = async email =>
   (await control.get(`/mail?to=${encodeURIComponent(email)}`)).items;
 

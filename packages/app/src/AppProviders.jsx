@@ -2,7 +2,7 @@ import './i18n';
 
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect } from 'react';
+import { useLayoutEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -22,7 +22,8 @@ export const AppProviders = ({
 }) => {
   const { preference, scheme, colors } = useTheme();
 
-  useEffect(
+  // Before the paint, so that classes and `colors` change in the same frame.
+  useLayoutEffect(
     () => applyTheme({ preference, scheme, colors }),
     [preference, scheme, colors]
   );

@@ -76,6 +76,7 @@ export const Draft = createBotStory(
   {
     state: 'draft',
     model: null,
+    modelName: null,
     isPublic: false,
     copiedFromName: 'Quiet Momentum'
   },

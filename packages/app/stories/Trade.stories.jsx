@@ -25,11 +25,15 @@ export default { title: 'Trade' };
 
 const BOTS = [
   buildListedBot(),
-  buildListedBot({ id: 'bot-2', name: 'Funding Fade', model: 'deepseek-chat' }),
+  buildListedBot({
+    id: 'bot-2',
+    name: 'Funding Fade',
+    modelName: 'DeepSeek Chat'
+  }),
   buildListedBot({
     id: 'bot-3',
     name: 'News Breakout',
-    model: 'gpt-5-mini',
+    modelName: 'GPT-5 Mini',
     state: 'haltedByLimit'
   })
 ];
@@ -72,7 +76,7 @@ export const NeedsAttention = createTradeStory({
   'GET /bots': buildPage([
     buildListedBot({
       name: 'Cross-market momentum with a news filter',
-      model: 'meta-llama/llama-4-maverick-17b-128e-instruct',
+      modelName: 'Llama 4 Maverick 17b 128e Instruct',
       state: 'error',
       stateReason: 'Your OpenRouter account has no credit left.'
     }),
@@ -81,6 +85,7 @@ export const NeedsAttention = createTradeStory({
       id: 'bot-4',
       name: 'Quiet Momentum',
       model: null,
+      modelName: null,
       state: 'draft'
     })
   ])

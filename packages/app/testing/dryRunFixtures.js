@@ -23,6 +23,7 @@ export const buildAnswer = (decision, model, overrides) =>
   addDetail(decision, {
     dryRun: true,
     model,
+    modelName: model,
     servedModel: model,
     feesUsd: 0,
     action: decision.action.map(action => ({ ...action, outcome: null })),

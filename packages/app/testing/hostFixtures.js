@@ -45,11 +45,15 @@ export const buildLease = (bot, overrides) => ({
 
 export const HOSTED_BOTS = [
   buildListedBot(PHONE_HOST),
-  buildListedBot({ id: 'bot-2', name: 'Funding Fade', model: 'deepseek-chat' }),
+  buildListedBot({
+    id: 'bot-2',
+    name: 'Funding Fade',
+    modelName: 'DeepSeek Chat'
+  }),
   buildListedBot({
     id: 'bot-3',
     name: 'News Breakout',
-    model: 'gpt-5-mini',
+    modelName: 'GPT-5 Mini',
     ...COMPUTER_HOST
   })
 ];

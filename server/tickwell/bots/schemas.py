@@ -18,6 +18,7 @@ from tickwell.exchange.rounding import MIN_ORDER_NOTIONAL_USD
 from tickwell.market.indicator_catalog import INDICATORS, validate_periods
 from tickwell.market.timeframes import TIMEFRAMES
 from tickwell.providers import ReasoningEffort
+from tickwell.providers.catalog import format_model_name
 
 MIN_PROMPT_LENGTH = 20
 MAX_PROMPT_LENGTH = 8000
@@ -28,6 +29,16 @@ MAX_SYMBOL_COUNT = 10
 class Name(Text):
     def _deserialize(self, value: Any, attr: Any, data: Any, **kwargs: Any) -> str:
         return " ".join(super()._deserialize(value, attr, data, **kwargs).split())
+
+
+class ModelName(fields.String):
+    """The display name of the row's `model`."""
+
+    def __init__(self) -> None:
+        super().__init__(attribute="model", dump_only=True, required=True, allow_none=True)
+
+    def _serialize(self, value: Any, attr: Any, obj: Any, **kwargs: Any) -> str | None:
+        return value and format_model_name(value)
 
 
 class ChoiceList(fields.List):
@@ -171,6 +182,7 @@ class BotUpdateSchema(BotCreateSchema):
 class BotSchema(BotSettingsSchema):
     id = fields.String(required=True)
     version = fields.Integer(required=True)
+    model_name = ModelName()
     state = fields.Enum(BotState, by_value=True, required=True)
     state_reason = fields.String(required=True, allow_none=True)
     next_tick_at = fields.DateTime(required=True, allow_none=True)

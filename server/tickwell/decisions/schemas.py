@@ -7,6 +7,7 @@ from typing import Any
 from marshmallow import fields, validate
 
 from tickwell.api import Number, Schema
+from tickwell.bots.schemas import ModelName
 from tickwell.decisions.failures import CycleFailureReason
 from tickwell.decisions.models import DecisionKind, DecisionStage, DecisionStatus, TimelineEvent
 from tickwell.decisions.queries import DecisionFilter
@@ -130,6 +131,7 @@ class DecisionSchema(Schema):
 
     provider = fields.String(**NULLABLE)
     model = fields.String(**NULLABLE)
+    model_name = ModelName()
     served_model = fields.String(**NULLABLE)
     input_tokens = fields.Integer(**NULLABLE)
     output_tokens = fields.Integer(**NULLABLE)

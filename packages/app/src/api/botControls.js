@@ -1,10 +1,10 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { api } from './client';
-import { useInvalidateResources } from './invalidation';
+import { getDeletionKey, useInvalidateResources } from './invalidation';
 
 // Also after a failure: a request that timed out may still have taken effect.
-const useControlMutation = (mutationFn, onSuccess) => {
+const useControlMutation = (mutationFn, options) => {
   const invalidateResources = useInvalidateResources(
     'bot',
     'trade',
@@ -12,7 +12,7 @@ const useControlMutation = (mutationFn, onSuccess) => {
   );
   return useMutation({
     mutationFn,
-    onSuccess,
+    ...options,
     onSettled: () => {
       invalidateResources();
     }
@@ -29,19 +29,17 @@ const useStoreBot = () => {
   };
 };
 
-/** Takes an optional `{hostType, hostDeviceId}`. */
+/** Takes `{hostType, hostDeviceId?, hasServerCover?}`. */
 export const useStartMutation = botId =>
-  useControlMutation(
-    (host = {}) => api.post(`/bots/${botId}/start`, host),
-    useStoreBot()
-  );
+  useControlMutation(host => api.post(`/bots/${botId}/start`, host), {
+    onSuccess: useStoreBot()
+  });
 
 /** Takes `{closePositions}`. */
 export const useStopMutation = botId =>
-  useControlMutation(
-    body => api.post(`/bots/${botId}/stop`, body),
-    useStoreBot()
-  );
+  useControlMutation(body => api.post(`/bots/${botId}/stop`, body), {
+    onSuccess: useStoreBot()
+  });
 
 /** Takes `{closePositions}` and resolves to `{openTrades}`, the positions that remain. */
 export const useStopAllMutation = () =>
@@ -54,7 +52,9 @@ export const useClosePositionMutation = (botId, symbol) =>
   );
 
 export const useDeleteMutation = botId =>
-  useControlMutation(() => api.delete(`/bots/${botId}`));
+  useControlMutation(() => api.delete(`/bots/${botId}`), {
+    mutationKey: getDeletionKey(botId)
+  });
 
 /** Takes an idempotency key: a repeat with the same key resolves to the first request's copy. */
 export const useCopyMutation = botId =>

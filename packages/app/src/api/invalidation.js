@@ -4,7 +4,18 @@ const isAffected = (meta, { resource, botId }) =>
   Boolean(meta?.resources?.includes(resource)) &&
   (!meta.botId || !botId || String(meta.botId) === String(botId));
 
-const invalidateMatching = async (queryClient, predicate) => {
+export const getDeletionKey = botId => ['deleteBot', botId];
+
+// The change event of a deletion can arrive before its response, while the bot is still on screen.
+const isDeletedHere = (queryClient, botId) =>
+  queryClient
+    .getMutationCache()
+    .findAll({ mutationKey: getDeletionKey(botId), exact: true })
+    .some(({ state }) => state.status !== 'error');
+
+const invalidateMatching = async (queryClient, isMatch) => {
+  const predicate = query =>
+    isMatch(query) && !isDeletedHere(queryClient, query.meta.botId);
   // react-query lets a first load continue, although its response can predate the change.
   const firstLoads = queryClient
     .getQueryCache()

@@ -14,9 +14,13 @@ const getInitials = name =>
     .join('')
     .toUpperCase();
 
+// With this multiplier, BTC, ETH, SOL, HYPE, XRP and DOGE get six different colours.
+const HASH_MULTIPLIER = 116;
+
 const getBackground = name => {
   const hash = [...name].reduce(
-    (sum, character) => (sum * 31 + character.codePointAt(0)) % 9973,
+    (sum, character) =>
+      (sum * HASH_MULTIPLIER + character.codePointAt(0)) % 9973,
     0
   );
   return backgrounds[hash % backgrounds.length];

@@ -37,7 +37,7 @@ export const Field = ({
     )}
     {children}
     {Boolean(error) && (
-      <Text role="alert" variant="small" tone="loss">
+      <Text role="alert" aria-live="polite" variant="small" tone="loss">
         {error}
       </Text>
     )}

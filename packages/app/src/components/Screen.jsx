@@ -11,6 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { NetworkBanner } from './NetworkBanner';
 import { ScreenHeader } from './ScreenHeader';
 import { useIsWide } from './useIsWide';
+import { useKeyboardHeight } from './useKeyboardHeight';
 import { useTheme } from '../theme/useTheme';
 
 const MARGIN = 16;
@@ -111,8 +112,10 @@ export const Screen = ({
     paddingHorizontal: MARGIN
   };
   const hasHeader = Boolean(headerProps.title || headerProps.hasBack);
-  // The tab bar or the action bar already clears the home indicator.
-  const bodyInset = footer || headerProps.isLarge ? 0 : insets.bottom;
+  // An open keyboard covers the home indicator.
+  const bottomInset = useKeyboardHeight() > 0 ? 0 : insets.bottom;
+  // The tab bar or the action bar already clears it.
+  const bodyInset = footer || headerProps.isLarge ? 0 : bottomInset;
 
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
@@ -143,7 +146,7 @@ export const Screen = ({
         {Boolean(footer) && (
           <View
             className="border-t border-border bg-surface pt-2.5"
-            style={{ paddingBottom: Math.max(insets.bottom, GAP) }}
+            style={{ paddingBottom: Math.max(bottomInset, GAP) }}
           >
             <View className="flex-row gap-2.5" style={columnStyle}>
               {footer}

@@ -1,10 +1,26 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { BackHandler, Platform, View } from 'react-native';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+
+/** Makes Android's back button call `onBack`, if given, as the header's own button does. */
+const useAndroidBack = onBack =>
+  useFocusEffect(
+    useCallback(() => {
+      if (!onBack || Platform.OS !== 'android') return;
+      const subscription = BackHandler.addEventListener(
+        'hardwareBackPress',
+        () => {
+          onBack();
+          return true;
+        }
+      );
+      return () => subscription.remove();
+    }, [onBack])
+  );
 
 export const ScreenHeader = ({
   title,
@@ -21,6 +37,8 @@ export const ScreenHeader = ({
     navigation.canGoBack()
       ? navigation.goBack()
       : navigation.reset({ routes: [{ name: 'Tabs' }] });
+
+  useAndroidBack(onBack);
 
   // The browser's tab and the desktop window show it.
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);

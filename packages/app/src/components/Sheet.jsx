@@ -1,9 +1,10 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FullScreenModal } from './FullScreenModal';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { InSheetContext } from './TextInput';
@@ -33,12 +34,9 @@ export const Sheet = ({
   const insets = useSafeAreaInsets();
 
   return (
-    <Modal
+    <FullScreenModal
       transparent
-      statusBarTranslucent
-      navigationBarTranslucent
       aria-label={title}
-      animationType="fade"
       visible={isOpen}
       onRequestClose={onClose}
     >
@@ -107,7 +105,7 @@ export const Sheet = ({
         </BottomSheet>
         <ToastHost />
       </GestureHandlerRootView>
-    </Modal>
+    </FullScreenModal>
   );
 };
 

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useKeyboardHeight } from './useKeyboardHeight';
 import { hideToast, useToast } from '../store/toast';
 
 const DURATION_MS = 3500;
@@ -15,6 +16,7 @@ const BOTTOM_OFFSET = 84;
 export const ToastHost = () => {
   const toast = useToast(state => state.toast);
   const { bottom } = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
 
   useEffect(() => {
     if (!toast) return;
@@ -31,7 +33,10 @@ export const ToastHost = () => {
   return (
     <View
       className="absolute inset-x-4 items-center"
-      style={{ bottom: bottom + BOTTOM_OFFSET, pointerEvents: 'none' }}
+      style={{
+        bottom: keyboardHeight + bottom + BOTTOM_OFFSET,
+        pointerEvents: 'none'
+      }}
     >
       <View
         role="alert"

@@ -11,3 +11,6 @@ export const readToken = () => SecureStore.getItemAsync(KEY, OPTIONS);
 export const writeToken = token =>
   SecureStore.setItemAsync(KEY, token, OPTIONS);
 export const deleteToken = () => SecureStore.deleteItemAsync(KEY, OPTIONS);
+
+/** Only a browser has other tabs that write the token. */
+export const subscribeToToken = () => () => {};

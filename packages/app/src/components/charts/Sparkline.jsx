@@ -2,6 +2,7 @@ import { scaleLinear } from 'd3-scale';
 import { line } from 'd3-shape';
 import Svg, { Path } from 'react-native-svg';
 
+import { getValueDomain } from './chartLayout';
 import { getSignTone } from '../../theme/classes';
 import { useTheme } from '../../theme/useTheme';
 
@@ -15,10 +16,10 @@ export const Sparkline = ({ values, tone, width = 52, height = 22 }) => {
     [0, points.length - 1],
     [STROKE_WIDTH, width - STROKE_WIDTH]
   );
-  const y = scaleLinear(
-    [Math.min(...points), Math.max(...points)],
-    [height - STROKE_WIDTH, STROKE_WIDTH]
-  );
+  const y = scaleLinear(getValueDomain(points), [
+    height - STROKE_WIDTH,
+    STROKE_WIDTH
+  ]);
   const path = line((_, index) => x(index), y)(points);
   const color =
     colors[tone ?? getSignTone(points[points.length - 1] - points[0])];

@@ -6,10 +6,21 @@ import { getSignTone } from '../../theme/classes';
 const EDGE_PADDING = 6;
 const Y_AXIS_WIDTH = 64;
 const X_AXIS_HEIGHT = 22;
+// The value axis spans at least this fraction of the highest value, and this many of its units.
+const MIN_SPAN_FRACTION = 0.002;
+const MIN_SPAN = 1;
 
 export const toEpochMs = time => new Date(time).getTime();
 
 const getExtent = values => [Math.min(...values), Math.max(...values)];
+
+/** The extent of `values`, widened around its middle so that a change of a few cents looks flat. */
+export const getValueDomain = values => {
+  const [min, max] = getExtent(values);
+  const minSpan = Math.max(Math.abs(max) * MIN_SPAN_FRACTION, MIN_SPAN);
+  const padding = Math.max(minSpan - (max - min), 0) / 2;
+  return [min - padding, max + padding];
+};
 
 export const findNearestPoint = (points, time) =>
   points.reduce((nearest, point) =>
@@ -37,7 +48,7 @@ export const computeChartLayout = ({
 
   const x = scaleTime(getExtent(allPoints.map(({ time }) => time)), [1, right]);
   const y = scaleLinear(
-    getExtent([baselineValue, ...allPoints.map(({ value }) => value)]),
+    getValueDomain([baselineValue, ...allPoints.map(({ value }) => value)]),
     [bottom, EDGE_PADDING]
   );
   const getX = ({ time }) => x(time);

@@ -14,6 +14,7 @@ export const exchange = {
   privateKeyHint: 'Stored encrypted',
   verify: 'Verify',
   verifyAgain: 'Verify again',
+  continueSetup: 'Continue setup',
   verifying: 'Verifying…',
   connectedToast: 'Exchange connected',
   verifiedToast: 'All three checks passed',

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { formatCountdown, formatDuration, useNow } from '../../format';
 import { joinDetails } from '../decision/describeDecision';
+import { usePlacement } from '../hosts/usePlacement';
 
 // A component of its own, so that only this text renders each second.
 const Countdown = ({ nextTickAt }) => {
@@ -15,13 +16,14 @@ const Countdown = ({ nextTickAt }) => {
 /** Text for the header: the countdown of a running bot, otherwise its model and frequency. */
 export const BotSubtitle = ({ bot, isDetailed }) => {
   const { t } = useTranslation();
+  const { isPaused } = usePlacement(bot);
   const schedule = joinDetails([
-    bot.model,
+    bot.modelName,
     t('botDetail.frequency', {
       interval: formatDuration(bot.frequencyMin * 60000)
     })
   ]);
-  if (bot.state !== 'running' || !bot.nextTickAt) return schedule;
+  if (bot.state !== 'running' || isPaused || !bot.nextTickAt) return schedule;
 
   return (
     <>

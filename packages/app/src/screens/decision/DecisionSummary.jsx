@@ -13,7 +13,7 @@ export const DecisionSummary = ({ decision }) => {
       ? getDecisionDescription(decision)
       : decision.summary;
   const caption = joinDetails([
-    decision.servedModel ?? decision.model,
+    decision.modelName,
     describeModelCall(decision)
   ]);
   const explainedActions = decision.action.filter(

@@ -17,7 +17,10 @@ const EVENT_ICONS = {
   protectiveClose: { icon: 'shield-off', tone: 'warning' },
   halt: { icon: 'pause', tone: 'warning' },
   skippedTick: { icon: 'skip-forward', tone: 'secondary' },
-  hostTakeover: { icon: 'repeat', tone: 'primary' }
+  hostTakeover: { icon: 'repeat', tone: 'primary' },
+  hostHandback: { icon: 'corner-up-left', tone: 'primary' },
+  hostMoved: { icon: 'shuffle', tone: 'primary' },
+  hostOffline: { icon: 'wifi-off', tone: 'warning' }
 };
 const KIND_ICONS = {
   pending: { icon: 'loader', tone: 'primary' },

@@ -28,7 +28,10 @@ export const DryRunPanel = ({ botId = NEW_BOT_ID, request }) => {
         title={t('dryRun.title')}
         hint={describeSnapshotTime(dryRun.snapshotDecision)}
       />
-      <ScrollView contentContainerClassName="gap-3">
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="gap-3"
+      >
         <DryRunContent
           dryRun={dryRun}
           onOpenEditor={tab => navigation.setParams({ tab })}

@@ -23,7 +23,7 @@ export const PastDecision = ({ decisionId, onOpenRoute }) => {
       >
         {decision => (
           <ResultCard
-            title={decision.model ?? t('decision.title')}
+            title={decision.modelName ?? t('decision.title')}
             caption={
               decision.botVersion &&
               t('dryRun.version', { version: decision.botVersion })

@@ -16,10 +16,9 @@ import { useConflictSheet } from './draft/useConflictSheet';
 import { useCreatedBot } from './draft/useCreatedBot';
 import { useDraftForm } from './draft/useDraftForm';
 import { useEditorTab } from './useEditorTab';
-import { useKeyboardVisible } from './useKeyboardVisible';
 import { useSaveBot } from './useSaveBot';
 import { useStartDryRun } from './useStartDryRun';
-import { Button, Screen, useIsWide } from '../../components';
+import { Button, Screen, useIsWide, useKeyboardHeight } from '../../components';
 import { showToast } from '../../store/toast';
 import { DryRunPanel } from '../dryRun/DryRunPanel';
 
@@ -35,7 +34,7 @@ export const Editor = ({ botId, store, syncError, hasSynchronized }) => {
 
   // With the keyboard open, the prompt gets the room of the tabs and the action bar.
   const [isPromptFocused, setIsPromptFocused] = useState(false);
-  const isWriting = useKeyboardVisible() && isPromptFocused;
+  const isWriting = useKeyboardHeight() > 0 && isPromptFocused;
 
   const openBot = id =>
     navigation.dispatch(

@@ -14,16 +14,19 @@ import {
   Spinner
 } from '../../components';
 import { formatRelativeTime, useNow } from '../../format';
+import { useSetupStepLabel } from '../../navigation/useSetupStepLabel';
 import { showErrorToast, showToast } from '../../store/toast';
 
 export const ConnectionDetails = ({
   query,
   isDisconnecting,
+  onContinueSetup,
   onReplace,
   onDisconnect
 }) => {
   const { t } = useTranslation();
   const now = useNow();
+  const stepLabel = useSetupStepLabel();
   const verify = useVerifyExchangeConnection();
   const connection = query.data;
   const expiryState = getExpiryState(connection.apiWalletExpiresAt, now);
@@ -52,29 +55,27 @@ export const ConnectionDetails = ({
       onError: showErrorToast
     });
 
+  const isSetupStepDone = Boolean(stepLabel) && connection.status === 'ok';
+  const verifyAction = {
+    variant: connection.status === 'ok' ? 'secondary' : 'primary',
+    label: t(verify.isPending ? 'exchange.verifying' : 'exchange.verifyAgain'),
+    isLoading: verify.isPending,
+    onPress: verifyConnection
+  };
+  const getMainAction = () => {
+    if (needsNewWallet)
+      return { label: t('exchange.replace'), onPress: onReplace };
+    if (isSetupStepDone)
+      return { label: t('exchange.continueSetup'), onPress: onContinueSetup };
+    return verifyAction;
+  };
+
   return (
     <Screen
       title={t('exchange.title')}
+      subtitle={stepLabel}
       onRefresh={query.refetch}
-      footer={
-        needsNewWallet ? (
-          <Button
-            label={t('exchange.replace')}
-            className="flex-1"
-            onPress={onReplace}
-          />
-        ) : (
-          <Button
-            variant={connection.status === 'ok' ? 'secondary' : 'primary'}
-            label={t(
-              verify.isPending ? 'exchange.verifying' : 'exchange.verifyAgain'
-            )}
-            isLoading={verify.isPending}
-            className="flex-1"
-            onPress={verifyConnection}
-          />
-        )
-      }
+      footer={<Button className="flex-1" {...getMainAction()} />}
     >
       <DataAge query={query} />
       <ExpiryBanner expiresAt={connection.apiWalletExpiresAt} now={now} />

@@ -28,6 +28,7 @@ export const ExchangeConnectionScreen = ({ navigation }) => {
     <ConnectionDetails
       query={query}
       isDisconnecting={isDisconnecting}
+      onContinueSetup={() => navigation.popTo('Setup')}
       onReplace={() => navigation.navigate('ReplaceApiWallet')}
       onDisconnect={disconnectExchange}
     />

@@ -3,11 +3,13 @@ import { useState } from 'react';
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
 import { LinkStep } from './LinkStep';
+import { useSignInFromOtherTab } from './useSignInFromOtherTab';
 
 export const SignInScreen = ({ route, navigation }) => {
   const [step, setStep] = useState('email');
   const [email, setEmail] = useState('');
   const token = route.params?.token;
+  useSignInFromOtherTab();
 
   const showEmailStep = () => {
     navigation.setParams({ token: undefined });

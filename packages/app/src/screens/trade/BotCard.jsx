@@ -15,6 +15,7 @@ import {
 } from '../../components';
 import { formatRelativeTime, useNow } from '../../format';
 import { getDecisionTitle, joinDetails } from '../decision/describeDecision';
+import { SilentHostBanner } from '../hosts/SilentHostBanner';
 
 // On a narrower screen, or with large text, the name needs the sparkline's room.
 const SPARKLINE_MIN_WIDTH = 350;
@@ -65,7 +66,7 @@ export const BotCard = ({ bot, summary, isSelected, onOpen }) => {
               {bot.name}
             </Text>
             <Text variant="small" tone="secondary" numberOfLines={1}>
-              {bot.model ?? t('trade.noModel')}
+              {bot.modelName ?? t('trade.noModel')}
             </Text>
           </View>
           {hasSparkline && <Sparkline values={summary.sparkline} />}
@@ -81,7 +82,7 @@ export const BotCard = ({ bot, summary, isSelected, onOpen }) => {
         <View className="flex-row items-center gap-2">
           <View className="flex-1 gap-1">
             <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-              <BotStateBadge state={bot.state} />
+              <BotStateBadge bot={bot} />
               <HostLabel bot={bot} />
             </View>
             <Text variant="caption" tone="secondary" numberOfLines={2}>
@@ -96,6 +97,7 @@ export const BotCard = ({ bot, summary, isSelected, onOpen }) => {
             size="medium"
           />
         </View>
+        <SilentHostBanner bot={bot} />
       </Card>
     </Pressable>
   );

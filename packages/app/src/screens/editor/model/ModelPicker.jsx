@@ -1,13 +1,18 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, View } from 'react-native';
+import { View } from 'react-native';
 
 import { KeySelect } from './KeySelect';
 import { ModelRow } from './ModelRow';
 import { ModelSearchStatus } from './ModelSearchStatus';
 import { useModelSearch } from './useModelSearch';
 import { useModelUsage } from './useModelUsage';
-import { ListCardItem, Screen, SearchField } from '../../../components';
+import {
+  FullScreenModal,
+  ListCardItem,
+  Screen,
+  SearchField
+} from '../../../components';
 
 /** @typedef {{providerKeyId: string, model: string}} ModelChoice */
 
@@ -64,13 +69,7 @@ export const ModelPicker = ({
   );
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      animationType="fade"
-      onRequestClose={onClose}
-    >
+    <FullScreenModal aria-label={title} onRequestClose={onClose}>
       <Screen
         title={title}
         subtitle={subtitle}
@@ -103,6 +102,6 @@ export const ModelPicker = ({
           )
         }}
       />
-    </Modal>
+    </FullScreenModal>
   );
 };
