@@ -13,7 +13,7 @@ from dev.memory.stack import MemoryStack
 from dev.prerequisites import find_lan_address
 from dev.process_control import start_control_server
 from dev.processes import StackError
-from dev.seed import TEST_LOGIN_EMAIL, seed_database
+from dev.seed import TEST_LOGIN_EMAIL, seed_database, seed_public_bots
 from dev.stack import DevelopmentStack, StackOptions
 from tickwell.app import create_app
 from tickwell.config import ConfigurationError, Settings
@@ -84,6 +84,7 @@ def run_stack(
         if seed:
             with create_app(settings).app_context():
                 seed_database(stack.standins_url)
+                seed_public_bots()
         if control_port:
             start_control_server(stack.processes, control_port)
         print_addresses(stack, is_seeded=seed)

@@ -17,6 +17,7 @@ from tickwell.errors import ApiError
 from tickwell.extensions import db
 from tickwell.live import Change, publish_after_commit
 from tickwell.paging import Page, fetch_page
+from tickwell.redaction import redact_text
 
 settings_schema = BotSettingsSchema()
 
@@ -54,11 +55,15 @@ def copy_bot(user: User, source_id: str, idempotency_key: str | None = None) -> 
     if source is None or source.deleted_at or not (source.is_public or source.user_id == user.id):
         raise ApiError.for_missing("bot")
     settings = replace(source.settings, provider_key_id=None, is_public=False)
+    if source.user_id != user.id:
+        settings = replace(
+            settings, name=redact_text(settings.name), prompt=redact_text(settings.prompt)
+        )
     bot = Bot(
         **asdict(settings),
         state=BotState.DRAFT,
         copied_from_bot_id=source.id,
-        copied_from_name=source.name,
+        copied_from_name=settings.name,
     )
     return insert_bot(user, bot, idempotency_key)
 

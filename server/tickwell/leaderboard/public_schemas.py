@@ -9,7 +9,7 @@ from marshmallow import fields, post_dump
 
 from tickwell.api import Schema
 from tickwell.bots.models import BotState
-from tickwell.bots.schemas import BotSettingsSchema
+from tickwell.bots.schemas import BotSettingsSchema, ModelName
 from tickwell.decisions import schemas as decision_schemas
 from tickwell.decisions.failures import CycleFailureReason
 from tickwell.ledger import schemas as ledger_schemas
@@ -92,6 +92,7 @@ class PublicPositionSchema(result_schemas.PositionSchema):
 
 class PublicProfileSchema(RedactedSchema, BotSettingsSchema):
     id = fields.String(required=True)
+    model_name = ModelName()
     version = fields.Integer(required=True)
     state = fields.Enum(BotState, by_value=True, required=True)
     is_testnet = fields.Boolean(required=True)
@@ -101,7 +102,7 @@ class PublicProfileSchema(RedactedSchema, BotSettingsSchema):
 
     class Meta:
         fields = SETTING_FIELDS + split_names(
-            "id version state is_testnet share_url stats positions"
+            "id model_name version state is_testnet share_url stats positions"
         )
 
 

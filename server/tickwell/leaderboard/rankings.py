@@ -87,8 +87,10 @@ def list_model_rankings(period: Period) -> list[dict[str, Any]]:
             Ranking.model,
             roi_pct.label("roi_pct"),
             # A descending order puts nulls last.
-            func.row_number().over(Ranking.model, roi_pct.desc()).label("number"),
-            func.count(roi_pct).over(Ranking.model).label("total"),
+            func.row_number()
+            .over(partition_by=Ranking.model, order_by=roi_pct.desc())
+            .label("number"),
+            func.count(roi_pct).over(partition_by=Ranking.model).label("total"),
         )
         .join(Bot, and_(Bot.id == Ranking.bot_id, IS_PUBLIC_BOT))
         .where(Ranking.period == period, Ranking.model.is_not(None))

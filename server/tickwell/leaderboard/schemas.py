@@ -99,6 +99,7 @@ class RoiPointSchema(Schema):
 
 class ComparedBotSchema(RedactedSchema, BotSettingsSchema):
     id = fields.String(required=True)
+    model_name = ModelName()
     is_testnet = fields.Boolean(required=True)
     roi_pct = Number(required=True, allow_none=True)
     pnl_usd = Number(required=True)
@@ -108,7 +109,7 @@ class ComparedBotSchema(RedactedSchema, BotSettingsSchema):
 
     class Meta:
         fields = SETTING_FIELDS + split_names(
-            "id is_testnet roi_pct pnl_usd transfers_usd stats points"
+            "id model_name is_testnet roi_pct pnl_usd transfers_usd stats points"
         )
 
 

@@ -37,7 +37,13 @@ MAX_NOTE_LENGTH = 160
 def build_snapshot(settings: BotSettings, view: BotView) -> Json:
     """Raises ExchangeError without any prices, and RateLimitedError without budget for candles."""
     prices = get_market_snapshot()
-    lookups = _load_series(settings, prices)
+    return compose_snapshot(settings, view, prices, _load_series(settings, prices))
+
+
+def compose_snapshot(
+    settings: BotSettings, view: BotView, prices: MarketSnapshot, lookups: SeriesLookups
+) -> Json:
+    """Build the snapshot from market data that is already loaded."""
     decisions = sorted(view.recent_decisions, key=lambda decision: decision.at)
     return {
         "takenAt": _format_time(utc_now()),
