@@ -38,7 +38,7 @@ export const notifications = [
     id: 'notification-6',
     event: 'dailySummary',
     title: 'Daily summary for Jan 9',
-    body: '+$84.20 after fees from 5 closed trades. Best: Trend Rider, +$112.40. Worst: Night Scalper, −$28.20. 1 position still open.',
+    body: '$84.20 gain after fees from 5 closed trades. Best: Trend Rider, $112.40 gain. Worst: Night Scalper, $28.20 loss. 1 position still open.',
     botId: null,
     decisionId: null,
     ageMinutes: 1400,

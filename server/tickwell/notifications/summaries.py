@@ -70,12 +70,12 @@ def describe_closed_trades(user_id: str, day_start: datetime) -> list[str]:
     pnl_by_bot: dict[Bot, Decimal] = defaultdict(Decimal)
     for bot, trade in rows:
         pnl_by_bot[bot] += trade.pnl_usd
-    total = format_signed_usd(sum(pnl_by_bot.values(), Decimal(0)))
+    total = format_pnl(sum(pnl_by_bot.values(), Decimal(0)))
     sentences = [f"{total} after fees from {format_count(len(rows), 'closed trade')}."]
     if len(pnl_by_bot) > 1:
         best, *_, worst = sorted(pnl_by_bot, key=lambda bot: -pnl_by_bot[bot])
-        sentences.append(f"Best: {best.name}, {format_signed_usd(pnl_by_bot[best])}.")
-        sentences.append(f"Worst: {worst.name}, {format_signed_usd(pnl_by_bot[worst])}.")
+        sentences.append(f"Best: {best.name}, {format_pnl(pnl_by_bot[best])}.")
+        sentences.append(f"Worst: {worst.name}, {format_pnl(pnl_by_bot[worst])}.")
     return sentences
 
 
@@ -83,6 +83,6 @@ def format_count(count: int, noun: str) -> str:
     return f"{count} {noun}" if count == 1 else f"{count} {noun}s"
 
 
-def format_signed_usd(amount: Decimal) -> str:
-    sign = "\N{MINUS SIGN}" if round(amount, 2) < 0 else "+"
-    return f"{sign}${abs(amount):,.2f}"
+def format_pnl(amount: Decimal) -> str:
+    """Use a word for the sign, because a line can break between a minus and a dollar sign."""
+    return f"${abs(amount):,.2f} {'loss' if amount < 0 else 'gain'}"

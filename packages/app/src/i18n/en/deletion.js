@@ -51,7 +51,7 @@ export const deletion = {
       delete: 'Delete my account'
     },
     leaveHint:
-      'You can close these now at the market price. If you leave them open, they keep their stops, but Tickwell no longer watches them.',
+      'In the next step you can close positions at the market price. If you leave them open, they keep their stops, but Tickwell no longer watches them.',
     confirmTitle: 'Delete your account for good?',
     confirmMessage: 'Your bots, keys and history cannot be restored.',
     confirmOpen: 'Still open at the exchange: {{trades}}.',

@@ -19,7 +19,7 @@ export const notifications = {
   events: {
     orderFilled: { title: 'Order filled', hint: 'A position opens or closes' },
     stopHit: { title: 'Stop hit', hint: 'A stop closes a position' },
-    liquidation: { title: 'Liquidation', hint: 'The exchange closes one' },
+    liquidation: { title: 'Liquidation', hint: 'Margin runs out' },
     error: { title: 'Error', hint: 'Something needs you' },
     botStopped: { title: 'Bot stopped', hint: 'Other than by pressing Stop' },
     haltedByLimit: {

@@ -1,4 +1,10 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  fireEventAsync,
+  screen,
+  waitFor
+} from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { getPermissionsAsync } from 'expo-notifications';
 
@@ -26,7 +32,7 @@ const renderSettings = (replies, services) =>
   });
 
 const pressButton = async name =>
-  fireEvent.press(await screen.findByRole('button', { name }));
+  fireEventAsync.press(await screen.findByRole('button', { name }));
 const findFillSwitch = () =>
   screen.findByRole('switch', { name: 'Order filled by Push' });
 

@@ -3,7 +3,7 @@ export const EVENT_APPEARANCES = {
   stopHit: { icon: 'shield', tone: 'warning' },
   liquidation: { icon: 'alert-octagon', tone: 'loss' },
   error: { icon: 'alert-triangle', tone: 'loss' },
-  botStopped: { icon: 'square', tone: 'secondary' },
+  botStopped: { icon: 'stop-circle', tone: 'secondary' },
   haltedByLimit: { icon: 'pause', tone: 'warning' },
   hostOffline: { icon: 'wifi-off', tone: 'warning' },
   apiWalletExpiring: { icon: 'key', tone: 'warning' },

@@ -35,7 +35,7 @@ export const useSetup = () => {
         icon: 'bell',
         open: ['undetermined', 'denied'].includes(permission)
           ? requestPermission
-          : undefined,
+          : () => openRoute('NotificationSettings'),
         ...describeNotificationStep(permission)
       }
     ];

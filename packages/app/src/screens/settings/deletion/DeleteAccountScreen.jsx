@@ -16,7 +16,7 @@ import {
 import { SignInGuard } from '../../../navigation/SignInGuard';
 import { useIsSignedIn } from '../../../store/session';
 
-const EFFECT_ICONS = { bots: 'square', keys: 'key', sessions: 'log-out' };
+const EFFECT_ICONS = { bots: 'stop-circle', keys: 'key', sessions: 'log-out' };
 
 const DeletionForm = ({ isDeleting, onDelete }) => {
   const { t } = useTranslation();
