@@ -37,6 +37,9 @@ class TypeCompiler(SQLiteTypeCompiler):
 
 
 class StatementCompiler(SQLiteCompiler):
+    def visit_select(self, *args: Any, **options: Any) -> str:
+        return super().visit_select(*args, **options).replace("SELECT STRAIGHT_JOIN ", "SELECT ")
+
     def for_update_clause(self, select: Any, **options: Any) -> str:
         return LOCKING_READ_MARKER
 
