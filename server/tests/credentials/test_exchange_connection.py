@@ -73,6 +73,26 @@ def test_reports_each_check_separately(
     assert get_failed_titles(response) == expected_titles
 
 
+def test_an_unnamed_api_wallet_is_refused_even_if_the_exchange_lists_it(
+    client, standins, create_exchange_account
+):
+    standins.exchange.set_options(lists_unnamed_agents=True)
+
+    response = client.put(PATH, json=create_exchange_account(api_wallet_name=None))
+
+    assert get_failed_titles(response) == ["API wallet has no name"]
+
+
+def test_the_default_mode_is_refused_if_the_exchange_treats_it_as_unified(
+    client, standins, create_exchange_account
+):
+    standins.exchange.set_options(default_mode_is_manual=False)
+
+    response = client.put(PATH, json=create_exchange_account(mode="default"))
+
+    assert get_failed_titles(response) == ["Your funds are in spot"]
+
+
 def test_names_an_api_wallet_of_another_account(client, create_exchange_account):
     other_key = create_exchange_account()["apiWalletPrivateKey"]
 

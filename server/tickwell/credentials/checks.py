@@ -52,7 +52,7 @@ def check_collateral(equity_usd: Decimal, spot_usdc: Decimal) -> Check:
 def check_authorization(
     account_address: str, signer_role: AddressRole, wallet: ApiWallet | None, now: datetime
 ) -> Check:
-    """`wallet` is the signer's entry among the account's named API wallets, if it has one."""
+    """`wallet` is the signer's entry among the account's listed API wallets, if it has one."""
     name = CheckName.AUTHORIZATION
     if signer_role.account_address is None:
         return _build_failure(
@@ -69,7 +69,7 @@ def check_authorization(
             f"It trades for {other_address[:6]}…{other_address[-4:]}. Enter that address, or "
             "create an API wallet while signed in to this account.",
         )
-    if wallet is None:
+    if wallet is None or not wallet.name:
         return _build_failure(
             name,
             "API wallet has no name",
