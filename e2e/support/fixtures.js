@@ -15,6 +15,12 @@ export const test = base.extend({
     await use(async contextOptions => {
       const context = await browser.newContext(contextOptions);
       contexts.push(context);
+      // A violation whose exception is caught reaches the console in no other way.
+      await context.addInitScript(() =>
+        document.addEventListener('securitypolicyviolation', event =>
+          console.error(`Policy violation: ${event.violatedDirective}`)
+        )
+      );
       context.on('weberror', webError => errors.push(webError.error().stack));
       context.on('console', message => {
         if (message.type() === 'error') {

@@ -83,8 +83,9 @@ def run_stack(
     with contextlib.suppress(KeyboardInterrupt), stack:
         if seed:
             with create_app(settings).app_context():
-                seed_database(stack.standins_url)
+                # First, because with --memory its writes would block the test login's running bot.
                 seed_public_bots()
+                seed_database(stack.standins_url)
         if control_port:
             start_control_server(stack.processes, control_port)
         print_addresses(stack, is_seeded=seed)
