@@ -5,6 +5,7 @@ const createProject = platform => ({
     'react-native-gesture-handler/jestSetup',
     '<rootDir>/testing/nativeMocks.js'
   ],
+  setupFilesAfterEnv: ['<rootDir>/testing/consoleGuard.js'],
   moduleNameMapper: {
     '\\.css$': '<rootDir>/testing/emptyModule.js',
     // d3 ships ES modules as its entry points; its UMD builds need no transform.

@@ -19,7 +19,7 @@ export const Chip = ({
       aria-checked={isSelected}
       hitSlop={4}
       className={mergeClasses(
-        'min-h-9 min-w-11 flex-row items-center justify-center gap-1.5 rounded-control border px-3',
+        'min-h-9 min-w-11 max-w-full flex-row items-center justify-center gap-1.5 rounded-control border px-3',
         isSelected
           ? 'border-primary bg-primary-tint'
           : 'border-border bg-surface',
@@ -28,7 +28,7 @@ export const Chip = ({
       {...props}
     >
       {icon && <Icon name={icon} size={15} tone={tone} />}
-      <Text variant="small" weight="medium" tone={tone}>
+      <Text variant="small" weight="medium" tone={tone} className="shrink">
         {label}
       </Text>
       {trailingIcon && <Icon name={trailingIcon} size={15} tone={tone} />}

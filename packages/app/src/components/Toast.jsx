@@ -32,6 +32,7 @@ export const ToastHost = () => {
 
   return (
     <View
+      testID="toast"
       className="absolute inset-x-4 items-center"
       style={{
         bottom: keyboardHeight + bottom + BOTTOM_OFFSET,

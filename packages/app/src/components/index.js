@@ -46,6 +46,7 @@ export * from './Touchable';
 export * from './charts/EquityChart';
 export * from './charts/Sparkline';
 export * from './useConfirm';
+export * from './useHasLargeText';
 export * from './useIsWide';
 export * from './useKeyboardHeight';
 export * from './useLayoutWidth';

@@ -17,7 +17,7 @@ const UNIT_PATTERNS = {
   minutes: /^(?:m|mins?|minutes?)$/
 };
 
-export const getDecimalSeparator = () =>
+const getDecimalSeparator = () =>
   getLocales()[0]?.decimalSeparator === ',' ? ',' : '.';
 
 const convertCharacter = character => {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Stat, Text } from '../../../components';
+import { Stat, Text, useHasLargeText } from '../../../components';
 import {
   formatCompactUsd,
   formatDate,
@@ -13,8 +13,6 @@ import {
 } from '../../../format';
 import { getSignTone } from '../../../theme/classes';
 import { formatModelCost } from '../../decision/describeDecision';
-
-const LARGE_FONT_SCALE = 1.3;
 
 // A value that is shown as 0.00 is neither a gain nor a loss.
 const getRoundedTone = value => getSignTone(Math.round(value * 100));
@@ -47,8 +45,7 @@ export const formatStats = stats => [
 /** A bot's results since its first start. `isInline` spreads them over one row instead of three columns. */
 export const StatsGrid = ({ stats, isInline = false }) => {
   const { t } = useTranslation();
-  const columnClass =
-    useWindowDimensions().fontScale > LARGE_FONT_SCALE ? 'w-1/2' : 'w-1/3';
+  const columnClass = useHasLargeText() ? 'w-1/2' : 'w-1/3';
   const { startedAt, unpricedDecisionCount } = stats;
 
   return (

@@ -16,7 +16,7 @@ const describeContents = ({ markets, news }, t) =>
     .filter(Boolean)
     .join(', ');
 
-export const SnapshotSheet = ({ snapshot, modelInput, ...sheetProps }) => {
+const SnapshotSheet = ({ snapshot, modelInput, ...sheetProps }) => {
   const { t } = useTranslation();
   const [tab, setTab] = useState('markets');
   const tabOptions = ['markets', 'account', 'feeds', modelInput && 'input']

@@ -61,7 +61,9 @@ const PeriodSheet = ({ name, periods, onApply, onClose }) => {
               className="flex-1"
               onChangeText={text =>
                 changeTexts(
-                  texts.map((item, at) => (at === index ? text : item))
+                  texts.map((item, itemIndex) =>
+                    itemIndex === index ? text : item
+                  )
                 )
               }
               onSubmitEditing={applyPeriods}

@@ -41,7 +41,7 @@ export const searchModels = (models, searchText) => {
   );
 };
 
-export const createUnlistedModel = id => ({
+const createUnlistedModel = id => ({
   id,
   name: id,
   price: null,

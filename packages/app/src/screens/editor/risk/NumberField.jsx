@@ -1,7 +1,7 @@
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormTextField } from '../../../components';
+import { FormTextField, useHasLargeText } from '../../../components';
 import { NUMBER_FIELDS } from '../form/fields';
 import { setFormValues } from '../form/formValues';
 
@@ -9,6 +9,8 @@ import { setFormValues } from '../form/formValues';
 export const NumberField = ({ name, unit, ...props }) => {
   const { t } = useTranslation();
   const form = useFormContext();
+  // The unit would otherwise leave no room for the number.
+  const hasLargeText = useHasLargeText();
   return (
     <FormTextField
       isCompact
@@ -19,7 +21,7 @@ export const NumberField = ({ name, unit, ...props }) => {
       inputMode={NUMBER_FIELDS[name].isInteger ? 'numeric' : 'decimal'}
       enterKeyHint="done"
       autoComplete="off"
-      className="grow basis-[136px]"
+      className={hasLargeText ? 'w-full' : 'grow basis-[136px]'}
       onChangeText={text => setFormValues(form, { [name]: text })}
       onBlur={() => form.trigger(name)}
       {...props}

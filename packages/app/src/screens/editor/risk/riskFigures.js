@@ -13,7 +13,7 @@ const listSides = ({ allowLong, allowShort }) =>
   [allowLong && LONG, allowShort && SHORT].filter(Boolean);
 
 /** The price move from the mark to liquidation in percent, after the worst permitted fill. */
-export const computeLiquidationDistance = ({
+const computeLiquidationDistance = ({
   side,
   leverage,
   market,
