@@ -59,7 +59,7 @@ export const leaderboard = {
     action: 'Show all bots'
   },
   models: {
-    intro: 'Each model’s median ROI across the public bots that use it now.',
+    intro: 'The median ROI of each model’s public bots.',
     botCount_one: '{{count}} bot',
     botCount_other: '{{count}} bots',
     profitable: '{{count}} in profit',

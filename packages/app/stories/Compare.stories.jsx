@@ -1,0 +1,41 @@
+import { CompareScreen } from '../src/screens/compare/CompareScreen';
+import { comparisonReply, leaderboardReplies } from '../testing/arenaFixtures';
+import { buildListedBot, buildPage } from '../testing/botDetailFixtures';
+import {
+  createStory,
+  errorReply,
+  pendingReply,
+  pressButton
+} from '../testing/createStory';
+
+export default { title: 'Compare' };
+
+const createCompareStory = (botIds, reply = comparisonReply, options = {}) =>
+  createStory(CompareScreen, {
+    params: { botIds },
+    replies: {
+      ...leaderboardReplies,
+      'GET /bots': buildPage([buildListedBot({ id: 'Trend Rider' })]),
+      'GET /comparison': reply
+    },
+    ...options
+  });
+
+export const FourBots = createCompareStory(
+  'Trend Rider,Swing Basket,Night Scalper,Funding Fade'
+);
+
+export const TwoBots = createCompareStory('Trend Rider,Swing Basket');
+
+export const Picker = createCompareStory('Trend Rider', comparisonReply, {
+  play: pressButton('Add or remove bots')
+});
+
+export const Empty = createCompareStory();
+
+export const Loading = createCompareStory('Trend Rider', pendingReply);
+
+export const MissingBot = createCompareStory(
+  'Trend Rider',
+  errorReply(404, 'This bot is private or no longer exists.')
+);
