@@ -78,6 +78,35 @@ test('a deleted AI key and a removed connection disappear everywhere', async ({
   await expectLive(getText(computer, 'Connect your exchange')).toBeVisible();
 });
 
+test('a new device appears in the list', async ({
+  computer,
+  connectedOwner
+}) => {
+  await computer.goto('/settings/devices');
+  await expect(computer).toHaveTitle(/Devices/);
+
+  await connectedOwner.api.post('/devices', {
+    kind: 'phone',
+    name: 'Spare phone'
+  });
+
+  await expectLive(getText(computer, 'Spare phone')).toBeVisible();
+});
+
+test('a notification preference reaches the other device', async ({
+  phone,
+  computer
+}) => {
+  const getSwitch = page =>
+    page.getByRole('switch', { name: 'Stop hit by Push' });
+  await openOnBoth([phone, computer], '/settings/notifications');
+  await expect(getSwitch(computer)).toBeChecked();
+
+  await getSwitch(phone).click();
+
+  await expectLive(getSwitch(computer)).not.toBeChecked();
+});
+
 test('edits to two fields merge, and a conflict keeps both texts', async ({
   phone,
   computer,

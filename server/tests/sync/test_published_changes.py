@@ -5,6 +5,7 @@ import pytest
 from tests.support.trading import OPEN_BTC, RESTING_ETH
 from tickwell.trading import execution
 
+PHONE = {"kind": "phone", "name": "Pixel"}
 # In a path, {bot} and {key} stand for the ids of the trader's bot and AI key.
 REQUESTS = [
     ("POST", "/bots/{bot}/copy", None, "bot"),
@@ -25,6 +26,13 @@ REQUESTS = [
     ("DELETE", "/provider-keys/{key}", None, "bot"),
     ("POST", "/exchange-connection/verify", None, "exchangeConnection"),
     ("DELETE", "/exchange-connection", None, "exchangeConnection"),
+    ("POST", "/devices", PHONE, "device"),
+    (
+        "PATCH",
+        "/notification-preferences",
+        {"event": "stopHit", "push": False},
+        "notificationPreference",
+    ),
 ]
 
 
@@ -49,6 +57,13 @@ def test_request_publishes_its_resource(
     resources = record_resources(lambda: trader.client.open(url, method=method, json=body))
 
     assert expected_resource in resources
+
+
+@pytest.mark.parametrize(("method", "body"), [("PATCH", {"name": "Renamed"}), ("DELETE", None)])
+def test_changing_a_device_publishes_it(client, record_resources, method, body):
+    url = f"/devices/{client.post('/devices', json=PHONE).json['id']}"
+
+    assert "device" in record_resources(lambda: client.open(url, method=method, json=body))
 
 
 def test_saving_a_bot_publishes_its_cleared_draft(trader, record_resources):
@@ -90,6 +105,7 @@ def test_reading_publishes_nothing(trader, record_resources):
     trader.start(OPEN_BTC)
     bot_paths = ["", "/decisions", "/stats", "/positions", "/equity", "/trades", "/versions"]
     paths = ["/me", "/bots", "/overview", "/provider-keys", "/exchange-connection"]
+    paths += ["/devices", "/notifications", "/notification-preferences"]
     paths += [f"/drafts/{trader.bot.id}", *(trader.url + path for path in bot_paths)]
 
     assert record_resources(lambda: [trader.client.get(path) for path in paths]) == set()
