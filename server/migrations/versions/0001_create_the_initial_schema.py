@@ -12,6 +12,70 @@ depends_on = None
 
 def upgrade() -> None:
     op.create_table(
+        "rankings",
+        sa.Column("bot_id", sa.String(length=32), nullable=False),
+        sa.Column(
+            "period",
+            sa.Enum("24h", "7d", "30d", "all", name="period", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("model", sa.String(length=200), nullable=True),
+        sa.Column("search_text", sa.Text(), nullable=False),
+        sa.Column("started_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("roi_pct", sa.Numeric(precision=30, scale=12), nullable=True),
+        sa.Column("pnl_usd", sa.Numeric(precision=30, scale=12), nullable=False),
+        sa.Column("volume_usd", sa.Numeric(precision=30, scale=12), nullable=False),
+        sa.Column("trade_count", sa.Integer(), nullable=False),
+        sa.Column("has_large_deposits", sa.Boolean(), nullable=False),
+        sa.Column("sparkline", sa.JSON(), nullable=False),
+        sa.Column("roi_sort_key", sa.Numeric(precision=30, scale=12), nullable=False),
+        sa.Column("age_sort_key", sa.Numeric(precision=30, scale=12), nullable=False),
+        sa.Column("refreshed_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("bot_version", sa.Integer(), nullable=False),
+        sa.Column("ledger_id", sa.String(length=32), nullable=False),
+        sa.Column("ledger_point_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("ledger_pnl_usd", sa.Numeric(precision=30, scale=12), nullable=False),
+        sa.PrimaryKeyConstraint("bot_id", "period", name=op.f("pk_rankings")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        op.f("ix_rankings_period_age_sort_key_bot_id"),
+        "rankings",
+        ["period", "age_sort_key", "bot_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_rankings_period_model_roi_pct_has_large_deposits"),
+        "rankings",
+        ["period", "model", "roi_pct", "has_large_deposits"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_rankings_period_pnl_usd_bot_id"),
+        "rankings",
+        ["period", "pnl_usd", "bot_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_rankings_period_roi_sort_key_bot_id"),
+        "rankings",
+        ["period", "roi_sort_key", "bot_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_rankings_period_trade_count_bot_id"),
+        "rankings",
+        ["period", "trade_count", "bot_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_rankings_period_volume_usd_bot_id"),
+        "rankings",
+        ["period", "volume_usd", "bot_id"],
+        unique=False,
+    )
+    op.create_table(
         "sign_in_links",
         sa.Column("token_hash", sa.String(length=64), nullable=False),
         sa.Column("email", sa.String(length=254), nullable=False),
@@ -725,73 +789,6 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_bin",
     )
     op.create_table(
-        "rankings",
-        sa.Column("bot_id", sa.String(length=32), nullable=False),
-        sa.Column(
-            "period",
-            sa.Enum("24h", "7d", "30d", "all", name="period", native_enum=False, length=32),
-            nullable=False,
-        ),
-        sa.Column("model", sa.String(length=200), nullable=True),
-        sa.Column("search_text", sa.Text(), nullable=False),
-        sa.Column("started_at", mysql.DATETIME(fsp=6), nullable=False),
-        sa.Column("roi_pct", sa.Numeric(precision=30, scale=12), nullable=True),
-        sa.Column("pnl_usd", sa.Numeric(precision=30, scale=12), nullable=False),
-        sa.Column("volume_usd", sa.Numeric(precision=30, scale=12), nullable=False),
-        sa.Column("trade_count", sa.Integer(), nullable=False),
-        sa.Column("has_large_deposits", sa.Boolean(), nullable=False),
-        sa.Column("sparkline", sa.JSON(), nullable=False),
-        sa.Column("roi_sort_key", sa.Numeric(precision=30, scale=12), nullable=False),
-        sa.Column("age_sort_key", sa.Numeric(precision=30, scale=12), nullable=False),
-        sa.Column("refreshed_at", mysql.DATETIME(fsp=6), nullable=False),
-        sa.Column("bot_version", sa.Integer(), nullable=False),
-        sa.Column("ledger_id", sa.String(length=32), nullable=False),
-        sa.Column("ledger_point_at", mysql.DATETIME(fsp=6), nullable=True),
-        sa.Column("ledger_pnl_usd", sa.Numeric(precision=30, scale=12), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["bot_id"], ["bots.id"], name=op.f("fk_rankings_bot_id"), ondelete="CASCADE"
-        ),
-        sa.PrimaryKeyConstraint("bot_id", "period", name=op.f("pk_rankings")),
-        mysql_charset="utf8mb4",
-        mysql_collate="utf8mb4_bin",
-    )
-    op.create_index(
-        op.f("ix_rankings_period_age_sort_key_bot_id"),
-        "rankings",
-        ["period", "age_sort_key", "bot_id"],
-        unique=False,
-    )
-    op.create_index(
-        op.f("ix_rankings_period_model_roi_pct_has_large_deposits"),
-        "rankings",
-        ["period", "model", "roi_pct", "has_large_deposits"],
-        unique=False,
-    )
-    op.create_index(
-        op.f("ix_rankings_period_pnl_usd_bot_id"),
-        "rankings",
-        ["period", "pnl_usd", "bot_id"],
-        unique=False,
-    )
-    op.create_index(
-        op.f("ix_rankings_period_roi_sort_key_bot_id"),
-        "rankings",
-        ["period", "roi_sort_key", "bot_id"],
-        unique=False,
-    )
-    op.create_index(
-        op.f("ix_rankings_period_trade_count_bot_id"),
-        "rankings",
-        ["period", "trade_count", "bot_id"],
-        unique=False,
-    )
-    op.create_index(
-        op.f("ix_rankings_period_volume_usd_bot_id"),
-        "rankings",
-        ["period", "volume_usd", "bot_id"],
-        unique=False,
-    )
-    op.create_table(
         "decision_snapshots",
         sa.Column("decision_id", sa.String(length=32), nullable=False),
         sa.Column("compressed_input", mysql.MEDIUMBLOB(), nullable=False),
@@ -1109,7 +1106,6 @@ def downgrade() -> None:
     op.drop_table("trades")
     op.drop_table("equity_points")
     op.drop_table("decision_snapshots")
-    op.drop_table("rankings")
     op.drop_table("model_usage")
     op.drop_table("ledgers")
     op.drop_table("leases")
@@ -1130,3 +1126,4 @@ def downgrade() -> None:
     op.drop_table("transfers")
     op.drop_table("trading_accounts")
     op.drop_table("sign_in_links")
+    op.drop_table("rankings")
