@@ -6,7 +6,7 @@ import { showErrorToast, showToast } from '../../store/toast';
 
 const TABLE_NAMES = ['decisions', 'fills'];
 
-export const createFileName = (botName, tableName, date) => {
+export const createFileName = (botName, tableName, date = new Date()) => {
   // A bot's name can hold path separators and other characters that file systems refuse.
   const words = botName.match(/[\p{L}\p{N}]+/gu) ?? [];
   return `${[...words, tableName, moment(date).format('YYYY-MM-DD')].join('-')}.csv`;
@@ -20,7 +20,7 @@ export const useExportOptions = bot => {
     showToast(t('csvExport.preparing'));
     saveCsv(
       `/bots/${bot.id}/${tableName}.csv`,
-      createFileName(bot.name, tableName, Date.now())
+      createFileName(bot.name, tableName)
     ).catch(showErrorToast);
   };
 
