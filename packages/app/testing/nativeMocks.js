@@ -30,7 +30,10 @@ jest.mock('expo-battery', () => ({
   isBatteryOptimizationEnabledAsync: jest.fn(async () => false)
 }));
 jest.mock('expo-intent-launcher', () => ({
-  ...jest.requireActual('expo-intent-launcher'),
+  ActivityAction: {
+    REQUEST_IGNORE_BATTERY_OPTIMIZATIONS:
+      'android.settings.REQUEST_IGNORE_BATTERY_OPTIMIZATIONS'
+  },
   startActivityAsync: jest.fn(async () => ({}))
 }));
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));

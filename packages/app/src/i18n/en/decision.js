@@ -60,7 +60,10 @@ export const decision = {
     protectiveClose: '{{symbol}} closed for safety',
     halt: 'Halted: daily loss',
     skippedTick: 'Skipped a turn',
-    hostTakeover: 'Changed host'
+    hostTakeover: 'Taken over',
+    hostHandback: 'Handed back',
+    hostMoved: 'Changed host',
+    hostOffline: 'Paused'
   },
   badges: {
     accepted: 'Accepted',

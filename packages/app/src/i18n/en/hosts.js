@@ -21,13 +21,13 @@ export const hosts = {
     open: 'Runs on {{name}}. Change',
     title: 'Where it runs',
     subtitle: 'Stops are held at the exchange, wherever it runs.',
-    server: 'Always on. Your devices can be switched off.',
+    server: 'Always on. Needs no device.',
     phone: 'Keeps running with the screen off, and after a restart.',
     computer: 'Runs from the tray while Tickwell is open.',
     withThisBackup:
       'With this phone as backup: it takes over if the computer goes offline.',
     withBackup: 'With {{name}} as backup.',
-    offline: 'Offline since {{time}}. Open Tickwell on it first.',
+    offline: 'Offline since {{time}}. Open Tickwell on it to run bots there.',
     coveredTitle: '{{name}}, then the server',
     covered:
       'Runs on the phone only while Tickwell is open. The server takes over when you leave the app.',
@@ -60,11 +60,9 @@ export const hosts = {
     skip: 'Continue without'
   },
   silent: {
-    title: 'Paused.',
     message: '{{name}} has not responded since {{time}}.',
     stops: 'Open positions keep their stops.',
-    move: 'Move to server',
-    subtitle: 'Waiting for {{name}}'
+    move: 'Move to server'
   },
   signOut: {
     message_one:

@@ -21,12 +21,12 @@ export const trade = {
     draft: 'Draft',
     stopped: 'Stopped',
     running: 'Running',
+    paused: 'Paused',
     haltedByLimit: 'Halted: daily loss',
     haltedByLimit_short: 'Halted',
     error: 'Stopped by errors',
     error_short: 'Error'
   },
-  hosts: { server: 'Server' },
   start: {
     label: 'Start',
     labelFor: 'Start {{name}}',

@@ -58,6 +58,14 @@ const createHeadlessTask = runWork => async () => {
   }
 };
 
+/** Fetches notifications. On Android it also restarts a service that the system has ended. */
+const runBackgroundCheck = async current => {
+  await current.sendHeartbeat();
+  // With a lease that it cannot serve, the phone would count as back, then as silent again.
+  if (!BotRunner && AppState.currentState === 'background')
+    await current.suspend();
+};
+
 /** An entry point calls this before it registers the root component. */
 export const registerBotHost = ({ apiUrl }) => {
   setApiUrl(apiUrl);
@@ -72,8 +80,7 @@ export const registerBotHost = ({ apiUrl }) => {
 
   const runTick = createHeadlessTask(current => current.tick());
   AppRegistry.registerHeadlessTask(TICK_TASK_KEY, () => runTick);
-  // It fetches notifications, and on Android restarts a service that the system has ended.
-  defineBackgroundCheck(createHeadlessTask(current => current.sendHeartbeat()));
+  defineBackgroundCheck(createHeadlessTask(runBackgroundCheck));
 };
 
 /** Sends a heartbeat now, and runs what is due. */

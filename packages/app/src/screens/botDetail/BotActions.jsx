@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useBotMenu } from './useBotMenu';
-import { Button, IconButton, Text, useActionMenu } from '../../components';
+import { Button, IconButton, useActionMenu } from '../../components';
+import { HostSelector } from '../hosts/HostSelector';
 import { BotStateBadge } from '../trade/BotStateBadge';
-import { HostLabel } from '../trade/HostLabel';
 import { StartStopButton } from '../trade/controls/StartStopButton';
 
 /** With `hasButtons`, the main actions stand in the header in place of the bottom bar. */
@@ -23,7 +23,7 @@ export const BotHeaderActions = ({ hasButtons, ...controlProps }) => {
           <StartStopButton size="medium" {...controlProps} />
         </>
       )}
-      {!hasButtons && <BotStateBadge isShort state={bot.state} />}
+      {!hasButtons && <BotStateBadge isShort bot={bot} />}
       <IconButton
         icon="more-horizontal"
         label={t('botDetail.menu.label')}
@@ -36,25 +36,13 @@ export const BotHeaderActions = ({ hasButtons, ...controlProps }) => {
   );
 };
 
-export const BotActionBar = controlProps => {
-  const { t } = useTranslation();
-  return (
-    <>
-      <View accessible className="flex-1 justify-center">
-        <Text variant="caption" tone="secondary">
-          {t('botDetail.runsOn')}
-        </Text>
-        <HostLabel
-          bot={controlProps.bot}
-          variant="body"
-          weight="semibold"
-          tone="foreground"
-          iconSize={16}
-        />
-      </View>
-      <View className="flex-1">
-        <StartStopButton {...controlProps} />
-      </View>
-    </>
-  );
-};
+export const BotActionBar = controlProps => (
+  <>
+    <View className="flex-1">
+      <HostSelector bot={controlProps.bot} className="px-2" />
+    </View>
+    <View className="flex-1">
+      <StartStopButton {...controlProps} />
+    </View>
+  </>
+);

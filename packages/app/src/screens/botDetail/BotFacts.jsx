@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListCard, ListRow } from '../../components';
 import { useOpenRoute } from '../../navigation/actions';
-import { HostLabel } from '../trade/HostLabel';
+import { HostSelector } from '../hosts/HostSelector';
 
 export const BotFacts = ({ bot }) => {
   const { t } = useTranslation();
@@ -12,7 +12,8 @@ export const BotFacts = ({ bot }) => {
       <ListRow
         icon="cpu"
         title={t('botDetail.runsOn')}
-        right={<HostLabel bot={bot} variant="small" />}
+        right={<HostSelector bot={bot} size="small" className="max-w-[65%]" />}
+        className="py-1.5"
       />
       <ListRow
         icon={bot.isPublic ? 'globe' : 'lock'}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useDecisionList } from '../../api/decisions';
 import { Banner } from '../../components';
 import { useOpenRoute } from '../../navigation/actions';
+import { SilentHostBanner } from '../hosts/SilentHostBanner';
 
 const ErrorBanner = ({ bot }) => {
   const { t } = useTranslation();
@@ -26,7 +27,7 @@ export const StateBanner = ({ bot, isBlocked }) => {
   const { t } = useTranslation();
   const openRoute = useOpenRoute();
 
-  if (bot.state === 'running') return null;
+  if (bot.state === 'running') return <SilentHostBanner isDetailed bot={bot} />;
   if (isBlocked)
     return (
       <Banner

@@ -19,8 +19,11 @@ export const DeviceCard = ({ device, backup, bots, hostedBotCount }) => {
   const now = useNow();
   const confirmRemoval = useConfirmRemoval(device, hostedBotCount);
   const [isRenaming, setIsRenaming] = useState(false);
-  const { name, kind, isOnline } = device;
+  const { name, kind } = device;
   const isThisDevice = device.id === thisDevice.id;
+  const isOnline = isThisDevice
+    ? thisDevice.state === 'online'
+    : device.isOnline;
 
   const renameOption = {
     icon: 'edit-2',

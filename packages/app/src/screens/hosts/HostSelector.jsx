@@ -18,6 +18,15 @@ import {
   Text
 } from '../../components';
 
+const MAX_BUTTON_NAME_LENGTH = 14;
+
+const truncateName = name => {
+  const characters = [...name];
+  return characters.length > MAX_BUTTON_NAME_LENGTH
+    ? `${characters.slice(0, MAX_BUTTON_NAME_LENGTH - 1).join('')}…`
+    : name;
+};
+
 const getMarkIcon = ({ isOffline }, isSelected) => {
   if (isSelected) return 'check-circle';
   return isOffline ? 'wifi-off' : 'circle';
@@ -102,7 +111,7 @@ export const HostSelector = ({ bot, ...buttonProps }) => {
         variant="secondary"
         icon={icon}
         trailingIcon="chevron-down"
-        label={name}
+        label={truncateName(name)}
         aria-label={t('hosts.selector.open', { name: label })}
         isLoading={isChanging}
         onPress={() => setIsOpen(true)}

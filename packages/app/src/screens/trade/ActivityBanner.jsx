@@ -3,12 +3,33 @@ import { useTranslation } from 'react-i18next';
 import { useStopAll } from './controls/useStopAll';
 import { Banner } from '../../components';
 import { joinDetails } from '../decision/describeDecision';
+import { DEVICE_ICONS } from '../hosts/placement';
+import { usePlacementLookup, useThisDevice } from '../hosts/usePlacement';
+
+const describeRunningBots = ({ hereCount, elsewhereCount, kind, t }) =>
+  hereCount === 0
+    ? [t('trade.stopAll.running', { count: elsewhereCount })]
+    : [
+        t(`hosts.runningHere.${kind}`, { count: hereCount }),
+        elsewhereCount > 0 &&
+          t('hosts.runningElsewhere', { count: elsewhereCount })
+      ];
 
 /** What is running and open across all bots, with the action that ends it. */
 export const ActivityBanner = ({ bots, summaries }) => {
   const { t } = useTranslation();
   const { stopAll, isStopping } = useStopAll();
-  const runningCount = bots.filter(({ state }) => state === 'running').length;
+  const { kind } = useThisDevice();
+  const findPlacement = usePlacementLookup();
+  const placements = bots
+    .filter(({ state }) => state === 'running')
+    .map(findPlacement);
+  const runningCount = placements.length;
+  const pausedCount = placements.filter(({ isPaused }) => isPaused).length;
+  const hereCount = placements.filter(
+    ({ isHere, isPaused }) => isHere && !isPaused
+  ).length;
+  const elsewhereCount = runningCount - pausedCount - hereCount;
   const positionCount = summaries.reduce(
     (sum, summary) => sum + summary.openPositionCount,
     0
@@ -19,9 +40,10 @@ export const ActivityBanner = ({ bots, summaries }) => {
   if (runningCount === 0 && positionCount === 0) return null;
   return (
     <Banner
-      icon="activity"
+      icon={hereCount > 0 ? DEVICE_ICONS[kind] : 'activity'}
       message={joinDetails([
-        t('trade.stopAll.running', { count: runningCount }),
+        ...describeRunningBots({ hereCount, elsewhereCount, kind, t }),
+        pausedCount > 0 && t('hosts.pausedCount', { count: pausedCount }),
         positionCount > 0 &&
           t('trade.stopAll.positions', { count: positionCount })
       ])}

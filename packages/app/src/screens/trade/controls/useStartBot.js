@@ -5,6 +5,7 @@ import { useStartMutation } from '../../../api/botControls';
 import { useActionMenu } from '../../../components';
 import { useOpenRoute } from '../../../navigation/actions';
 import { playErrorHaptic, playSuccessHaptic } from '../../../platform/haptics';
+import { useStartHost } from '../../hosts/useStartHost';
 
 /** The route on which the owner can resolve a refusal, as `[name, params]`. */
 const findFixRoute = (errorCode, botId) =>
@@ -16,14 +17,17 @@ const findFixRoute = (errorCode, botId) =>
     bot_is_draft: ['BotEditor', { botId }]
   })[errorCode];
 
-/** Every Start goes through `startBot(host?)`. */
+/** Every Start goes through `startBot()`. */
 export const useStartBot = bot => {
   const { t } = useTranslation();
   const openRoute = useOpenRoute();
   const showMenu = useActionMenu();
   const mutation = useStartMutation(bot.id);
+  const resolveHost = useStartHost(bot);
 
-  const startBot = useSingleFlight(async host => {
+  const startBot = useSingleFlight(async () => {
+    const host = await resolveHost();
+    if (!host) return;
     try {
       await mutation.mutateAsync(host);
       playSuccessHaptic();

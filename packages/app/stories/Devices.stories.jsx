@@ -1,0 +1,76 @@
+import { screen } from 'storybook/test';
+
+import { DevicesScreen } from '../src/screens/devices/DevicesScreen';
+import { createStory, errorReply, pendingReply } from '../testing/createStory';
+import { getMinutesAgo } from '../testing/decisionFixtures';
+import {
+  buildComputer,
+  buildHostReplies,
+  buildPhone,
+  ON_ANDROID,
+  ON_IPHONE
+} from '../testing/hostFixtures';
+
+export default { title: 'Devices' };
+
+const BACKED_UP = {
+  devices: [buildComputer({ backupDeviceId: 'phone' }), buildPhone()]
+};
+
+const createDevicesStory = (hosts, { replies, ...options } = {}) =>
+  createStory(DevicesScreen, {
+    hostStatus: ON_ANDROID,
+    replies: { ...buildHostReplies(hosts), ...replies },
+    ...options
+  });
+
+const chooseOption =
+  name =>
+  async ({ canvas, userEvent }) => {
+    await userEvent.click(
+      await canvas.findByRole('button', { name: 'Options for Studio PC' })
+    );
+    await userEvent.click(await screen.findByText(name));
+  };
+
+export const List = createDevicesStory(BACKED_UP);
+export const SilentComputer = createDevicesStory(
+  {
+    devices: [
+      buildComputer({
+        name: 'Workstation in the upstairs office by the window',
+        isOnline: false,
+        lastHeartbeatAt: getMinutesAgo(14)
+      }),
+      buildPhone({ name: 'iPhone', runsInBackground: false })
+    ],
+    leases: { 'bot-3': { silentSince: getMinutesAgo(14) } }
+  },
+  { hostStatus: ON_IPHONE }
+);
+export const Rename = createDevicesStory(BACKED_UP, {
+  play: chooseOption('Rename')
+});
+export const Remove = createDevicesStory(BACKED_UP, {
+  play: chooseOption('Remove')
+});
+export const Empty = createDevicesStory(
+  { devices: [], bots: [] },
+  { hostStatus: {} }
+);
+export const Loading = createDevicesStory(
+  {},
+  { replies: { 'GET /devices': pendingReply } }
+);
+export const Failed = createDevicesStory(
+  {},
+  {
+    replies: {
+      'GET /devices': errorReply(500, 'Something went wrong on our side.')
+    }
+  }
+);
+export const Offline = createDevicesStory(BACKED_UP, {
+  isOffline: true,
+  hostStatus: { ...ON_ANDROID, state: 'waitingForNetwork' }
+});

@@ -1,0 +1,98 @@
+import { BotDetailScreen } from '../src/screens/botDetail/BotDetailScreen';
+import { TradeScreen } from '../src/screens/trade/TradeScreen';
+import {
+  buildBotReplies,
+  buildListedBot,
+  buildOverview,
+  buildSummary
+} from '../testing/botDetailFixtures';
+import { createStory, pressButton } from '../testing/createStory';
+import { getMinutesAgo } from '../testing/decisionFixtures';
+import {
+  buildComputer,
+  buildHostReplies,
+  buildPhone,
+  COMPUTER_HOST,
+  HOSTED_BOTS,
+  ON_ANDROID,
+  ON_IPHONE,
+  PHONE_HOST
+} from '../testing/hostFixtures';
+
+export default { title: 'Hosts' };
+
+const PREFERENCES = { isNotificationStepSkipped: true };
+const SILENT = { silentSince: getMinutesAgo(14) };
+const OFFLINE_COMPUTER = buildComputer({
+  isOnline: false,
+  lastHeartbeatAt: SILENT.silentSince
+});
+const IPHONE = buildPhone({ name: 'iPhone', runsInBackground: false });
+
+const createTradeStory = (hosts, options) =>
+  createStory(TradeScreen, {
+    tab: 'Trade',
+    preferences: PREFERENCES,
+    hostStatus: ON_ANDROID,
+    replies: buildBotReplies(
+      {},
+      {
+        'GET /overview': buildOverview(
+          HOSTED_BOTS.map(({ id }) =>
+            buildSummary({ botId: id, openPositionCount: 0 })
+          )
+        ),
+        ...buildHostReplies(hosts)
+      }
+    ),
+    ...options
+  });
+
+const createBotStory = (bot, hosts, options) =>
+  createStory(BotDetailScreen, {
+    params: { botId: 'bot-1' },
+    preferences: PREFERENCES,
+    hostStatus: ON_ANDROID,
+    replies: buildBotReplies(
+      bot,
+      buildHostReplies({ bots: [buildListedBot(bot)], ...hosts })
+    ),
+    ...options
+  });
+
+const openSelector = pressButton(/^Runs on/);
+
+export const Trade = createTradeStory();
+export const TradeWithBackup = createTradeStory({
+  leases: { 'bot-3': { deviceId: 'phone' } }
+});
+export const TradeWithSilentHost = createTradeStory({
+  bots: [...HOSTED_BOTS].reverse(),
+  leases: { 'bot-3': SILENT }
+});
+export const BotWithSilentHost = createBotStory(COMPUTER_HOST, {
+  leases: { 'bot-1': SILENT }
+});
+export const SelectorOnAndroid = createBotStory(
+  PHONE_HOST,
+  {},
+  { play: openSelector }
+);
+export const SelectorOnIphone = createBotStory(
+  PHONE_HOST,
+  {
+    devices: [OFFLINE_COMPUTER, IPHONE],
+    leases: { 'bot-1': { hasServerCover: true } }
+  },
+  { hostStatus: ON_IPHONE, play: openSelector }
+);
+export const SelectorInBrowser = createBotStory(
+  {},
+  { devices: [] },
+  { hostStatus: {}, play: openSelector }
+);
+export const StartOnIphone = createBotStory(
+  { state: 'stopped' },
+  { devices: [IPHONE] },
+  { hostStatus: ON_IPHONE, play: pressButton('Start Trend Rider') }
+);
