@@ -50,6 +50,6 @@ export const dryRun = {
   replay: {
     then: 'What it did then',
     now: 'What it would do now',
-    sameData: 'On the same market data'
+    sameData: 'Same market data'
   }
 };

@@ -27,12 +27,13 @@ export const RiskSummary = ({ account, figures }) => {
 
   return (
     <View className="gap-1.5 rounded-card bg-primary-tint p-3.5">
-      <View className="flex-row flex-wrap justify-between gap-x-3 gap-y-2">
+      <View className="flex-row flex-wrap gap-x-3 gap-y-2">
         {['largestOrder', 'stopLoss', 'dailyHalt'].map(name => (
           <Stat
             key={name}
             label={t(`risk.summary.${name}`)}
             value={amounts?.[name] ?? MISSING_VALUE}
+            className="grow"
           />
         ))}
       </View>
