@@ -1,4 +1,7 @@
+from unittest.mock import Mock
+
 import pytest
+from kombu.exceptions import OperationalError
 from sqlalchemy import select
 
 from tests.support.trading import OPEN_BTC, RESTING_ETH
@@ -36,7 +39,7 @@ def active_trader(trader, linked_chat, user):
 
 @pytest.fixture
 def lost_purge_task(monkeypatch):
-    monkeypatch.setattr(tasks.purge_account, "delay", lambda user_id: None)
+    monkeypatch.setattr(tasks.purge_account, "delay", Mock(side_effect=OperationalError))
 
 
 def test_no_row_remains_in_mysql(active_trader):
@@ -75,6 +78,10 @@ def test_keys_and_sign_ins_do_not_wait_for_the_purge(active_trader, user, lost_p
     secret_tables = {"provider_keys", "exchange_connections", "user_sessions", "sign_in_links"}
     assert list_used_tables() & secret_tables == set()
     assert (user.email, user.messenger_chat_id) == (user.id, None)
+
+
+def test_broker_outage_does_not_fail_the_request(client, lost_purge_task):
+    assert client.delete("/me").status_code == 200
 
 
 def test_lost_purge_is_repeated(active_trader, lost_purge_task, monkeypatch):

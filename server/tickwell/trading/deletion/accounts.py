@@ -1,5 +1,8 @@
 """Account deletion. Keys, sign-ins and the e-mail address go at once; `purge.py` does the rest."""
 
+from contextlib import suppress
+
+from redis import RedisError
 from sqlalchemy import delete, update
 
 from tickwell.accounts.models import SignInLink, User
@@ -35,8 +38,10 @@ def delete_account(user: User) -> list[str]:
     unlink_chat(user)
     erase_identity(user)
     revoke_user_sessions(user)
-    for provider_key in deleted_keys:
-        model_cache.delete_models(provider_key)
+    # The owner needs `notes` even if Redis is down, and a model list expires within an hour.
+    with suppress(RedisError):
+        for provider_key in deleted_keys:
+            model_cache.delete_models(provider_key)
     return notes
 
 

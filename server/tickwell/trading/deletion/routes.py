@@ -1,3 +1,7 @@
+from contextlib import suppress
+
+from kombu.exceptions import OperationalError
+
 from tickwell.accounts.authentication import get_current_user, require_sign_in
 from tickwell.api import Blueprint, create_list_schema
 from tickwell.ledger.schemas import TradeSchema
@@ -32,5 +36,7 @@ def delete_account() -> dict[str, list[str]]:
     """Stop every bot, delete all keys and end every sign-in. Positions stay open."""
     user = get_current_user()
     notes = accounts.delete_account(user)
-    tasks.purge_account.delay(user.id)
+    # If Redis is down, `purge_deleted_accounts` enqueues it later.
+    with suppress(OperationalError):
+        tasks.purge_account.delay(user.id)
     return {"notes": notes}

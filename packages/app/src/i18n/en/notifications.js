@@ -44,16 +44,15 @@ export const notifications = {
     },
     timing: {
       backgroundPhone:
-        'Arrives while Tickwell is open, and while this phone runs bots or backs up a computer. At other times it can be 15 minutes late or more, so use Telegram to hear at once.',
+        'Arrives while Tickwell is open, and while this phone runs bots or backs up a computer. At other times it can be 15 minutes late or more.',
       foregroundPhone:
-        'Arrives while Tickwell is open. When it is closed, push can be hours late or not come at all, so use Telegram to hear at once.',
-      computer:
-        'Arrives while Tickwell is running, also in the tray. To hear from your bots when it is not, use Telegram.',
-      browser:
-        'Arrives while Tickwell is open in a tab. To hear from your bots when it is closed, use Telegram.',
+        'Arrives while Tickwell is open. When it is closed, push can be hours late or not come at all.',
+      computer: 'Arrives while Tickwell is running, also in the tray.',
+      browser: 'Arrives while Tickwell is open in a tab.',
       unsupported:
-        'This browser cannot show notifications. Use Telegram, or the list in the app.'
+        'This browser cannot show notifications. The list in the app keeps them.'
     },
+    messengerAdvice: 'To always hear at once, use Telegram.',
     turnOn: 'Turn on notifications',
     denied: 'Notifications are blocked in your settings. Your bots still run.',
     allow: 'Allow',

@@ -11,6 +11,7 @@ export const NotificationSettingsScreen = () => {
   const { t } = useTranslation();
   const messenger = useMessenger();
   const preferences = useNotificationPreferences();
+  const hasMessenger = messenger.data?.status !== 'unavailable';
 
   const renderSettings = ({ status }) => (
     <>
@@ -19,9 +20,7 @@ export const NotificationSettingsScreen = () => {
         {items => (
           <PreferenceTable
             preferences={items}
-            channels={
-              status === 'unavailable' ? ['push'] : ['push', 'messenger']
-            }
+            channels={hasMessenger ? ['push', 'messenger'] : ['push']}
           />
         )}
       </QueryState>
@@ -36,7 +35,7 @@ export const NotificationSettingsScreen = () => {
         Promise.all([messenger.refetch(), preferences.refetch()])
       }
     >
-      <PushCard />
+      <PushCard hasMessenger={hasMessenger} />
       <QueryState isCompact query={messenger}>
         {renderSettings}
       </QueryState>

@@ -19,7 +19,7 @@ const selectDeviceType = ({ kind, runsInBackground }) => {
   return runsInBackground ? 'backgroundPhone' : 'foregroundPhone';
 };
 
-export const PushCard = () => {
+export const PushCard = ({ hasMessenger }) => {
   const { t } = useTranslation();
   const { permission, requestPermission } = useNotificationPermission();
   const registration = usePushRegistration();
@@ -31,6 +31,10 @@ export const PushCard = () => {
       ? 'unregistered'
       : permission;
   const timing = status === 'unsupported' ? status : deviceType;
+  const sentences = [
+    t(`notifications.push.timing.${timing}`),
+    hasMessenger && t('notifications.push.messengerAdvice')
+  ];
 
   return (
     <ChannelCard
@@ -38,7 +42,7 @@ export const PushCard = () => {
       title={t('notifications.push.title')}
       statusLabel={t(`notifications.push.statuses.${status}`)}
       tone={STATUS_TONES[status]}
-      description={t(`notifications.push.timing.${timing}`)}
+      description={sentences.filter(Boolean).join(' ')}
     >
       {status === 'undetermined' && (
         <Button
