@@ -131,7 +131,7 @@ def create_owner_and_bot(sample: SampleBot, email: str) -> Bot:
 
 def revise_strategy(bot: Bot, sample: SampleBot) -> Strategy:
     """Save a second version with a higher threshold, and orders that grow with a deposit."""
-    strategy = replace(sample.strategy, threshold_pct=sample.strategy.threshold_pct * 1.25)
+    strategy = replace(sample.strategy, threshold_pct=sample.strategy.threshold_pct + 0.2)
     revised = replace(sample, strategy=strategy, equity_usd=sample.equity_usd + sample.deposit_usd)
     for name, value in asdict(build_settings(revised)).items():
         setattr(bot, name, value)

@@ -22,7 +22,7 @@ class Strategy:
         )
         return (
             f"{idea}\n\n"
-            f"Entry: measure the change over the last {self.candle_count} {timeframe} candles. "
+            f"Entry: measure the change over the last {self.candle_count} candles ({timeframe}). "
             f"If it exceeds {self.threshold_pct:g}%, open a position {entry}.\n\n"
             "Managing: keep the position until that change flips its sign, then close it. "
             "Leave the stop where it is.\n\n"

@@ -5,7 +5,7 @@ from sqlalchemy import JSON, Index, String, Text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tickwell.bots.models import MAX_MODEL_LENGTH
-from tickwell.database import TABLE_OPTIONS, BotId, Identifier, Model
+from tickwell.database import TABLE_OPTIONS, Identifier, Model
 from tickwell.results.periods import Period
 
 RANKED_PERIODS = (Period.WEEK, Period.MONTH, Period.ALL)
@@ -25,7 +25,8 @@ class Ranking(Model):
         TABLE_OPTIONS,
     )
 
-    bot_id: Mapped[BotId] = mapped_column(primary_key=True)
+    # Not a foreign key: its check would share-lock a batch of bots, and so delay their trading.
+    bot_id: Mapped[Identifier] = mapped_column(primary_key=True)
     period: Mapped[Period] = mapped_column(primary_key=True)
 
     model: Mapped[str | None] = mapped_column(String(MAX_MODEL_LENGTH))

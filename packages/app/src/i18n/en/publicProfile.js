@@ -11,6 +11,7 @@ export const publicProfile = {
     message: 'This bot has not been started. Its settings are below.'
   },
   positions: 'Open positions',
+  limits: 'The bot’s limits',
   strategy: 'Strategy',
   settings: 'Prompt and settings',
   versions: 'Versions',

@@ -53,7 +53,7 @@ const OwnBots = ({ search = '', ...listProps }) => {
   const query = useBots();
   const choices = (query.data ?? [])
     .filter(({ name }) => name.toLowerCase().includes(search.toLowerCase()))
-    .map(({ id, name, model }) => ({ id, name, detail: model }));
+    .map(({ id, name, modelName }) => ({ id, name, detail: modelName }));
   if (query.data && choices.length === 0) return null;
   return (
     <>

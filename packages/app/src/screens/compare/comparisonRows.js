@@ -26,6 +26,8 @@ export const buildDifferenceRows = bots =>
     .flat()
     .map(name => ({
       label: i18n.t(`editor.fields.${name}`),
-      cells: bots.map(bot => ({ value: describeValue(name, bot) }))
+      cells: bots.map(bot => ({
+        value: (name === 'model' && bot.modelName) || describeValue(name, bot)
+      }))
     }))
     .filter(({ cells }) => cells.some(({ value }) => value !== cells[0].value));

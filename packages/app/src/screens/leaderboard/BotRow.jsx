@@ -26,7 +26,7 @@ export const Rank = ({ rank }) => (
     variant="small"
     weight="semibold"
     tone={rank <= LAST_PODIUM_RANK ? 'foreground' : 'secondary'}
-    className="min-w-4"
+    className="min-w-[18px]"
   >
     {rank}
   </Text>

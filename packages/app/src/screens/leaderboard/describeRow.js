@@ -14,10 +14,16 @@ export const formatPnl = pnlUsd =>
     ? formatCompactUsd(pnlUsd, { isSigned: true })
     : formatSignedUsd(pnlUsd, { decimals: Math.abs(pnlUsd) < 10 ? 2 : 0 });
 
+const describeSignedValue = (value, formatValue) => {
+  const text = formatValue(value);
+  const roundsToZero = !/[1-9]/.test(text);
+  return { text, tone: getSignTone(roundsToZero ? 0 : value) };
+};
+
 /** A row's figure for each sort, as `{text, tone?}`. */
 export const describeMeasures = row => ({
-  roi: { text: formatSignedPercent(row.roiPct), tone: getSignTone(row.roiPct) },
-  pnl: { text: formatPnl(row.pnlUsd), tone: getSignTone(row.pnlUsd) },
+  roi: describeSignedValue(row.roiPct, formatSignedPercent),
+  pnl: describeSignedValue(row.pnlUsd, formatPnl),
   volume: { text: formatCompactUsd(row.volumeUsd) },
   trades: {
     text: i18n.t('leaderboard.tradeCount', {

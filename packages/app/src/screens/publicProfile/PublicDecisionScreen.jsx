@@ -31,7 +31,11 @@ export const PublicDecisionScreen = ({ route }) => {
     <Screen {...getHeaderProps(decision, t)} onRefresh={query.refetch}>
       <QueryState query={query} skeleton={<DecisionSkeleton />}>
         {() => (
-          <DecisionReport decision={decision} extraRows={extraRows || []} />
+          <DecisionReport
+            decision={decision}
+            checksTitle={t('publicProfile.limits')}
+            extraRows={extraRows || []}
+          />
         )}
       </QueryState>
     </Screen>
