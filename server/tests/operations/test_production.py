@@ -14,7 +14,7 @@ from dev.processes import SERVER_DIRECTORY, ManagedProcess, find_free_port, is_p
 from dev.settings import DEFAULTS, read_environment
 from dev.stack import DevelopmentStack, StackOptions
 from dev.stack_client import Owner
-from tests.support.trading import OPEN_BTC
+from tests.support.trading import OPEN_BTC, build_reply
 
 MANUAL = (SERVER_DIRECTORY.parent / "docs/deployment.md").read_text()
 COMMANDS = dict(re.findall(r"(?m)^# (\w+)\b.*\n(\.venv/bin/.+)$", MANUAL))
@@ -128,6 +128,18 @@ def test_no_process_logs_a_query_string(stack):
 
     assert response.headers["X-Request-Id"] in log_text
     assert "planted" not in log_text
+
+
+def test_a_worker_finishes_its_cycle_after_sigterm(stack, owner):
+    bot_id = owner.create_bot(name="Slow bot", symbols=["ETH"])
+    reply = {"apiKey": owner.api_key, "text": build_reply(), "delayMs": 2000}
+    owner.control.call("POST", "/replies", reply)
+    owner.api.call("POST", f"/bots/{bot_id}/start")
+    wait_until(lambda: any(item["stage"] == "askingModel" for item in owner.list_decisions(bot_id)))
+
+    stack.processes["worker"].restart()
+
+    assert owner.list_decisions(bot_id)[-1]["status"] == "completed"
 
 
 def test_an_owner_can_stop_a_bot_while_redis_is_down(stack, owner, decision):

@@ -79,8 +79,10 @@ def provoke_failures(account, standins, override_settings):
     trader.run_tick()
     # Providers quote a key in their errors.
     for status in (400, 401):
+        request_count = len(trader.list_model_requests())
         trader.queue_reply(status=status, body={"error": {"message": f"Bad key {account.api_key}"}})
         trader.run_tick()
+        assert len(trader.list_model_requests()) == request_count + 1
     # A secret pasted into the wrong field is refused.
     client.put(
         "/exchange-connection",
