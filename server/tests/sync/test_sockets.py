@@ -9,18 +9,17 @@ import socketio
 from dev.live_client import LiveSocket, run_second_api
 from dev.processes import wait_until
 from dev.stack_client import JsonClient, Owner
-from tests.acceptance.conftest import stack  # noqa: F401
 from tests.support.trading import OPEN_BTC
 
 
 @pytest.fixture(scope="module")
-def second_api_url(stack):  # noqa: F811
+def second_api_url(stack):
     with run_second_api(stack) as url:
         yield url
 
 
 @pytest.fixture
-def create_owner(stack):  # noqa: F811
+def create_owner(stack):
     def create():
         owner = Owner(stack)
         owner.sign_in()
@@ -121,7 +120,7 @@ def test_sign_out_everywhere_closes_another_sessions_socket(create_owner, open_s
     assert wait_until(lambda: not socket.client.connected)
 
 
-def test_open_socket_receives_changes_after_redis_restarts(stack, create_owner, open_socket):  # noqa: F811
+def test_open_socket_receives_changes_after_redis_restarts(stack, create_owner, open_socket):
     owner = create_owner()
     socket = open_socket(owner.api)
 

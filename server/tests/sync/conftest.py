@@ -1,0 +1,1 @@
+from tests.acceptance.conftest import stack, stack_settings  # noqa: F401
