@@ -1,4 +1,9 @@
-import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  useQueryClient
+} from '@tanstack/react-query';
 
 import { api } from './client';
 import { useInvalidateResources } from './invalidation';
@@ -15,13 +20,22 @@ export const useBots = () =>
   });
 
 /** @returns {import('@tanstack/react-query').UseQueryResult<Bot>} */
-export const useBot = botId =>
-  useQuery({
+export const useBot = botId => {
+  const queryClient = useQueryClient();
+  return useQuery({
     queryKey: ['bot', botId],
     queryFn: ({ signal }) => api.get(`/bots/${botId}`, { signal }),
     enabled: Boolean(botId),
+    // The list's copy lets a bot that was never opened open offline.
+    initialData: () =>
+      queryClient.getQueryData(['bots'])?.find(({ id }) => id === botId),
+    initialDataUpdatedAt: () =>
+      queryClient.getQueryState(['bots'])?.dataUpdatedAt,
+    refetchOnMount: ({ state }) =>
+      state.dataUpdateCount === 0 ? 'always' : true,
     meta: { resources: ['bot'], botId }
   });
+};
 
 // Not awaited: the draft's refetch waits for the Save that triggers it.
 const useRefetchBots = () => {
