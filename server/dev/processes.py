@@ -7,7 +7,7 @@ import time
 from collections.abc import Callable, Mapping, Sequence
 from dataclasses import dataclass, field
 from pathlib import Path
-from typing import TypeVar
+from typing import BinaryIO, TypeVar
 
 import psutil
 
@@ -45,7 +45,7 @@ def is_port_open(port: int) -> bool:
 
 @dataclass
 class ManagedProcess:
-    """A command that can be started, stopped and started again. It inherits stdout and stderr."""
+    """A command that can be started, stopped and started again."""
 
     name: str
     command: Sequence[str]
@@ -53,6 +53,8 @@ class ManagedProcess:
     is_ready: Callable[[], bool] = lambda: True
     # Ctrl-C signals a whole process group. A process in its own group keeps running until `stop`.
     has_own_process_group: bool = False
+    # Receives stdout and stderr, which are inherited without it.
+    output_file: BinaryIO | None = None
     _process: subprocess.Popen[bytes] | None = field(default=None, init=False)
 
     @property
@@ -71,6 +73,8 @@ class ManagedProcess:
                 cwd=SERVER_DIRECTORY,
                 env=self.environment,
                 stdin=subprocess.DEVNULL,
+                stdout=self.output_file,
+                stderr=self.output_file,
                 process_group=0 if self.has_own_process_group else None,
             )
 
