@@ -45,7 +45,8 @@ module.exports = defineConfig([
       '**/*.config.{js,cjs,mjs}',
       '**/{scripts,plugins,.storybook}/**',
       'e2e/**',
-      'packages/desktop/**'
+      'packages/desktop/**',
+      'packages/runner/node.js'
     ],
     languageOptions: { globals: globals.node }
   },

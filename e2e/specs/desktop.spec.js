@@ -62,6 +62,18 @@ test.describe.serial('the desktop app', { tag: '@wide' }, () => {
     await owner.api.post(`/bots/${bot.id}/stop`);
   });
 
+  test('hosts a bot while its window is closed', async () => {
+    const { items } = await owner.api.get('/devices');
+    const computer = items.find(({ kind }) => kind === 'computer');
+
+    await owner.api.post(`/bots/${bot.id}/start`, {
+      hostDeviceId: computer.id
+    });
+
+    await expectTrayLabel('1 bot running on this computer');
+    await owner.api.post(`/bots/${bot.id}/stop`);
+  });
+
   test('a second start exits and brings back the one window', async () => {
     const [exitCode] = await once(desktop.launchApp(), 'exit');
 

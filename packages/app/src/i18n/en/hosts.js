@@ -10,8 +10,8 @@ export const hosts = {
     computer_one: '{{count}} bot running on this computer',
     computer_other: '{{count}} bots running on this computer'
   },
-  runningElsewhere: '{{count}} elsewhere',
-  pausedCount: '{{count}} paused',
+  runningElsewhere: '{{count}}\u00a0elsewhere',
+  pausedCount: '{{count}}\u00a0paused',
   service: {
     channelName: 'Running bots',
     standingBy: 'Standing by for your computer',

@@ -3,6 +3,8 @@ import { isBatteryOptimizationEnabledAsync } from 'expo-battery';
 import { startActivityAsync } from 'expo-intent-launcher';
 import { requestPermissionsAsync } from 'expo-notifications';
 
+import { HostSelector } from './HostSelector';
+import { useConfirmSignOut } from './useConfirmSignOut';
 import { buildListedBot } from '../../../testing/botDetailFixtures';
 import {
   buildComputer,
@@ -16,8 +18,6 @@ import {
 import { chooseMenuOption, renderScreen } from '../../../testing/renderScreen';
 import { Button } from '../../components';
 import { BotCard } from '../trade/BotCard';
-import { HostSelector } from './HostSelector';
-import { useConfirmSignOut } from './useConfirmSignOut';
 
 jest.mock('expo-constants', () => ({
   expoConfig: { android: { package: 'app.tickwell' } }
