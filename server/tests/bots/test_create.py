@@ -98,3 +98,8 @@ def test_read_only_fields_have_no_effect(client):
 
 def test_misspelled_limit_is_refused_instead_of_taking_its_default(client):
     assert list(post_bot(client, stopLossPercent=1).json["fields"]) == ["stopLossPercent"]
+
+
+def test_model_has_a_readable_name(client):
+    response = post_bot(client, model="anthropic/claude-sonnet-5-6")
+    assert response.json["modelName"] == "Claude Sonnet 5.6"
