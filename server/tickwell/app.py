@@ -28,7 +28,7 @@ from tickwell.observability import metrics
 from tickwell.observability.logs import configure_logging
 from tickwell.request_limit import apply_request_limit
 from tickwell.results import routes as result_routes
-from tickwell.socket_queue import BoundedRedisManager
+from tickwell.socket_queue import BackgroundRedisManager
 from tickwell.trading import host_routes as hosted_trading_routes
 from tickwell.trading import routes as trading_routes
 from tickwell.trading.deletion import routes as deletion_routes
@@ -119,7 +119,7 @@ def configure_sockets(app: Flask, settings: Settings) -> None:
         app,
         async_mode="gevent",
         transports=["websocket"],
-        client_manager=BoundedRedisManager(settings.redis_url, channel),
+        client_manager=BackgroundRedisManager(settings.redis_url, channel),
         # A socket is authorized by its session token, never by a cookie, and phones send an
         # Origin header of their own.
         cors_allowed_origins="*",

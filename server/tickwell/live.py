@@ -3,17 +3,13 @@
 Events carry identifiers only. The app reads the new state through the API.
 """
 
-import logging
 from collections import defaultdict
 from typing import Any, ClassVar, NamedTuple
 
-from redis import RedisError
 from sqlalchemy import event
 from sqlalchemy.orm import Session, SessionTransaction
 
 from tickwell.extensions import db, socketio
-
-logger = logging.getLogger(__name__)
 
 PENDING_CHANGES_KEY = "pending_changes"
 
@@ -69,8 +65,4 @@ def publish_changes(session: Session) -> None:
             {"resource": change.resource, "id": change.resource_id, "botId": change.bot_id}
         )
     for user_id, changes in changes_by_user.items():
-        try:
-            socketio.emit("changes", {"changes": changes}, to=get_user_room(user_id))
-        except RedisError:
-            # The commit stands, and clients catch up by polling.
-            logger.warning("Could not publish %d changes for user_id=%s", len(changes), user_id)
+        socketio.emit("changes", {"changes": changes}, to=get_user_room(user_id))

@@ -135,3 +135,13 @@ def test_another_user_sees_no_notification(other_client, record_event):
     record_event()
 
     assert (reader.read_titles(), list_titles(other_client)) == ([], [])
+
+
+def test_cursor_ahead_of_a_restored_database_restarts_from_now(client, user, record_event):
+    reader = FeedReader(client)
+    reader.cursor = f"{user.id}-500"
+    reader.read_titles()
+
+    record_event("After the restore")
+
+    assert reader.read_titles() == ["After the restore"]

@@ -28,12 +28,14 @@ class NotificationBatch:
 def read_notifications_after(user_id: str, cursor: str | None) -> NotificationBatch:
     """Return them oldest first, with the next cursor. Commits.
 
-    Without a `cursor`, or with that of another user, the feed starts from now.
+    The feed starts from now if `cursor` is None, belongs to another user, or is ahead of the
+    counter, as after a database restore.
     """
     assign_sequences(user_id)
     sequence = parse_cursor(user_id, cursor)
-    if sequence is None:
-        return NotificationBatch([], f"{user_id}-{get_last_sequence(user_id)}")
+    last_sequence = get_last_sequence(user_id)
+    if sequence is None or sequence > last_sequence:
+        return NotificationBatch([], f"{user_id}-{last_sequence}")
     query = (
         select(Notification)
         .filter_by(user_id=user_id, is_push_enabled=True)
