@@ -14,11 +14,13 @@ import { useUploadUnsentDrafts } from './src/screens/editor/draft/useUploadUnsen
 import { usePreferences } from './src/store/preferences';
 import { restoreSession } from './src/store/session';
 import { useAppFonts } from './src/theme/useAppFonts';
+import { useSessionCleanup } from './src/useSessionCleanup';
 
 SplashScreen.preventAutoHideAsync();
 
 const ConnectedApp = () => {
   useServerConnection();
+  useSessionCleanup();
   useBotHost();
   useUploadUnsentDrafts();
   useEffect(() => SplashScreen.hide(), []);

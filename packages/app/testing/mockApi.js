@@ -23,6 +23,7 @@ export const errorReply = (
 
 // A new account's answers to the requests that many screens make.
 const DEFAULT_REPLIES = {
+  'GET /deleted-bots': { items: [] },
   'GET /exchange-connection': null,
   'GET /notifications/unread-count': { unreadCount: 0 }
 };

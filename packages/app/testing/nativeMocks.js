@@ -62,6 +62,7 @@ jest.mock('expo-notifications', () => ({
   })),
   setNotificationChannelAsync: jest.fn(async () => null),
   setNotificationHandler: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(async () => {}),
   getLastNotificationResponse: jest.fn(() => null),
   clearLastNotificationResponse: jest.fn(),
   addNotificationResponseReceivedListener: jest.fn(() => ({

@@ -31,3 +31,11 @@ export class ApiError extends Error {
     this.isNetworkError = code === 'network_error' || code === 'timeout';
   }
 }
+
+/** Stands for a response that arrived after its session had ended. */
+export const createSessionEndedError = () =>
+  new ApiError({
+    response: {
+      data: { code: 'session_ended', reason: i18n.t('settings.sessionEnded') }
+    }
+  });

@@ -1,6 +1,7 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { api } from './client';
+import { deleteLocalDrafts } from '../store/drafts';
 import { usePreferences } from '../store/preferences';
 import { endSession, startSession, useSession } from '../store/session';
 
@@ -47,26 +48,31 @@ export const signIn = async token => {
 const revokeSession = token =>
   api.delete('/auth/session', {
     isAnonymous: true,
+    endsSession: true,
     headers: { Authorization: `Bearer ${token}` }
   });
 
-const clearLocalAccount = () => {
+const clearLocalAccount = async () => {
   // The next person on this device accepts the risk warning for their own account.
   usePreferences.setState({ isRiskAccepted: false, routeAfterSignIn: null });
-  return endSession();
+  await endSession();
+  await deleteLocalDrafts();
 };
 
 /** Resolves to a note on each position or order that stays open at the exchange. */
 export const deleteAccount = async () => {
   // The server first waits for the exchange to cancel entries and confirm stops.
-  const { notes } = await api.delete('/me', { timeout: 120000 });
+  const { notes } = await api.delete('/me', {
+    timeout: 120000,
+    endsSession: true
+  });
   await clearLocalAccount();
   return notes;
 };
 
 const signOut = async ({ isEverywhere }) => {
   const { token } = useSession.getState();
-  if (isEverywhere) await api.delete('/auth/sessions');
+  if (isEverywhere) await api.delete('/auth/sessions', { endsSession: true });
   await clearLocalAccount();
 
   // Not awaited: this device is signed out even when the server is out of reach.

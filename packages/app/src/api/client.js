@@ -1,6 +1,6 @@
 import { create, isCancel } from 'axios';
 
-import { ApiError } from './ApiError';
+import { ApiError, createSessionEndedError } from './ApiError';
 import { useNetwork } from '../store/network';
 import { endSession, useSession } from '../store/session';
 
@@ -24,9 +24,15 @@ apiClient.interceptors.request.use(config => {
   return config;
 });
 
+const isFromEndedSession = ({ headers: { Authorization } }) =>
+  Boolean(Authorization) && Authorization !== getAuthorization();
+
 apiClient.interceptors.response.use(
   response => {
     useNetwork.getState().setReachable(true);
+    // Its caller would store or show one account's data for the device's next user.
+    if (isFromEndedSession(response.config) && !response.config.endsSession)
+      throw createSessionEndedError();
     return response;
   },
   async axiosError => {
@@ -50,7 +56,10 @@ apiClient.interceptors.response.use(
 
 const getBody = response => response.data;
 
-/** Like axios, but each call resolves to the response body. `isAnonymous` in `config` omits the token. */
+/**
+ * Like axios, but each call resolves to the response body. In `config`, `isAnonymous` omits the
+ * token, and `endsSession` accepts a response that arrives after the session has ended.
+ */
 export const api = {
   get: (path, config) => apiClient.get(path, config).then(getBody),
   post: (path, body, config) =>

@@ -80,3 +80,20 @@ test.each([
 
   expect(useNetwork.getState().isReachable).toBe(expected);
 });
+
+const replyAfterSignOut = () => {
+  useSession.setState({ token: null });
+  return [200, { notes: [] }];
+};
+
+test('a response that arrives after its session has ended is discarded', async () => {
+  mockApi({ 'GET /me': replyAfterSignOut });
+
+  await expect(api.get('/me')).rejects.toMatchObject({ code: 'session_ended' });
+});
+
+test('the request that ends the session keeps its response', async () => {
+  mockApi({ 'DELETE /me': replyAfterSignOut });
+
+  expect(await api.delete('/me', { endsSession: true })).toEqual({ notes: [] });
+});

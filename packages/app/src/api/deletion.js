@@ -10,6 +10,10 @@ export const useDeletedBots = () =>
     meta: { resources: ['bot'] }
   });
 
+/** The bot's entry in `useDeletedBots`, or undefined. */
+export const useDeletedBot = botId =>
+  useDeletedBots().data?.find(({ id }) => id === botId);
+
 /** The positions and resting entries of all the user's bots. */
 export const fetchOpenTrades = async () =>
   (await api.get('/open-trades')).items;

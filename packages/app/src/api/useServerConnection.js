@@ -32,14 +32,4 @@ export const useServerConnection = () => {
   useEffect(() => {
     if (token) return startLiveUpdates({ apiUrl, token, queryClient });
   }, [apiUrl, token, queryClient]);
-
-  // One account's data must not outlive its session.
-  useEffect(
-    () =>
-      useSession.subscribe((state, previous) => {
-        if (previous.token && state.token !== previous.token)
-          queryClient.clear();
-      }),
-    [queryClient]
-  );
 };

@@ -1,15 +1,19 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import { apiClient } from '../api/client';
 import { i18n } from '../i18n';
 import { useSession } from '../store/session';
 
+const getExportDirectory = () => new Directory(Paths.cache, 'exports');
+
 /** Streams the API's `path` to a file, then opens the share sheet. */
 export const saveCsv = async (path, fileName) => {
+  const directory = getExportDirectory();
+  directory.create({ idempotent: true });
   const file = await File.downloadFileAsync(
     apiClient.getUri({ url: path }),
-    new File(Paths.cache, fileName),
+    new File(directory, fileName),
     {
       headers: { Authorization: `Bearer ${useSession.getState().token}` },
       idempotent: true
@@ -22,4 +26,10 @@ export const saveCsv = async (path, fileName) => {
     UTI: 'public.comma-separated-values-text',
     dialogTitle: fileName
   });
+};
+
+/** `saveCsv` keeps its file, because the receiving app can read it after the share sheet closes. */
+export const deleteSavedCsvFiles = async () => {
+  const directory = getExportDirectory();
+  if (directory.exists) directory.delete();
 };

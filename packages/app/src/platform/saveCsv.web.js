@@ -19,3 +19,6 @@ export const saveCsv = async (path, fileName) => {
   setTimeout(() => URL.revokeObjectURL(link.href), OBJECT_URL_LIFETIME_MS);
   showToast(i18n.t('csvExport.downloaded'));
 };
+
+/** A download belongs to the user, and the app keeps no copy. */
+export const deleteSavedCsvFiles = async () => {};

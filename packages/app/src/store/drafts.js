@@ -2,15 +2,15 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createStore } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
-import { useSession } from './session';
-
 const KEY_PREFIX = 'tickwell.draft.';
 
 const storesByKey = new Map();
 
+const getStorageKey = (userId, botId) => `${KEY_PREFIX}${userId}.${botId}`;
+
 /** Resolves to one user's draft of one bot, read from this device. Its state starts as `{}`. */
 export const loadDraftStore = async (userId, botId) => {
-  const name = `${KEY_PREFIX}${userId}.${botId}`;
+  const name = getStorageKey(userId, botId);
   if (!storesByKey.has(name)) {
     const store = createStore(
       persist(() => ({}), {
@@ -27,26 +27,18 @@ export const loadDraftStore = async (userId, botId) => {
   return storesByKey.get(name);
 };
 
-/** Resolves to the `botId` of each draft that `userId` has on this device. */
-export const listDraftBotIds = async userId => {
-  const userPrefix = `${KEY_PREFIX}${userId}.`;
-  const keys = await AsyncStorage.getAllKeys();
-  return keys
-    .filter(key => key.startsWith(userPrefix))
-    .map(key => key.slice(userPrefix.length));
+/** Resolves to the `{userId, botId}` of each draft on this device. */
+export const listLocalDrafts = async () =>
+  (await AsyncStorage.getAllKeys())
+    .filter(key => key.startsWith(KEY_PREFIX))
+    .map(key => key.slice(KEY_PREFIX.length).split('.'))
+    .map(([userId, botId]) => ({ userId, botId }));
+
+export const deleteLocalDraft = ({ userId, botId }) => {
+  const key = getStorageKey(userId, botId);
+  storesByKey.delete(key);
+  return AsyncStorage.removeItem(key);
 };
 
-export const deleteLocalDrafts = async () => {
-  storesByKey.clear();
-  const keys = await AsyncStorage.getAllKeys();
-  await Promise.all(
-    keys
-      .filter(key => key.startsWith(KEY_PREFIX))
-      .map(key => AsyncStorage.removeItem(key))
-  );
-};
-
-// Drafts outlive a sign-in that the server ended, but not the user's own sign-out.
-useSession.subscribe(({ token, signOutReason }, previous) => {
-  if (previous.token && !token && !signOutReason) deleteLocalDrafts();
-});
+export const deleteLocalDrafts = async () =>
+  Promise.all((await listLocalDrafts()).map(deleteLocalDraft));

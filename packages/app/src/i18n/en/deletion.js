@@ -23,6 +23,7 @@ export const deletion = {
     detailTitle: 'Deleted bot',
     notice:
       'Only you can see this history. It will be erased for good on {{date}}.',
+    export: 'Export the history',
     gone: 'This bot has been erased'
   },
   account: {

@@ -43,3 +43,6 @@ export const subscribeToNotificationTaps = listener => {
     Notifications.addNotificationResponseReceivedListener(handleResponse);
   return () => subscription.remove();
 };
+
+export const dismissSystemNotifications = () =>
+  Notifications.dismissAllNotificationsAsync();

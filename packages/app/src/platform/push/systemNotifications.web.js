@@ -6,10 +6,13 @@ import {
 } from '../desktopShell';
 
 const tapListeners = new Set();
+const openNotifications = new Set();
 
 const showBrowserNotification = pushEvent => {
   const { id, title, body } = pushEvent;
   const notification = new window.Notification(title, { body, tag: id });
+  openNotifications.add(notification);
+  notification.onclose = () => openNotifications.delete(notification);
   notification.onclick = () => {
     window.focus();
     notification.close();
@@ -36,3 +39,7 @@ export const subscribeToNotificationTaps = listener => {
   tapListeners.add(listener);
   return () => tapListeners.delete(listener);
 };
+
+/** The desktop shell closes its own notifications when the session changes. */
+export const dismissSystemNotifications = async () =>
+  openNotifications.forEach(notification => notification.close());

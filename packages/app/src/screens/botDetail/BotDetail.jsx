@@ -3,22 +3,21 @@ import { useTranslation } from 'react-i18next';
 import { BotDashboard } from './BotDashboard';
 import { ChartSkeleton } from './results/ResultsSection';
 import { useBot } from '../../api/bots';
+import { useDeletedBot } from '../../api/deletion';
 import { QueryState, Screen, SkeletonRows, useIsWide } from '../../components';
+import { DeletedBotHistory } from '../settings/deletion/DeletedBotHistory';
 
-/** The Bot detail screen on a phone, and the right pane in the wide layout. */
-export const BotDetail = ({ botId }) => {
+/** A bot that is loading, failed to load, or was deleted. A notification can link to the latter. */
+const UnavailableBot = ({ botId, query }) => {
   const { t } = useTranslation();
   const isWide = useIsWide();
-  const query = useBot(botId);
+  const deletedBot = useDeletedBot(botId);
+  const screenProps = { hasBack: !isWide, showsNetworkBanner: !isWide };
 
-  if (query.data && query.error?.status !== 404)
-    return <BotDashboard botQuery={query} />;
+  if (deletedBot)
+    return <DeletedBotHistory bot={deletedBot} {...screenProps} />;
   return (
-    <Screen
-      title={t('botDetail.title')}
-      hasBack={!isWide}
-      showsNetworkBanner={!isWide}
-    >
+    <Screen title={t('botDetail.title')} {...screenProps}>
       <QueryState
         query={query}
         skeleton={
@@ -29,5 +28,15 @@ export const BotDetail = ({ botId }) => {
         }
       />
     </Screen>
+  );
+};
+
+/** The Bot detail screen on a phone, and the right pane in the wide layout. */
+export const BotDetail = ({ botId }) => {
+  const query = useBot(botId);
+  return query.data && query.error?.status !== 404 ? (
+    <BotDashboard botQuery={query} />
+  ) : (
+    <UnavailableBot botId={botId} query={query} />
   );
 };

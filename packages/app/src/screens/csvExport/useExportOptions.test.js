@@ -8,6 +8,7 @@ import { useSession } from '../../store/session';
 import { useToast } from '../../store/toast';
 
 jest.mock('expo-file-system', () => ({
+  Directory: jest.fn(() => ({ create: jest.fn() })),
   File: Object.assign(jest.fn(), { downloadFileAsync: jest.fn() }),
   Paths: {}
 }));

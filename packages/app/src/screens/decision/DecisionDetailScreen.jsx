@@ -7,6 +7,7 @@ import {
   joinDetails
 } from './describeDecision';
 import { useDecision } from '../../api/decisions';
+import { useDeletedBot } from '../../api/deletion';
 import {
   Badge,
   Button,
@@ -54,6 +55,8 @@ export const DecisionDetailScreen = ({ route }) => {
   const { decisionId } = route.params;
   const query = useDecision(decisionId);
   const { botId, botVersion: version, contextSnapshot } = query.data ?? {};
+  const deletedBot = useDeletedBot(botId);
+  const hasBot = Boolean(botId) && !deletedBot;
 
   const versionRow = (
     <ListRow
@@ -70,7 +73,7 @@ export const DecisionDetailScreen = ({ route }) => {
       {...getHeaderProps(query.data, t)}
       onRefresh={query.refetch}
       footer={
-        botId &&
+        hasBot &&
         contextSnapshot && (
           <Button
             variant="secondary"
@@ -86,7 +89,7 @@ export const DecisionDetailScreen = ({ route }) => {
         {decision => (
           <DecisionReport
             decision={decision}
-            extraRows={botId && version ? [versionRow] : []}
+            extraRows={hasBot && version ? [versionRow] : []}
             onOpenRoute={openRoute}
           />
         )}

@@ -5,20 +5,27 @@ import {
   connectedAccountReplies,
   user
 } from '../../../testing/accountFixtures';
+import { storeLocalDraft } from '../../../testing/localDrafts';
 import {
   chooseMenuOption,
   networkErrorReply,
   renderScreen
 } from '../../../testing/renderScreen';
+import { listLocalDrafts } from '../../store/drafts';
 import { usePreferences } from '../../store/preferences';
-import { useSession } from '../../store/session';
+import { endSession, useSession } from '../../store/session';
 
-const signOut = async (label, replies) => {
+const pressSignOut = async (label, replies) => {
   const harness = renderScreen(SettingsScreen, {
     replies: { ...connectedAccountReplies, ...replies }
   });
   await screen.findByText(user.email);
   fireEvent.press(screen.getByRole('button', { name: label }));
+  return harness;
+};
+
+const signOut = async (label, replies) => {
+  const harness = await pressSignOut(label, replies);
   await chooseMenuOption(label);
   return harness;
 };
@@ -62,4 +69,27 @@ test('Sign out everywhere reports that it did not arrive, and keeps the session'
 
   expect(await screen.findByText(/did not reach Tickwell/)).toBeOnTheScreen();
   expect(useSession.getState().token).not.toBeNull();
+});
+
+test('Sign out asks before it deletes edits that only this device has', async () => {
+  await storeLocalDraft(user.id, 'new', { prompt: 'Typed offline' });
+  await pressSignOut('Sign out');
+
+  await chooseMenuOption('Discard edits');
+  await chooseMenuOption('Sign out');
+
+  await waitFor(async () => expect(await listLocalDrafts()).toEqual([]));
+});
+
+test('Sign out everywhere deletes the drafts even if a 401 ends the session first', async () => {
+  await storeLocalDraft(user.id, 'new');
+
+  await signOut('Sign out everywhere', {
+    'DELETE /auth/sessions': () => {
+      endSession('Sign in again.');
+      return [204];
+    }
+  });
+
+  await waitFor(async () => expect(await listLocalDrafts()).toEqual([]));
 });

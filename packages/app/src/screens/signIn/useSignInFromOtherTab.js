@@ -11,5 +11,5 @@ export const useSignInFromOtherTab = () => {
     await startSession(token);
     enterApp('Trade');
   });
-  useEffect(() => subscribeToToken(token => adoptToken(token)), []);
+  useEffect(() => subscribeToToken(token => token && adoptToken(token)), []);
 };

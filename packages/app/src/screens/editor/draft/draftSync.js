@@ -1,13 +1,21 @@
 import { applyRemote, applySave, buildUpload } from './draftState';
+import { createSessionEndedError } from '../../../api/ApiError';
 import { fetchDraft, uploadDraft } from '../../../api/drafts';
+import { useSession } from '../../../store/session';
 
 const lastTasksByStore = new WeakMap();
 
 // One request at a time for each draft, so that an older answer never follows a newer one.
 const enqueueTask = (store, task) => {
+  const { token } = useSession.getState();
+  const runTask = () => {
+    // The draft would otherwise be sent to the account that signed in while the task waited.
+    if (token !== useSession.getState().token) throw createSessionEndedError();
+    return task();
+  };
   const result = (lastTasksByStore.get(store) ?? Promise.resolve()).then(
-    task,
-    task
+    runTask,
+    runTask
   );
   lastTasksByStore.set(store, result);
   return result;

@@ -1,25 +1,21 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { hasUnsentEdits } from './draftState';
 import { synchronizeDraft } from './draftSync';
+import { listUnsentDrafts } from './unsentDrafts';
 import { ME_QUERY } from '../../../api/account';
-import { listDraftBotIds, loadDraftStore } from '../../../store/drafts';
+import { deleteLocalDraft } from '../../../store/drafts';
 import { useSession } from '../../../store/session';
 
-const uploadUnsentDraft = async (userId, botId) => {
-  const store = await loadDraftStore(userId, botId);
-  const state = store.getState();
-  if (state.values && hasUnsentEdits(state))
-    await synchronizeDraft(store, botId);
-};
+// A draft that fails or conflicts stays on the device, and its editor shows why.
+const uploadDraft = draft =>
+  synchronizeDraft(draft.store, draft.botId).catch(
+    // The bot was deleted, so its draft has no editor.
+    error => error.code === 'not_found' && deleteLocalDraft(draft)
+  );
 
 const uploadUnsentDrafts = async ({ client }) => {
   const { id: userId } = await client.ensureQueryData(ME_QUERY);
-  const botIds = await listDraftBotIds(userId);
-  // A draft that fails or conflicts stays on the device, and its editor shows why.
-  await Promise.allSettled(
-    botIds.map(botId => uploadUnsentDraft(userId, botId))
-  );
+  await Promise.all((await listUnsentDrafts(userId)).map(uploadDraft));
   return null;
 };
 

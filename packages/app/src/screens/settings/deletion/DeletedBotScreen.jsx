@@ -1,34 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { useDeletedBots } from '../../../api/deletion';
-import { Banner, EmptyState, QueryState, Screen } from '../../../components';
-import { formatDate } from '../../../format';
-import { useBotHistory } from '../../botDetail/history/useBotHistory';
-
-const DeletedBotHistory = ({ bot }) => {
-  const { t } = useTranslation();
-  const history = useBotHistory({ botId: bot.id });
-  return (
-    <Screen
-      title={bot.name}
-      subtitle={t('deletion.deletedBots.detailTitle')}
-      list={history.list}
-    >
-      <Banner
-        icon="clock"
-        message={t('deletion.deletedBots.notice', {
-          date: formatDate(bot.purgeAt)
-        })}
-      />
-      {history.controls}
-    </Screen>
-  );
-};
+import { DeletedBotHistory } from './DeletedBotHistory';
+import { useDeletedBot, useDeletedBots } from '../../../api/deletion';
+import { EmptyState, QueryState, Screen } from '../../../components';
 
 export const DeletedBotScreen = ({ route }) => {
   const { t } = useTranslation();
   const query = useDeletedBots();
-  const bot = query.data?.find(({ id }) => id === route.params.botId);
+  const bot = useDeletedBot(route.params.botId);
   if (bot) return <DeletedBotHistory bot={bot} />;
 
   return (
