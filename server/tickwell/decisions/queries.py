@@ -5,6 +5,7 @@ from enum import StrEnum
 from typing import Any
 
 from sqlalchemy import Select, select
+from sqlalchemy.orm import load_only
 
 from tickwell.decisions.models import Decision, DecisionKind
 from tickwell.errors import ApiError
@@ -28,6 +29,18 @@ FILTER_VALUES: dict[DecisionFilter, dict[str, Any]] = {
     DecisionFilter.REJECTED: {"validation": Validation.REJECTED},
     DecisionFilter.ERRORS: {"kind": DecisionKind.ERROR},
 }
+# What a model's context says about an earlier entry.
+CONTEXT_COLUMNS = (
+    Decision.at,
+    Decision.kind,
+    Decision.event,
+    Decision.symbol,
+    Decision.summary,
+    Decision.action,
+    Decision.notes,
+    Decision.hold_count,
+    Decision.failure_reason,
+)
 
 
 def select_timeline(bot_id: str, dry_run: bool = False, **values: Any) -> Select[Decision]:
@@ -74,6 +87,7 @@ def list_recent_decisions(bot_id: str, limit: int) -> list[Decision]:
         .where(Decision.kind.not_in([DecisionKind.PENDING, DecisionKind.NOTICE]))
         .order_by(Decision.at.desc())
         .limit(limit)
+        .options(load_only(*CONTEXT_COLUMNS))
     )
     return list(db.session.scalars(query))
 

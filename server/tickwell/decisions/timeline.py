@@ -2,6 +2,8 @@
 
 from datetime import datetime
 
+from sqlalchemy.orm import load_only
+
 from tickwell.bots.models import Bot
 from tickwell.database import utc_now
 from tickwell.decisions.failures import Failure
@@ -18,6 +20,13 @@ NOTICE_EVENTS = {
     TimelineEvent.HOST_MOVED,
     TimelineEvent.HOST_OFFLINE,
 }
+HOLD_RUN_COLUMNS = (
+    Decision.user_id,
+    Decision.bot_id,
+    Decision.kind,
+    Decision.hold_count,
+    Decision.holding_since,
+)
 
 
 def record_timeline_event(
@@ -87,6 +96,9 @@ def extend_hold_run(hold: Decision) -> None:
         .where(Decision.at < hold.at)
         .order_by(Decision.at.desc())
         .limit(1)
+        .options(load_only(*HOLD_RUN_COLUMNS))
+        # The hold is then written once, with its count.
+        .execution_options(autoflush=False)
     )
     if previous is not None and previous.kind == DecisionKind.HOLD:
         previous.is_collapsed = True

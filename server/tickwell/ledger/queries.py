@@ -73,6 +73,8 @@ def get_last_close_times(bot_id: str, since: datetime) -> dict[str, datetime]:
 
 def list_decision_orders(decision_ids: list[str]) -> list[Order]:
     """Return, with their fills, the orders that these timeline entries placed or report on."""
+    if not decision_ids:
+        return []
     statement = (
         select(Order)
         .where(or_(Order.decision_id.in_(decision_ids), Order.fill_decision_id.in_(decision_ids)))

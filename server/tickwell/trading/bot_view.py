@@ -66,7 +66,7 @@ def describe_entry(order: Order) -> OrderView:
 
 def describe_recent_decisions(bot: Bot) -> list[DecisionView]:
     decisions = list_recent_decisions(bot.id, RECENT_DECISION_COUNT)
-    orders_by_decision_id = group_orders(decisions)
+    orders_by_decision_id = group_orders([d for d in decisions if d.kind != DecisionKind.HOLD])
     return [
         DecisionView(
             at=decision.at,

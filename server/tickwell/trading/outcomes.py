@@ -4,6 +4,9 @@ import logging
 from collections.abc import Iterator
 from contextlib import contextmanager, suppress
 
+from sqlalchemy import select
+from sqlalchemy.orm import load_only
+
 from tickwell.bots.models import Bot, BotState
 from tickwell.decisions import failures
 from tickwell.decisions.failures import Failure
@@ -90,4 +93,8 @@ def end_decision(decision: Decision, problem: Failure | str | None) -> None:
 
 
 def lock_bot_of(decision: Decision) -> Bot | None:
-    return db.session.get(Bot, decision.bot_id, with_for_update=True, populate_existing=True)
+    """Other columns load on access. Each selected column costs CPU in the pure-Python driver."""
+    columns = load_only(Bot.user_id, Bot.state, Bot.run_id, Bot.consecutive_failure_count)
+    query = select(Bot).filter_by(id=decision.bot_id).options(columns).with_for_update()
+    # Without autoflush, the decision's changes are written once, by the commit.
+    return db.session.scalar(query.execution_options(populate_existing=True, autoflush=False))

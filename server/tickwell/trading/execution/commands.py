@@ -3,9 +3,11 @@
 A request is stored on its trades first. If the exchange fails, reconciliation finishes the work.
 """
 
+from sqlalchemy import select
+
 from tickwell.bots.models import Bot
-from tickwell.ledger.models import CloseCause, Trade
-from tickwell.ledger.queries import get_current_ledger
+from tickwell.extensions import db
+from tickwell.ledger.models import CloseCause, Ledger, Trade
 from tickwell.trading.execution.exits import request_entry_cancel, request_exit
 from tickwell.trading.execution.lock import LockedAccount
 from tickwell.trading.execution.synchronization import try_synchronize_account
@@ -13,8 +15,7 @@ from tickwell.trading.execution.synchronization import try_synchronize_account
 
 def get_bot_address(bot: Bot) -> str | None:
     """Return the address of the bot's positions, or None if it has never been started."""
-    ledger = get_current_ledger(bot.id)
-    return ledger.address if ledger else None
+    return db.session.scalar(select(Ledger.address).filter_by(bot_id=bot.id, closed_at=None))
 
 
 def cancel_resting_entries(account: LockedAccount, bot: Bot) -> None:

@@ -66,10 +66,7 @@ class LockedAccount:
 
     def commit(self) -> None:
         """Renew the lock and commit. If the lock was lost, roll back and raise instead."""
-        if not update_account(self._is_held(), lock_expires_at=utc_now() + LOCK_LIFETIME):
-            db.session.rollback()
-            raise AccountBusyError
-        db.session.commit()
+        self._commit_if_held(lock_expires_at=utc_now() + LOCK_LIFETIME)
 
     def prepare_request(self, *, is_priority: bool | None = None) -> ExchangeClient:
         """Commit, which releases the database connection, and return a client for one request."""
@@ -83,11 +80,15 @@ class LockedAccount:
         return self.row.last_nonce
 
     def release(self) -> None:
-        update_account(self._is_held(), lock_token=None, lock_expires_at=None)
-        db.session.commit()
+        """Free the lock and commit. If the lock was lost, roll back and raise instead."""
+        self._commit_if_held(lock_token=None, lock_expires_at=None)
 
-    def _is_held(self) -> ColumnElement[bool]:
-        return (TradingAccount.id == self._id) & (TradingAccount.lock_token == self._token)
+    def _commit_if_held(self, **lock_values: object) -> None:
+        is_held = (TradingAccount.id == self._id) & (TradingAccount.lock_token == self._token)
+        if not update_account(is_held, **lock_values):
+            db.session.rollback()
+            raise AccountBusyError
+        db.session.commit()
 
 
 @contextmanager
@@ -98,12 +99,12 @@ def lock_account(
     account = acquire_lock(address, wait_seconds)
     try:
         yield account
-        account.commit()
+        account.release()
     except Exception:
         db.session.rollback()
-        account.release()
+        with suppress(AccountBusyError):
+            account.release()
         raise
-    account.release()
 
 
 def is_account_at(address: str) -> ColumnElement[bool]:
@@ -114,30 +115,37 @@ def is_account_at(address: str) -> ColumnElement[bool]:
 def acquire_lock(address: str, wait_seconds: float) -> LockedAccount:
     token = generate_id()
     deadline = time.monotonic() + wait_seconds
-    if db.session.scalar(select(TradingAccount.id).where(is_account_at(address))) is None:
-        with suppress(IntegrityError), db.session.begin_nested():
-            db.session.add(TradingAccount(address=address, network=get_settings().exchange_network))
     db.session.commit()
-    while not try_lock(address, token):
+    while (row := try_lock(address, token)) is None:
+        if create_missing_account(address):
+            continue
         if time.monotonic() >= deadline:
             raise AccountBusyError
         time.sleep(POLL_INTERVAL_SECONDS)
-    row = db.session.scalars(
-        select(TradingAccount)
-        .where(is_account_at(address))
-        .execution_options(populate_existing=True)
-    ).one()
     return LockedAccount(row, token)
 
 
-def try_lock(address: str, token: str) -> bool:
-    now = utc_now()
+def try_lock(address: str, token: str) -> TradingAccount | None:
+    """Return the account's row, or None if it is locked or does not exist."""
+    now, row = utc_now(), None
     is_free = or_(TradingAccount.lock_token.is_(None), TradingAccount.lock_expires_at < now)
-    is_acquired = update_account(
+    if update_account(
         is_account_at(address) & is_free, lock_token=token, lock_expires_at=now + LOCK_LIFETIME
-    )
+    ):
+        query = select(TradingAccount).where(is_account_at(address))
+        row = db.session.scalars(query.execution_options(populate_existing=True)).one()
     db.session.commit()
-    return is_acquired
+    return row
+
+
+def create_missing_account(address: str) -> bool:
+    """Return whether `address` had no row."""
+    is_missing = db.session.scalar(select(TradingAccount.id).where(is_account_at(address))) is None
+    if is_missing:
+        with suppress(IntegrityError), db.session.begin_nested():
+            db.session.add(TradingAccount(address=address, network=get_settings().exchange_network))
+    db.session.commit()
+    return is_missing
 
 
 def update_account(condition: ColumnElement[bool], **values: object) -> bool:

@@ -40,17 +40,15 @@ def read_account_view(
     """Synchronize the account, which can halt `bot`, and return the result. Raises ExchangeError.
 
     `include_open_orders` costs weight 20 and finds the owner's resting entries. Set it before
-    validating an entry.
+    validating an entry. The caller commits before its next outbound call.
     """
     owner_orders = read_open_orders(account) if include_open_orders else []
     account.is_observed = False
     synchronize_account(account)
     owner_symbols = [order.symbol for order in owner_orders if not order.reduce_only]
-    view = build_view(
+    return build_view(
         bot, account.find_ledger(bot.id), account.trades, account.state, owner_symbols
     )
-    account.commit()
-    return view
 
 
 def peek_account_view(user_id: str, bot: Bot | None) -> AccountView:
