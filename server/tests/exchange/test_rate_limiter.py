@@ -105,3 +105,43 @@ def test_ordinary_call_is_not_sent_without_redis(disconnected_limiter):
 
 def test_priority_call_is_sent_without_redis(disconnected_limiter):
     assert try_acquire(disconnected_limiter, 1, is_priority=True)
+
+
+@pytest.fixture
+def sleep_durations(monkeypatch, clock):
+    """Each sleep of the limiter moves the clock instead, and is listed."""
+    durations = []
+
+    def shift_clock(seconds):
+        durations.append(seconds)
+        clock.shift(seconds)
+
+    monkeypatch.setattr("tickwell.exchange.rate_limiter.time.sleep", shift_clock)
+    return durations
+
+
+def test_wait_ends_when_the_weight_fits(rate_limiter, clock, sleep_durations):
+    rate_limiter.acquire_weight(960)
+    clock.shift(41)
+
+    rate_limiter.wait_for_weight(100, timeout_seconds=30)
+
+    assert sleep_durations == [20]
+
+
+def test_wait_that_would_exceed_the_timeout_does_not_start(rate_limiter, sleep_durations):
+    rate_limiter.acquire_weight(960)
+
+    rate_limiter.wait_for_weight(100, timeout_seconds=30)
+
+    assert sleep_durations == []
+
+
+def test_wait_records_no_weight(rate_limiter):
+    rate_limiter.wait_for_weight(100, timeout_seconds=30)
+
+    assert rate_limiter.get_used_weight() == 0
+
+
+def test_wait_without_redis_is_zero(disconnected_limiter):
+    assert disconnected_limiter.get_wait_seconds(100) == 0

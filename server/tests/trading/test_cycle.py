@@ -152,7 +152,10 @@ def test_exchange_outage_is_a_failed_cycle(trader, standins):
     assert trader.run_tick()["failureReason"] == "exchange_unavailable"
 
 
-def test_tick_without_exchange_budget_is_skipped_and_is_not_a_failure(trader, standins):
+def test_tick_without_exchange_budget_is_skipped_and_is_not_a_failure(
+    trader, standins, monkeypatch
+):
+    monkeypatch.setattr("tickwell.trading.cycle.BUDGET_TIMEOUT_SECONDS", 0)
     trader.start()
     standins.exchange.add_fault("rateLimit", request_type="info", count=None)
 

@@ -17,8 +17,9 @@ BACKOFF_SECONDS = 10
 PRIORITY_BACKOFF_SECONDS = 1
 WEIGHTS_KEY_PREFIX = "exchange:weight:"
 
-# KEYS: weight by second, time of the last 429. ARGV: now, weight, limit, bucket count, backoff.
-# Returns the seconds to wait, or 0 after recording the weight.
+# KEYS: weight by second, time of the last 429.
+# ARGV: now, weight, limit, bucket count, backoff, 1 to record the weight if it fits.
+# Returns the seconds until the weight fits.
 _ACQUIRE_SCRIPT = """
 local now, weight, limit = tonumber(ARGV[1]), tonumber(ARGV[2]), tonumber(ARGV[3])
 local bucket_count, second = tonumber(ARGV[4]), math.floor(now)
@@ -36,8 +37,10 @@ for index = 1, #fields, 2 do
   end
 end
 if excess <= 0 then
-  redis.call('HINCRBY', KEYS[1], second, weight)
-  redis.call('EXPIRE', KEYS[1], bucket_count)
+  if ARGV[6] == '1' then
+    redis.call('HINCRBY', KEYS[1], second, weight)
+    redis.call('EXPIRE', KEYS[1], bucket_count)
+  end
   return 0
 end
 for wait = 1, bucket_count do
@@ -64,14 +67,8 @@ class RateLimiter:
 
     def acquire_weight(self, weight: int, *, is_priority: bool = False) -> None:
         """Record weight, or raise RateLimitedError. Only a priority call can use the reserve."""
-        limit_pct = 100 if is_priority else 100 - PRIORITY_RESERVE_PCT
-        limit = self._weight_limit * limit_pct // 100
-        backoff_seconds = PRIORITY_BACKOFF_SECONDS if is_priority else BACKOFF_SECONDS
         try:
-            wait_seconds = self._acquire_script(
-                keys=[self._weights_key, self._throttled_at_key],
-                args=[time.time(), weight, limit, WINDOW_BUCKET_COUNT, backoff_seconds],
-            )
+            wait_seconds = self._run_script(weight, is_priority=is_priority, is_recorded=True)
         except RedisError as error:
             if not is_priority:
                 raise NotSentError("The rate limiter cannot reach Redis") from error
@@ -79,6 +76,20 @@ class RateLimiter:
             return
         if wait_seconds:
             raise RateLimitedError(wait_seconds)
+
+    def get_wait_seconds(self, weight: int) -> int:
+        """Return how long until `weight` fits outside the reserve, without recording it."""
+        try:
+            return self._run_script(weight, is_priority=False, is_recorded=False)
+        except RedisError:
+            # `acquire_weight` decides what a request does without Redis.
+            return 0
+
+    def wait_for_weight(self, weight: int, timeout_seconds: int) -> None:
+        """Sleep until `weight` fits, or until it is certain not to within `timeout_seconds`."""
+        while 0 < (wait_seconds := self.get_wait_seconds(weight)) <= timeout_seconds:
+            time.sleep(wait_seconds)
+            timeout_seconds -= wait_seconds
 
     def add_weight(self, weight: int) -> None:
         """Record weight that is known only from a response, even if it exceeds the limit."""
@@ -98,3 +109,12 @@ class RateLimiter:
         oldest_bucket = int(time.time()) - WINDOW_BUCKET_COUNT + 1
         weights = self._redis.hgetall(self._weights_key)
         return sum(int(weight) for key, weight in weights.items() if int(key) >= oldest_bucket)
+
+    def _run_script(self, weight: int, *, is_priority: bool, is_recorded: bool) -> int:
+        limit_pct = 100 if is_priority else 100 - PRIORITY_RESERVE_PCT
+        limit = self._weight_limit * limit_pct // 100
+        backoff = PRIORITY_BACKOFF_SECONDS if is_priority else BACKOFF_SECONDS
+        return self._acquire_script(
+            keys=[self._weights_key, self._throttled_at_key],
+            args=[time.time(), weight, limit, WINDOW_BUCKET_COUNT, backoff, int(is_recorded)],
+        )

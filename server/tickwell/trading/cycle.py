@@ -10,6 +10,7 @@ from tickwell.database import utc_now
 from tickwell.decisions import failures
 from tickwell.decisions.models import Decision, DecisionStage
 from tickwell.extensions import db
+from tickwell.market.exchange_client import get_exchange_client
 from tickwell.market.prices import get_market_snapshot, get_market_snapshot_since
 from tickwell.observability.cycles import record_cycle_start
 from tickwell.risk.decision_format import ActionType
@@ -28,6 +29,10 @@ from tickwell.trading.steps import ask_model, check_limits, parse_answer
 from tickwell.trading.stopping import finish_stop
 
 ENTRY_ACTIONS = {ActionType.OPEN_LONG, ActionType.OPEN_SHORT}
+# Covers an entry, or new candles of three markets, together with a refresh of the shared prices.
+CYCLE_WEIGHT = 100
+# With the wait for the account lock, this stays below the claim of a stage.
+BUDGET_TIMEOUT_SECONDS = 30
 RUN_ENDED_NOTE = "The bot stopped before this decision was carried out. No order was sent."
 LEASE_LOST_NOTE = "The bot changed host before this decision was carried out. No order was sent."
 
@@ -44,6 +49,7 @@ def run_cycle(decision_id: str) -> None:
         address = execution.get_bot_address(bot)
         if address is None:
             raise LookupError(f"bot_id={bot.id} is running without a ledger")
+        wait_for_budget()
         with execution.lock_account(address) as account:
             view = execution.read_account_view(account, bot)
         require_same_run(bot, decision, {BotState.RUNNING})
@@ -57,6 +63,8 @@ def run_cycle(decision_id: str) -> None:
 
         # The model can take minutes, so everything that the limits depend on is read again.
         has_entry = any(action.action in ENTRY_ACTIONS for action in answer.actions)
+        if all(action.action in ENTRY_ACTIONS for action in answer.actions):
+            wait_for_budget()
         with execution.lock_account(address) as account:
             # A halt blocks only entries: an exit that the model has decided on still goes out.
             require_same_run(bot, decision, {BotState.RUNNING, BotState.HALTED_BY_LIMIT})
@@ -76,6 +84,13 @@ def run_cycle(decision_id: str) -> None:
 
     if bot.state == BotState.ERROR:
         finish_stop(bot)
+
+
+def wait_for_budget() -> None:
+    """Delay the cycle through a peak of exchange requests, which would otherwise skip it."""
+    db.session.commit()
+    rate_limiter = get_exchange_client().transport.rate_limiter
+    rate_limiter.wait_for_weight(CYCLE_WEIGHT, BUDGET_TIMEOUT_SECONDS)
 
 
 def require_same_run(bot: Bot, decision: Decision, allowed_states: set[BotState]) -> None:

@@ -7,6 +7,7 @@ from tickwell.database import utc_now
 from tickwell.exchange.errors import ExchangeError
 from tickwell.ledger.daily_loss import start_day
 from tickwell.ledger.valuation import mark_to_market
+from tickwell.market.exchange_client import get_exchange_client
 from tickwell.market.prices import get_market_snapshot, is_snapshot_stale
 from tickwell.trading.execution import lock_account
 from tickwell.trading.execution.lock import LockedAccount
@@ -18,20 +19,37 @@ logger = logging.getLogger(__name__)
 LOCK_WAIT_SECONDS = 0.5
 # A routine read that has found no request budget for this long takes it from the reserve.
 MAX_STATE_AGE = STATE_READ_INTERVAL + timedelta(seconds=30)
+# A sweep costs up to 84, and must leave enough for the cycles that follow it.
+SWEEP_SPARE_WEIGHT = 220
+SWEEP_POSTPONEMENT = timedelta(minutes=5)
+MAX_SWEEP_AGE = timedelta(hours=2)
 
 
 def check_account(address: str, *, is_urgent: bool = False) -> None:
     """Raises AccountBusyError. After an exchange error, the account is due again shortly."""
     with lock_account(address, LOCK_WAIT_SECONDS) as account:
         account.is_urgent = is_urgent or is_position_at_risk(account)
-        next_sweep_at = account.row.next_sweep_at
+        if is_sweep_due(account) and should_postpone_sweep(account):
+            account.row.next_sweep_at = utc_now() + SWEEP_POSTPONEMENT
         try:
-            if next_sweep_at and next_sweep_at <= utc_now():
+            if is_sweep_due(account):
                 sweep_account(account)
             else:
                 synchronize_account(account)
         except ExchangeError as error:
             logger.warning("Checking account_id=%s failed: %s", account.row.id, error)
+
+
+def is_sweep_due(account: LockedAccount) -> bool:
+    return account.row.next_sweep_at is not None and account.row.next_sweep_at <= utc_now()
+
+
+def should_postpone_sweep(account: LockedAccount) -> bool:
+    """Cycles get a scarce budget first, until the last sweep is MAX_SWEEP_AGE old."""
+    swept_until = account.row.transfers_cursor
+    if swept_until is None or utc_now() - swept_until >= MAX_SWEEP_AGE:
+        return False
+    return get_exchange_client().transport.rate_limiter.get_wait_seconds(SWEEP_SPARE_WEIGHT) > 0
 
 
 def is_position_at_risk(account: LockedAccount) -> bool:
