@@ -59,8 +59,10 @@ module.exports = defineConfig([
     languageOptions: { globals: { ...globals.node, ...globals.jest } }
   },
   {
-    // Playwright fixtures destructure their first parameter and call a function named `use`.
     files: ['e2e/**'],
+    // Functions passed to `evaluate` and `addInitScript` run in the page.
+    languageOptions: { globals: globals.browser },
+    // Playwright fixtures destructure their first parameter and call a function named `use`.
     rules: { 'no-empty-pattern': 'off', 'react-hooks/rules-of-hooks': 'off' }
   }
 ]);
