@@ -20,6 +20,10 @@ class RateLimitedError(NotSentError):
         return f"Exchange rate limit reached; retry after {self.retry_after_seconds:.1f} s"
 
 
+class LimiterUnavailableError(NotSentError):
+    """The rate limiter cannot reach Redis. The failure is the server's, not the exchange's."""
+
+
 class RejectedError(ExchangeError):
     """The exchange refused the whole request. The message is the exchange's own text."""
 

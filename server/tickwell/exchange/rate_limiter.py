@@ -6,7 +6,7 @@ from contextlib import suppress
 
 from redis import Redis, RedisError
 
-from tickwell.exchange.errors import NotSentError, RateLimitedError
+from tickwell.exchange.errors import LimiterUnavailableError, RateLimitedError
 
 logger = logging.getLogger(__name__)
 
@@ -71,7 +71,7 @@ class RateLimiter:
             wait_seconds = self._run_script(weight, is_priority=is_priority, is_recorded=True)
         except RedisError as error:
             if not is_priority:
-                raise NotSentError("The rate limiter cannot reach Redis") from error
+                raise LimiterUnavailableError("The rate limiter cannot reach Redis") from error
             logger.warning("Sending a priority request unmetered: Redis is unreachable")
             return
         if wait_seconds:

@@ -13,7 +13,7 @@ from tickwell.decisions.failures import Failure
 from tickwell.decisions.models import Decision, DecisionStage, DecisionStatus
 from tickwell.decisions.timeline import complete_decision, fail_decision, skip_decision
 from tickwell.decisions.usage import record_model_usage
-from tickwell.exchange.errors import ExchangeError, RateLimitedError
+from tickwell.exchange.errors import ExchangeError, LimiterUnavailableError, RateLimitedError
 from tickwell.extensions import db
 from tickwell.observability.cycles import record_cycle_end
 from tickwell.trading import execution
@@ -48,7 +48,7 @@ def classify_error(error: Exception, decision: Decision) -> Failure | str:
             return failures.INTERRUPTED
         case RateLimitedError() | execution.AccountBusyError():
             return failures.EXCHANGE_BUSY if decision.dry_run else EXCHANGE_BUSY_NOTE
-        case ExchangeError():
+        case ExchangeError() if not isinstance(error, LimiterUnavailableError):
             logger.warning("decision_id=%s failed with %r", decision.id, error)
             return failures.EXCHANGE_UNAVAILABLE
         case ClaimLostError():

@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from enum import StrEnum
 
-from tickwell.exchange.errors import ExchangeError, RateLimitedError
+from tickwell.exchange.errors import ExchangeError, LimiterUnavailableError, RateLimitedError
 from tickwell.risk.plans import Plan
 from tickwell.trading.execution.sending import SignerUnavailableError
 
@@ -38,6 +38,8 @@ def build_result(plan: Plan, outcome: Outcome, note: str) -> PlanResult:
 def build_error_result(plan: Plan, error: ExchangeError) -> PlanResult:
     if isinstance(error, RateLimitedError):
         return build_result(plan, Outcome.SKIPPED, "The exchange's request limit was reached.")
+    if isinstance(error, LimiterUnavailableError):
+        return build_result(plan, Outcome.SKIPPED, "Something went wrong on our side.")
     if isinstance(error, SignerUnavailableError):
         return build_result(plan, Outcome.FAILED, "The exchange does not accept the API wallet.")
     return build_result(plan, Outcome.FAILED, "The exchange refused the request or did not answer.")
