@@ -36,6 +36,8 @@ start_mysql() {
   wait_for_service mysql "$MYSQL_DIRECTORY/bin/mysqladmin" --no-defaults --host=127.0.0.1 \
     --port="$port" --user=root ping
   export DATABASE_URL="mysql+pymysql://root@127.0.0.1:$port/tickwell"
+  # The fault run starts and kills a server of its own.
+  export MYSQLD_PATH=$MYSQL_DIRECTORY/bin/mysqld
 }
 
 start_redis() {
