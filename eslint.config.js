@@ -2,6 +2,39 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const universeNative = require('eslint-config-universe/flat/native');
 const globals = require('globals');
 
+const getSourcePaths = names => names.map(name => `packages/app/src/${name}`);
+
+// A file in `target` may not import one in `from`.
+const IMPORT_ZONES = [
+  {
+    target: ['packages', 'scripts'],
+    from: ['packages/app/dev', 'packages/app/stories', 'packages/app/testing'],
+    message: 'Production code imports no development code.'
+  },
+  {
+    target: getSourcePaths(['components']),
+    from: getSourcePaths(['api', 'navigation', 'screens']),
+    message: 'Components get their data and actions through props.'
+  },
+  {
+    target: getSourcePaths([
+      'api',
+      'format',
+      'i18n',
+      'platform',
+      'store',
+      'theme'
+    ]),
+    from: getSourcePaths(['components', 'navigation', 'screens']),
+    message: 'Only components, screens and navigation import the UI.'
+  },
+  {
+    target: 'packages/runner',
+    from: ['packages/app', 'packages/desktop'],
+    message: 'The runner gets its platform through its constructor.'
+  }
+];
+
 module.exports = defineConfig([
   globalIgnores([
     '**/.expo/',
@@ -28,14 +61,31 @@ module.exports = defineConfig([
     }
   },
   {
-    files: ['packages/app/{App.jsx,index.js}', 'packages/*/src/**'],
-    ignores: ['**/*.test.{js,jsx}', '**/__tests__/**'],
+    files: ['packages/**', 'scripts/**'],
+    ignores: [
+      '**/*.test.{js,jsx}',
+      'packages/app/{.storybook,dev,stories,testing}/**'
+    ],
     rules: {
       'import/no-restricted-paths': [
         'error',
+        { basePath: __dirname, zones: IMPORT_ZONES }
+      ]
+    }
+  },
+  {
+    files: ['packages/app/src/components/**'],
+    ignores: ['**/*.test.{js,jsx}'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
         {
-          basePath: __dirname,
-          zones: [{ target: 'packages', from: 'packages/app/dev' }]
+          patterns: [
+            {
+              group: ['@tanstack/*', 'axios', 'socket.io-client'],
+              message: 'Components get their data through props.'
+            }
+          ]
         }
       ]
     }
