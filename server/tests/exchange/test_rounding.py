@@ -4,6 +4,7 @@ import pytest
 from hypothesis import given
 from hypothesis import strategies as st
 
+from tests.support.rounding import is_valid_price, is_valid_size
 from tickwell.exchange import rounding
 from tickwell.exchange.liquidation import compute_liquidation_price
 from tickwell.exchange.types import Asset, MarginTier
@@ -32,8 +33,8 @@ def test_rounded_prices_are_valid_and_enclose_the_price(price, size_decimals):
     upper = rounding.round_price_up(price, size_decimals)
 
     assert lower <= price <= upper
-    assert lower == 0 or rounding.is_valid_price(lower, size_decimals)
-    assert rounding.is_valid_price(upper, size_decimals)
+    assert lower == 0 or is_valid_price(lower, size_decimals)
+    assert is_valid_price(upper, size_decimals)
 
 
 def test_size_never_rounds_up():
@@ -80,7 +81,7 @@ def test_margin_tier_lowers_the_leverage_limit():
 def test_recorded_price_cases(load_recording):
     for case in load_recording("rounding_cases.json")["prices"]:
         arguments = Decimal(case["price"]), case["sz_decimals"]
-        assert rounding.is_valid_price(*arguments) == case["expected_valid"], case
+        assert is_valid_price(*arguments) == case["expected_valid"], case
         assert rounding.round_price_down(*arguments) == Decimal(case["expected_round_down"] or 0)
         assert rounding.round_price_up(*arguments) == Decimal(case["expected_round_up"]), case
 
@@ -88,7 +89,7 @@ def test_recorded_price_cases(load_recording):
 def test_recorded_size_cases(load_recording):
     for case in load_recording("rounding_cases.json")["sizes"]:
         arguments = Decimal(case["size"]), case["sz_decimals"]
-        assert rounding.is_valid_size(*arguments) == case["expected_valid"], case
+        assert is_valid_size(*arguments) == case["expected_valid"], case
         assert rounding.round_size_down(*arguments) == Decimal(case["expected_round_down"] or 0)
 
 

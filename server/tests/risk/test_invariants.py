@@ -6,7 +6,7 @@ from hypothesis import given, settings
 from hypothesis import strategies as st
 
 from tests.risk.builders import MARKET, MARKETS
-from tickwell.exchange.rounding import is_valid_price, is_valid_size
+from tests.support.rounding import is_valid_price, is_valid_size
 from tickwell.risk.decision_format import Action, ActionType
 from tickwell.risk.plans import CancelEntryPlan, ClosePlan, EntryPlan
 from tickwell.risk.state import AccountState, OpenPosition, RestingEntry, RiskLimits

@@ -46,11 +46,6 @@ def build_order_action(orders: Sequence[OrderRequest], grouping: Grouping = "na"
     return {"type": "order", "orders": [_encode_order(o) for o in orders], "grouping": grouping}
 
 
-def build_cancel_action(orders: Sequence[tuple[int, int]]) -> Action:
-    """orders holds (asset index, exchange order id) pairs."""
-    return {"type": "cancel", "cancels": [{"a": index, "o": oid} for index, oid in orders]}
-
-
 def build_cancel_by_client_id_action(orders: Sequence[tuple[int, str]]) -> Action:
     """orders holds (asset index, client order id) pairs."""
     cancels = [{"asset": index, "cloid": cloid} for index, cloid in orders]

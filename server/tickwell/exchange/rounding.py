@@ -27,14 +27,6 @@ def round_size_down(size: Decimal, size_decimals: int) -> Decimal:
     return size.quantize(Decimal(1).scaleb(-size_decimals), ROUND_DOWN)
 
 
-def is_valid_price(price: Decimal, size_decimals: int) -> bool:
-    return price > 0 and round_price_down(price, size_decimals) == price
-
-
-def is_valid_size(size: Decimal, size_decimals: int) -> bool:
-    return size > 0 and round_size_down(size, size_decimals) == size
-
-
 def format_wire_decimal(value: Decimal) -> str:
     """Return the canonical text of value. Any other spelling recovers a wrong signer."""
     if not value.is_finite() or value < 0 or round(value, MAX_WIRE_DECIMALS) != value:

@@ -88,7 +88,9 @@ def read_fields(document: Any, fields: tuple[FieldSpec, ...]) -> dict[str, Any]:
         raise UnreadableReplyError("An action in the answer is not an object.")
     unknown_names = sorted(document.keys() - {field.name for field in fields})
     if unknown_names:
-        raise UnreadableReplyError(f"The answer has an unknown field, {quote(unknown_names[0])}.")
+        raise UnreadableReplyError(
+            f"The answer has an unknown field, {quote_value(unknown_names[0])}."
+        )
     return {field.name: read_value(document.get(field.name), field) for field in fields}
 
 
@@ -146,9 +148,9 @@ def normalize_symbol(text: str, known_symbols: Collection[str]) -> str:
 
 
 def build_value_error(value: Any, field: FieldSpec, expected: str) -> UnreadableReplyError:
-    given = quote(value) if isinstance(value, str | Decimal) else "something else"
+    given = quote_value(value) if isinstance(value, str | Decimal) else "something else"
     return UnreadableReplyError(f'"{field.name}" must be {expected}; the answer gives {given}.')
 
 
-def quote(value: str | Decimal) -> str:
+def quote_value(value: str | Decimal) -> str:
     return '"' + CONTROL_OR_SURROGATE.sub("", str(value))[:MAX_QUOTED_LENGTH] + '"'
