@@ -10,7 +10,7 @@ install_system_packages() {
   local packages=(chromium fonts-dejavu-core python3-venv redis-server)
   # The desktop app's libraries, then the X session that its test runs in.
   packages+=(libwebkit2gtk-4.1-0 libayatana-appindicator3-1 libxdo3)
-  packages+=(xvfb dbus openbox wmctrl xdotool xclip)
+  packages+=(xvfb dbus dunst openbox wmctrl xdotool xclip)
   local installed_count
   installed_count=$(dpkg-query --show --showformat '${db:Status-Status}\n' "${packages[@]}" \
     2>/dev/null | grep --count '^installed$' || true)

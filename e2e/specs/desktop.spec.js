@@ -29,9 +29,19 @@ test.describe.serial('the desktop app', { tag: '@wide' }, () => {
   const expectTrayLabel = label =>
     expect.poll(() => desktop.readTrayMenu()).toContain(`"${label}"`);
 
+  const stopByRiskEdit = async settings => {
+    const { version } = await owner.api.post(`/bots/${bot.id}/start`);
+    await owner.api.patch(`/bots/${bot.id}`, { version, ...settings });
+  };
+
   test.beforeAll(async () => {
     owner = await connectOwner(await createOwner());
     bot = await createBot(owner, { name: 'Trend Rider' });
+    // The stand-in model can trade, and a fill would add a notification.
+    await owner.api.patch('/notification-preferences', {
+      event: 'orderFilled',
+      push: false
+    });
     await desktop.start();
     desktop.launchApp(
       `tickwell://sign-in?token=${await requestSignInToken(owner.email)}`
@@ -74,7 +84,18 @@ test.describe.serial('the desktop app', { tag: '@wide' }, () => {
     await owner.api.post(`/bots/${bot.id}/stop`);
   });
 
+  test('notifies while its window is closed, and a click opens the bot', async () => {
+    await stopByRiskEdit({ maxLeverage: 3 });
+
+    await expect.poll(() => desktop.countNotifications()).toBe(1);
+    await desktop.clickNotification();
+    await expectWindowTitles(['Trend Rider · Tickwell']);
+  });
+
   test('a second start exits and brings back the one window', async () => {
+    await desktop.closeWindow();
+    await expectWindowTitles([]);
+
     const [exitCode] = await once(desktop.launchApp(), 'exit');
 
     expect(exitCode).toBe(0);
@@ -86,5 +107,14 @@ test.describe.serial('the desktop app', { tag: '@wide' }, () => {
 
     await expectWindowTitles(['Settings · Tickwell']);
     await expectPageText(owner.email);
+  });
+
+  test('signing out removes its notifications from the screen', async () => {
+    await stopByRiskEdit({ maxLeverage: 4 });
+    await expect.poll(() => desktop.countNotifications()).toBeGreaterThan(0);
+
+    await owner.api.delete('/auth/sessions');
+
+    await expect.poll(() => desktop.countNotifications()).toBe(0);
   });
 });

@@ -2,7 +2,7 @@
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
@@ -68,6 +68,15 @@ export class Desktop {
       '--syslog-only'
     );
     await this.#startServer('openbox', '--startup', 'echo ready');
+    const dunstConfigPath = path.join(this.#directory, 'dunstrc');
+    await writeFile(dunstConfigPath, '[urgency_normal]\ntimeout = 0\n');
+    this.#spawnProcess(
+      'dunst',
+      '-config',
+      dunstConfigPath,
+      '-verbosity',
+      'crit'
+    );
   }
 
   async stop() {
@@ -125,6 +134,15 @@ export class Desktop {
       'int32:-1',
       'array:string:label'
     );
+  }
+
+  /** Returns the number of notifications on the screen. */
+  async countNotifications() {
+    return Number(await this.#runCommand('dunstctl', 'count', 'displayed'));
+  }
+
+  clickNotification() {
+    return this.#runCommand('dunstctl', 'action');
   }
 
   async #findAppBusName() {

@@ -78,6 +78,10 @@ export const SelectorOnAndroid = createBotStory(
   {},
   { play: openSelector }
 );
+export const TradeOnComputer = createTradeStory(
+  { devices: [buildComputer(), buildPhone()] },
+  { hostStatus: { ...ON_ANDROID, kind: 'computer', deviceId: 'computer' } }
+);
 export const SelectorOnIphone = createBotStory(
   PHONE_HOST,
   {

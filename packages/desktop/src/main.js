@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import { Account } from './account.js';
 import { ComputerHost } from './computerHost.js';
-import { showNotification } from './notifications.js';
+import { closeNotifications, showNotification } from './notifications.js';
 import { DATA_DIRECTORY } from './paths.js';
 import { claimSingleInstance } from './singleInstance.js';
 import { createTray } from './tray.js';
@@ -29,6 +29,7 @@ const appWindow = createWindow(application, {
   link,
   messageHandlers: {
     session: ({ session }) => {
+      if (session?.token !== account.session?.token) closeNotifications();
       account.setSession(session);
       host.setSession(session);
     },

@@ -27,3 +27,6 @@ export const showNotification = ({ title, body = '', onClick }) => {
     .on('error', ({ error }) => console.error(error));
   openNotifications.add(notification);
 };
+
+export const closeNotifications = () =>
+  openNotifications.forEach(notification => notification.close());

@@ -1,5 +1,4 @@
 import { readFileSync } from 'node:fs';
-import { hostname } from 'node:os';
 import path from 'node:path';
 import openInSystem from 'open';
 
@@ -56,7 +55,7 @@ export const createWindow = (application, { link, messageHandlers }) => {
     webContext: application.createWebContext({
       dataDirectory: path.join(DATA_DIRECTORY, 'webview')
     }),
-    preload: `window.tickwellDesktop = ${JSON.stringify({ computerName: hostname() })};`,
+    preload: 'window.tickwellDesktop = true;',
     clipboard: true,
     enableDevtools: false,
     navigationHandler: isAppUrl,

@@ -2,13 +2,18 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ComputerStatus } from './ComputerStatus';
 import { Icon, Logo, Text, Touchable } from '../components';
+import { useHostStatus } from '../platform/host/hostStore';
 import { mergeClasses } from '../theme/classes';
 
 /** Takes the place of the tab bar in the wide layout. */
 export const Sidebar = ({ tabs, activeName, onSelect }) => {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
+  const isComputerHost = useHostStatus(
+    ({ kind, deviceId }) => kind === 'computer' && deviceId !== null
+  );
 
   return (
     <View
@@ -43,6 +48,7 @@ export const Sidebar = ({ tabs, activeName, onSelect }) => {
           );
         })}
       </View>
+      {isComputerHost && <ComputerStatus onPress={() => onSelect('Devices')} />}
     </View>
   );
 };

@@ -4,7 +4,7 @@ import { useSession } from '../store/session';
 
 const SHELL_EVENT = 'tickwellDesktopMessage';
 
-/** @type {{computerName: string} | undefined} */
+/** True inside the desktop shell, which sets it before the page loads. */
 export const desktopShell = globalThis.tickwellDesktop;
 
 export const sendToShell = message => {

@@ -22,6 +22,7 @@ export const common = {
     offlineTitle: 'No connection',
     offlineMessage: 'This loads by itself once Tickwell is back in reach.'
   },
+  computer: { online: '{{name}} · online', offline: '{{name}} · offline' },
   errors: {
     loadTitle: 'This did not load',
     notFoundTitle: 'Nothing here',
