@@ -13,12 +13,12 @@ depends_on = None
 def upgrade() -> None:
     op.create_table(
         "rankings",
-        sa.Column("bot_id", sa.String(length=32), nullable=False),
         sa.Column(
             "period",
             sa.Enum("24h", "7d", "30d", "all", name="period", native_enum=False, length=32),
             nullable=False,
         ),
+        sa.Column("bot_id", sa.String(length=32), nullable=False),
         sa.Column("model", sa.String(length=200), nullable=True),
         sa.Column("search_text", sa.Text(), nullable=False),
         sa.Column("started_at", mysql.DATETIME(fsp=6), nullable=False),
@@ -35,7 +35,7 @@ def upgrade() -> None:
         sa.Column("ledger_id", sa.String(length=32), nullable=False),
         sa.Column("ledger_point_at", mysql.DATETIME(fsp=6), nullable=True),
         sa.Column("ledger_pnl_usd", sa.Numeric(precision=30, scale=12), nullable=False),
-        sa.PrimaryKeyConstraint("bot_id", "period", name=op.f("pk_rankings")),
+        sa.PrimaryKeyConstraint("period", "bot_id", name=op.f("pk_rankings")),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_bin",
     )
