@@ -25,9 +25,9 @@ class Ranking(Model):
         TABLE_OPTIONS,
     )
 
+    period: Mapped[Period] = mapped_column(primary_key=True)
     # Not a foreign key: its check would share-lock a batch of bots, and so delay their trading.
     bot_id: Mapped[Identifier] = mapped_column(primary_key=True)
-    period: Mapped[Period] = mapped_column(primary_key=True)
 
     model: Mapped[str | None] = mapped_column(String(MAX_MODEL_LENGTH))
     search_text: Mapped[str] = mapped_column(Text)

@@ -8,6 +8,7 @@ from tickwell.decisions.models import Decision
 from tickwell.decisions.views import describe_decision_detail
 from tickwell.errors import ApiError
 from tickwell.extensions import db
+from tickwell.hosts.leases import is_paused
 from tickwell.ledger.queries import get_current_ledger
 from tickwell.results.positions import get_exposure
 from tickwell.results.stats import get_stats
@@ -20,6 +21,7 @@ def describe_profile(bot: Bot) -> dict[str, Any]:
         "id": bot.id,
         "version": bot.version,
         "state": bot.state,
+        "is_paused": is_paused(bot),
         "is_testnet": ledger is not None and ledger.network != "mainnet",
         "share_url": f"{get_settings().web_app_url.rstrip('/')}/arena/{bot.id}",
         "stats": get_stats(bot, ledger),

@@ -95,6 +95,7 @@ class PublicProfileSchema(RedactedSchema, BotSettingsSchema):
     model_name = ModelName()
     version = fields.Integer(required=True)
     state = fields.Enum(BotState, by_value=True, required=True)
+    is_paused = fields.Boolean(required=True, metadata={"description": "Its host is silent."})
     is_testnet = fields.Boolean(required=True)
     share_url = fields.String(required=True)
     stats = fields.Nested(PublicStatsSchema, required=True)
@@ -102,7 +103,7 @@ class PublicProfileSchema(RedactedSchema, BotSettingsSchema):
 
     class Meta:
         fields = SETTING_FIELDS + split_names(
-            "id model_name version state is_testnet share_url stats positions"
+            "id model_name version state is_paused is_testnet share_url stats positions"
         )
 
 

@@ -1,11 +1,13 @@
 """Reads of the leaderboard. Each sort has an index that gives its order."""
 
+import statistics
 import unicodedata
+from dataclasses import dataclass
 from decimal import Decimal
 from enum import StrEnum
 from typing import Any
 
-from sqlalchemy import and_, case, func, or_, select
+from sqlalchemy import JSON, and_, case, func, or_, select
 
 from tickwell.bots.models import Bot
 from tickwell.database import utc_now
@@ -35,6 +37,24 @@ SORT_COLUMNS = {
 }
 
 
+@dataclass(frozen=True)
+class ModelRanking:
+    model: str
+    roi_pcts: list[float]
+
+    @property
+    def median_roi_pct(self) -> float | None:
+        return statistics.median(self.roi_pcts) if self.roi_pcts else None
+
+    @property
+    def bot_count(self) -> int:
+        return len(self.roi_pcts)
+
+    @property
+    def profitable_bot_count(self) -> int:
+        return sum(roi_pct > 0 for roi_pct in self.roi_pcts)
+
+
 def normalize_search_text(text: str) -> str:
     """Fold case and remove accents."""
     decomposed = unicodedata.normalize("NFKD", text.casefold())
@@ -46,6 +66,8 @@ def list_rankings(
 ) -> Page:
     """The cursor holds the last row's sort value and id, so ties and new bots shift no page."""
     column = SORT_COLUMNS[sort]
+    # A rare search term is found sooner by one scan of the period than by following the order.
+    index_name = "PRIMARY" if search else f"ix_rankings_period_{column.key}_bot_id"
     query = (
         select(Ranking, Bot.name)
         .join(Bot, and_(Bot.id == Ranking.bot_id, IS_PUBLIC_BOT))
@@ -54,7 +76,7 @@ def list_rankings(
         .limit(limit + 1)
         # Without these hints, the optimizer can start from the bots and sort all of them.
         .prefix_with("STRAIGHT_JOIN")
-        .with_hint(Ranking, f"FORCE INDEX (ix_rankings_period_{column.key}_bot_id)", "mysql")
+        .with_hint(Ranking, f"FORCE INDEX ({index_name})", "mysql")
     )
     for word in normalize_search_text(search).split():
         query = query.where(Ranking.search_text.contains(word, autoescape=True))
@@ -78,35 +100,20 @@ def describe_ranking(ranking: Ranking, bot_name: str) -> dict[str, Any]:
     return {**vars(ranking), "bot_name": bot_name, "age_days": age_days}
 
 
-def list_model_rankings(period: Period) -> list[dict[str, Any]]:
+def list_model_rankings(period: Period) -> list[ModelRanking]:
     """Rank models by median ROI. A bot without an ROI or with large deposits is in no median."""
     is_counted = and_(Ranking.roi_pct.is_not(None), ~Ranking.has_large_deposits)
-    roi_pct = case((is_counted, Ranking.roi_pct))
-    bots = (
-        select(
-            Ranking.model,
-            roi_pct.label("roi_pct"),
-            # A descending order puts nulls last.
-            func.row_number()
-            .over(partition_by=Ranking.model, order_by=roi_pct.desc())
-            .label("number"),
-            func.count(roi_pct).over(partition_by=Ranking.model).label("total"),
-        )
+    # One row per model, read in index order. Window functions take several times as long.
+    rows = db.session.execute(
+        select(Ranking.model, func.json_arrayagg(case((is_counted, Ranking.roi_pct)), type_=JSON))
         .join(Bot, and_(Bot.id == Ranking.bot_id, IS_PUBLIC_BOT))
         .where(Ranking.period == period, Ranking.model.is_not(None))
-        .subquery()
+        .group_by(Ranking.model)
+        .prefix_with("STRAIGHT_JOIN")
     )
-    is_middle = (2 * bots.c.number - bots.c.total).between(0, 2)
-    median = func.avg(case((is_middle, bots.c.roi_pct))).label("median_roi_pct")
-    rows = db.session.execute(
-        select(
-            bots.c.model,
-            median,
-            func.count(bots.c.roi_pct).label("bot_count"),
-            func.count(case((bots.c.roi_pct > 0, 1))).label("profitable_bot_count"),
-        )
-        .group_by(bots.c.model)
-        .order_by(median.desc(), bots.c.model)
-        .limit(MAX_MODEL_COUNT)
-    )
-    return [dict(row) for row in rows.mappings()]
+    models = [
+        ModelRanking(model, [roi_pct for roi_pct in values if roi_pct is not None])
+        for model, values in rows
+    ]
+    models.sort(key=lambda row: (not row.roi_pcts, -(row.median_roi_pct or 0), row.model))
+    return models[:MAX_MODEL_COUNT]

@@ -69,7 +69,9 @@ def delete_ineligible_rankings() -> None:
         select(Ranking.bot_id).where(Ranking.period == Period.ALL, ~is_eligible)
     ).all()
     if bot_ids:
-        db.session.execute(delete(Ranking).where(Ranking.bot_id.in_(bot_ids)))
+        db.session.execute(
+            delete(Ranking).where(Ranking.period.in_(RANKED_PERIODS), Ranking.bot_id.in_(bot_ids))
+        )
     db.session.commit()
 
 

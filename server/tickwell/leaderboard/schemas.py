@@ -1,6 +1,6 @@
 from typing import Any
 
-from marshmallow import fields, validate
+from marshmallow import fields, pre_load, validate
 from webargs.fields import DelimitedList
 
 from tickwell.api import Number, Schema, Token
@@ -33,6 +33,11 @@ class PeriodQuerySchema(Schema):
 
 class RankedPeriodQuerySchema(Schema):
     period = create_choice(RANKED_PERIODS, Period.MONTH)
+
+    @pre_load
+    def discard_empty_values(self, data: Any, **kwargs: Any) -> dict[str, Any]:
+        """`?sort=&period=` means the defaults."""
+        return {key: value for key, value in data.items() if value != ""}
 
 
 class LeaderboardQuerySchema(PageQuerySchema, RankedPeriodQuerySchema):
