@@ -10,9 +10,9 @@ from tickwell.bots.models import Bot
 from tickwell.bots.service import create_bot
 from tickwell.bots.settings import BotSettings
 from tickwell.credentials import provider_keys
-from tickwell.credentials.exchange_connections import save_connection
 from tickwell.credentials.models import ProviderKey
 from tickwell.providers import Provider
+from tickwell.trading.credential_changes import replace_connection
 from tickwell.trading.starting import start_bot
 
 from .sample_bots import MOMENTUM_BOT, RANGE_BOT, SWING_BOT
@@ -42,7 +42,7 @@ def seed_database(standins_url: str) -> None:
 def _connect_exchange(user: User, standins_url: str) -> None:
     body = {"equityUsd": EQUITY_USD}
     account = requests.post(f"{standins_url}/control/accounts", json=body, timeout=10).json()
-    save_connection(user.id, account["accountAddress"], account["apiWalletPrivateKey"])
+    replace_connection(user.id, account["accountAddress"], account["apiWalletPrivateKey"])
 
 
 def _add_provider_key(user: User) -> ProviderKey:

@@ -107,13 +107,14 @@ def list_model_rankings(period: Period) -> list[ModelRanking]:
     rows = db.session.execute(
         select(Ranking.model, func.json_arrayagg(case((is_counted, Ranking.roi_pct)), type_=JSON))
         .join(Bot, and_(Bot.id == Ranking.bot_id, IS_PUBLIC_BOT))
-        .where(Ranking.period == period, Ranking.model.is_not(None))
+        .where(Ranking.period == period)
         .group_by(Ranking.model)
         .prefix_with("STRAIGHT_JOIN")
     )
     models = [
         ModelRanking(model, [roi_pct for roi_pct in values if roi_pct is not None])
         for model, values in rows
+        if model
     ]
     models.sort(key=lambda row: (not row.roi_pcts, -(row.median_roi_pct or 0), row.model))
     return models[:MAX_MODEL_COUNT]

@@ -19,13 +19,13 @@ import {
 
 // Below this width, in points at the default text size, the name needs the sparkline's room.
 const SPARKLINE_MIN_WIDTH = 350;
-const LAST_PODIUM_RANK = 3;
+const LAST_HIGHLIGHTED_RANK = 3;
 
 export const Rank = ({ rank }) => (
   <Text
     variant="small"
     weight="semibold"
-    tone={rank <= LAST_PODIUM_RANK ? 'foreground' : 'secondary'}
+    tone={rank <= LAST_HIGHLIGHTED_RANK ? 'foreground' : 'secondary'}
     className="min-w-[18px]"
   >
     {rank}

@@ -1,7 +1,4 @@
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-
-import { Banner, Spinner } from '../../components';
+import { NextPageStatus as PagedListStatus } from '../../components';
 
 /** For the `onEndReached` of an infinite query's list. After a failure, only Retry loads more. */
 export const loadNextPage = query => {
@@ -9,21 +6,13 @@ export const loadNextPage = query => {
     query.fetchNextPage({ cancelRefetch: !query.isFetchingNextPage });
 };
 
-export const NextPageStatus = ({ query }) => {
-  const { t } = useTranslation();
-  if (!query.hasNextPage) return null;
-  return (
-    <View className="py-3">
-      {query.isFetchNextPageError && !query.isFetching ? (
-        <Banner
-          tone="warning"
-          message={query.error.reason}
-          actionLabel={t('common.retry')}
-          onAction={() => query.fetchNextPage()}
-        />
-      ) : (
-        <Spinner />
-      )}
-    </View>
-  );
-};
+export const NextPageStatus = ({ query }) => (
+  <PagedListStatus
+    pagedList={{
+      hasMore: query.hasNextPage,
+      loadMoreError:
+        query.isFetchNextPageError && !query.isFetching && query.error,
+      loadMore: () => query.fetchNextPage()
+    }}
+  />
+);

@@ -6,12 +6,12 @@ const SEARCH_DELAY_MS = 250;
 /** Returns `{text, setText, search}`. `search` follows `text` once typing pauses. */
 export const useSearchText = () => {
   const [text, setText] = useState('');
-  const [settledText, setSettledText] = useState('');
+  const [debouncedText, setDebouncedText] = useState('');
 
   useEffect(() => {
-    const timer = setTimeout(() => setSettledText(text), SEARCH_DELAY_MS);
+    const timer = setTimeout(() => setDebouncedText(text), SEARCH_DELAY_MS);
     return () => clearTimeout(timer);
   }, [text]);
 
-  return { text, setText, search: (text && settledText.trim()) || undefined };
+  return { text, setText, search: (text && debouncedText.trim()) || undefined };
 };
