@@ -10,6 +10,7 @@ import { dryRunSchema } from '../editor/form/botSchema';
 import { findChangedFields, pickValues } from '../editor/form/formValues';
 import { isSameChoice } from '../editor/model/ModelPicker';
 import { selectModel } from '../editor/model/selectModel';
+import { useDoubleTapGuard } from '../useDoubleTapGuard';
 
 const FIELDS_WITHOUT_EFFECT = ['name', 'isPublic'];
 
@@ -71,8 +72,6 @@ export const useDryRun = ({
   const [testedValues, setTestedValues] = useState(null);
   const [invalidField, setInvalidField] = useState(null);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  // State updates too late to stop a double tap.
-  const isStartingRef = useRef(false);
 
   const isRunning =
     start.isPending ||
@@ -93,6 +92,13 @@ export const useDryRun = ({
   });
   const snapshotDecision = findSnapshotDecision(cards);
 
+  const startRun = useDoubleTapGuard(
+    (body, onSuccess) =>
+      new Promise(resolve =>
+        start.mutate(body, { onSuccess, onSettled: resolve })
+      )
+  );
+
   const sendRun = (body, onStarted) => {
     const formValues = { ...form.getValues() };
     const { data: settings, error } = dryRunSchema.safeParse(formValues);
@@ -100,21 +106,12 @@ export const useDryRun = ({
     setInvalidField(
       issue ? { name: issue.path[0], message: issue.message } : null
     );
-    if (issue || !hasModel(formValues) || isStartingRef.current) return;
+    if (issue || !hasModel(formValues)) return;
 
-    isStartingRef.current = true;
-    start.mutate(
-      { settings, ...body },
-      {
-        onSuccess: result => {
-          setTestedValues(formValues);
-          onStarted(result.decisionIds);
-        },
-        onSettled: () => {
-          isStartingRef.current = false;
-        }
-      }
-    );
+    startRun({ settings, ...body }, result => {
+      setTestedValues(formValues);
+      onStarted(result.decisionIds);
+    });
   };
 
   const runModels = models => {

@@ -10,6 +10,7 @@ import { useCreateBot, useUpdateBot } from '../../api/bots';
 import { applyServerErrors } from '../../api/formErrors';
 import { useConfirm } from '../../components';
 import { showErrorToast, showToast } from '../../store/toast';
+import { useDoubleTapGuard } from '../useDoubleTapGuard';
 
 export const stopsRunningBot = state =>
   state.remote.bot?.state === 'running' &&
@@ -39,8 +40,6 @@ export const useSaveBot = ({
   const createBot = useCreateBot();
   const updateBot = useUpdateBot();
   const [isSaving, setIsSaving] = useState(false);
-  // State updates too late to stop a double tap.
-  const isSavingRef = useRef(false);
   const lastCreation = useRef(null);
 
   const getIdempotencyKey = settings => {
@@ -101,9 +100,7 @@ export const useSaveBot = ({
     reportErrors(error.fields);
   };
 
-  const saveBot = async () => {
-    if (isSavingRef.current) return;
-    isSavingRef.current = true;
+  const saveBot = useDoubleTapGuard(async () => {
     setIsSaving(true);
     try {
       await form.handleSubmit(async () => {
@@ -115,9 +112,8 @@ export const useSaveBot = ({
     } catch (error) {
       await handleFailure(error);
     }
-    isSavingRef.current = false;
     setIsSaving(false);
-  };
+  });
 
   return { saveBot, isSaving };
 };
