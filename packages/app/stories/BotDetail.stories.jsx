@@ -132,3 +132,26 @@ export const NotFound = createBotStory(
 );
 
 export const Offline = createBotStory({}, {}, { isOffline: true });
+
+export const Failed = createBotStory(
+  {},
+  { 'GET /bots/bot-1': errorReply(500, 'Something went wrong on our side.') }
+);
+
+export const FailedSections = createBotStory(
+  {},
+  {
+    'GET /bots/bot-1/stats': errorReply(
+      500,
+      'Something went wrong on our side.'
+    ),
+    'GET /bots/bot-1/positions': errorReply(
+      500,
+      'Something went wrong on our side.'
+    ),
+    'GET /bots/bot-1/decisions': errorReply(
+      500,
+      'Something went wrong on our side.'
+    )
+  }
+);

@@ -39,3 +39,14 @@ export const MissingBot = createCompareStory(
   'Trend Rider',
   errorReply(404, 'This bot is private or no longer exists.')
 );
+
+export const Failed = createCompareStory(
+  'Trend Rider',
+  errorReply(500, 'Something went wrong on our side.')
+);
+
+export const Offline = createCompareStory(
+  'Trend Rider,Swing Basket',
+  comparisonReply,
+  { isOffline: true }
+);

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 
 import {
@@ -9,14 +10,19 @@ import {
   Card,
   Checkbox,
   Chip,
+  Divider,
   EmptyState,
   EquityChart,
   ErrorState,
+  Field,
+  FormTextField,
+  Icon,
   IconButton,
   IconCircle,
   ListCard,
   ListRow,
   Logo,
+  NextPageStatus,
   ProgressBar,
   RadioRow,
   RecoveryScreen,
@@ -32,14 +38,18 @@ import {
   SkeletonRows,
   Slider,
   Sparkline,
+  Spinner,
   Stat,
+  Switch,
   SwitchRow,
   Tabs,
   Text,
   TextField,
+  Touchable,
   useConfirm
 } from '../src/components';
 import { formatSignedPercent } from '../src/format';
+import { NotFoundScreen } from '../src/navigation/NotFoundScreen';
 import { showToast } from '../src/store/toast';
 import { createStory, pressButton } from '../testing/createStory';
 
@@ -360,3 +370,33 @@ export const Confirmation = createStory(OverlaysExample, {
 export const Recovery = createStory(() => (
   <RecoveryScreen resetErrorBoundary={() => {}} />
 ));
+
+const PartsExample = () => {
+  const { control } = useForm({ defaultValues: { name: 'Trend Rider' } });
+  const [isOn, setIsOn] = useState(true);
+
+  return (
+    <Screen title="Parts">
+      <FormTextField control={control} name="name" label="Name" />
+      <Field label="Public" hint="Shown on the leaderboard">
+        <Switch label="Public" value={isOn} onChange={setIsOn} />
+      </Field>
+      <Divider />
+      <Touchable className="min-h-11 flex-row items-center gap-2">
+        <Icon name="shield" tone="primary" />
+        <Text>A custom control</Text>
+      </Touchable>
+      <Spinner />
+      <NextPageStatus
+        pagedList={{
+          hasMore: true,
+          loadMoreError: { reason: 'The next page did not load.' },
+          loadMore: () => {}
+        }}
+      />
+    </Screen>
+  );
+};
+
+export const Parts = createStory(PartsExample);
+export const NotFound = createStory(NotFoundScreen);

@@ -80,3 +80,17 @@ export const NotFound = createDecisionStory(
   errorReply(404, 'This decision does not exist.')
 );
 export const Offline = createDecisionStory(ENTRY, { isOffline: true });
+
+export const Failed = createDecisionStory(
+  errorReply(500, 'Something went wrong on our side.')
+);
+export const LongContent = createDecisionStory(
+  addDetail(
+    buildDecision({
+      summary:
+        'BTC reclaimed the 4h EMA 50 on rising volume while funding stays neutral and open interest climbs. '.repeat(
+          5
+        )
+    })
+  )
+);

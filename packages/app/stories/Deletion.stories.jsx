@@ -4,11 +4,17 @@ import { DeleteAccountScreen } from '../src/screens/settings/deletion/DeleteAcco
 import { DeletedBotScreen } from '../src/screens/settings/deletion/DeletedBotScreen';
 import { DeletedBotsScreen } from '../src/screens/settings/deletion/DeletedBotsScreen';
 import { buildBotReplies } from '../testing/botDetailFixtures';
-import { createStory, pendingReply, pressButton } from '../testing/createStory';
+import {
+  createStory,
+  errorReply,
+  pendingReply,
+  pressButton
+} from '../testing/createStory';
 import { deletedBots, openTrades } from '../testing/notificationFixtures';
 
 export default { title: 'Deletion' };
 
+const SERVER_ERROR = errorReply(500, 'Something went wrong on our side.');
 const NOTE =
   'A long position of 0.0103 BTC is still open. Its stop stays at the exchange.';
 
@@ -18,8 +24,11 @@ const createAccountStory = (reply, play) =>
     play
   });
 
-const createListStory = reply =>
-  createStory(DeletedBotsScreen, { replies: { 'GET /deleted-bots': reply } });
+const createListStory = (reply, options) =>
+  createStory(DeletedBotsScreen, {
+    replies: { 'GET /deleted-bots': reply },
+    ...options
+  });
 
 const createBotStory = botId =>
   createStory(DeletedBotScreen, {
@@ -52,3 +61,10 @@ export const BotsEmpty = createListStory({ items: [] });
 export const BotsLoading = createListStory(pendingReply);
 export const BotHistory = createBotStory('bot-1');
 export const BotErased = createBotStory('bot-3');
+
+export const AccountFailed = createAccountStory(SERVER_ERROR);
+export const BotsFailed = createListStory(SERVER_ERROR);
+export const BotsOffline = createListStory(
+  { items: deletedBots },
+  { isOffline: true }
+);

@@ -21,7 +21,13 @@ import {
 
 export default { title: 'Dry run' };
 
-const createDryRunStory = ({ play, answers = [], params, ...options } = {}) =>
+const createDryRunStory = ({
+  play,
+  isOffline,
+  answers = [],
+  params,
+  ...options
+} = {}) =>
   createStory(DryRunScreen, {
     ...createDryRunOptions({
       ...options,
@@ -35,6 +41,7 @@ const createDryRunStory = ({ play, answers = [], params, ...options } = {}) =>
         ...params
       }
     }),
+    isOffline,
     play
   });
 
@@ -116,4 +123,9 @@ export const NotStarted = createDryRunStory({
     )
   },
   play: pressButton('Run')
+});
+
+export const Offline = createDryRunStory({
+  answers: [HOLD_ANSWER],
+  isOffline: true
 });

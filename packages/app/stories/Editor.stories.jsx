@@ -130,3 +130,10 @@ export const Missing = createEditorStory({
   bot,
   replies: { 'GET /bots/bot-1': errorReply(404, 'This bot does not exist.') }
 });
+
+export const Failed = createEditorStory({
+  bot,
+  replies: {
+    'GET /bots/bot-1': errorReply(500, 'Something went wrong on our side.')
+  }
+});

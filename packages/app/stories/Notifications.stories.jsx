@@ -82,3 +82,7 @@ export const SettingsLoading = createSettingsStory('linked', {
 export const SettingsFailed = createSettingsStory('linked', {
   replies: { 'GET /messenger': SERVER_ERROR }
 });
+
+export const SettingsOffline = createSettingsStory('linked', {
+  isOffline: true
+});

@@ -83,3 +83,12 @@ export const CopyRefused = createPublicStory(CopyBotScreen, {
     )
   }
 });
+
+export const Failed = createPublicStory(PublicProfileScreen, {
+  replies: {
+    'GET /public/bots/bot-1': errorReply(
+      500,
+      'Something went wrong on our side.'
+    )
+  }
+});

@@ -124,3 +124,22 @@ export const StartRefused = createTradeStory(
   },
   { play: pressButton('Start Trend Rider') }
 );
+
+export const LongContent = createTradeStory({
+  'GET /bots': buildPage(
+    Array.from({ length: 20 }, (_, index) =>
+      buildListedBot({
+        id: `bot-${index + 1}`,
+        name: `Cross-market momentum with a news filter ${index + 1}`,
+        modelName: 'Llama 4 Maverick 17b 128e Instruct'
+      })
+    )
+  ),
+  'GET /overview': {
+    ...buildOverview([
+      buildSummary({ todayPnlUsd: -128450.75 }),
+      ...SUMMARIES.slice(1)
+    ]),
+    accountEquityUsd: 12486550.55
+  }
+});

@@ -4,8 +4,9 @@ import { createVersionServer } from '../testing/editorFixtures';
 
 export default { title: 'Versions' };
 
-const createVersionsStory = ({ version, replies } = {}) =>
+const createVersionsStory = ({ version, replies, isOffline } = {}) =>
   createStory(VersionsScreen, {
+    isOffline,
     params: { botId: 'bot-1', version },
     replies: { ...createVersionServer().replies, ...replies }
   });
@@ -25,3 +26,13 @@ export const Missing = createVersionsStory({
     )
   }
 });
+
+export const Failed = createVersionsStory({
+  replies: {
+    'GET /bots/bot-1/versions': errorReply(
+      500,
+      'Something went wrong on our side.'
+    )
+  }
+});
+export const Offline = createVersionsStory({ isOffline: true });

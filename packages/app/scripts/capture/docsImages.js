@@ -1,0 +1,27 @@
+/** The pictures in docs/images/, by file name. Each is one row of stories. */
+const DOCS_IMAGES = {
+  'phone-light.png': {
+    variant: { width: 390, theme: 'light' },
+    storyIds: [
+      'trade--default',
+      'bot-detail--running',
+      'decision-detail--trimmed',
+      'dry-run--three-models'
+    ]
+  },
+  'phone-dark.png': {
+    variant: { width: 390, theme: 'dark' },
+    storyIds: [
+      'editor--prompt',
+      'risk-tab--saved',
+      'leaderboard--bots',
+      'public-profile--running'
+    ]
+  },
+  'wide.png': {
+    variant: { width: 1440, theme: 'light' },
+    storyIds: ['trade--default']
+  }
+};
+
+module.exports = { DOCS_IMAGES };

@@ -1,0 +1,86 @@
+/* global axe, MutationObserver */
+const path = require('node:path');
+
+const { openPreview, showStory } = require('./storybook');
+
+const STABLE_FRAME_COUNT = 4;
+const STORY_TIMEOUT_MS = 120_000;
+const FAILING_IMPACTS = ['serious', 'critical'];
+const FAILING_MESSAGE_TYPES = ['error', 'warning'];
+
+// Sheets and charts lay themselves out in JavaScript, over several frames, and signal no end.
+const waitForStableLayout = page =>
+  page.evaluate(async frameCount => {
+    let stableFrameCount = 0;
+    const observer = new MutationObserver(() => (stableFrameCount = 0));
+    observer.observe(document.documentElement, {
+      subtree: true,
+      childList: true,
+      attributes: true
+    });
+    while (stableFrameCount++ < frameCount)
+      await new Promise(requestAnimationFrame);
+    observer.disconnect();
+  }, STABLE_FRAME_COUNT);
+
+const listViolations = async page => {
+  const violations = await page.evaluate(
+    async () => (await axe.run({ resultTypes: ['violations'] })).violations
+  );
+  return violations
+    .filter(({ impact }) => FAILING_IMPACTS.includes(impact))
+    .map(
+      ({ id, nodes: [node] }) =>
+        `axe ${id}: ${node.failureSummary.split('\n')[1].trim()} ${node.html}`
+    );
+};
+
+/**
+ * Opens Storybook's preview in a new browser profile and returns `captureStory(storyId, variants)`.
+ * That renders a story once, screenshots it in each `{width, theme}`, and resolves to
+ * `{files, problems}`. axe checks the first and the last variant: by default, both layouts and themes.
+ */
+const createStoryCapturer = async (
+  browser,
+  { url, height, outputDirectory }
+) => {
+  const problems = new Set();
+  const page = await browser.newPage({ reducedMotion: 'reduce' });
+  page.setDefaultTimeout(STORY_TIMEOUT_MS);
+  page.on('pageerror', error => problems.add(`exception: ${error.message}`));
+  page.on('console', message => {
+    if (FAILING_MESSAGE_TYPES.includes(message.type()))
+      problems.add(`console ${message.type()}: ${message.text()}`);
+  });
+  await page.addInitScript({ path: require.resolve('axe-core/axe.min.js') });
+  await openPreview(page, url);
+
+  return async (storyId, variants) => {
+    const files = [];
+    for (const variant of variants) {
+      const { width, theme } = variant;
+      const isFirst = variant === variants[0];
+      await page.setViewportSize({ width, height });
+      await page.emulateMedia({ colorScheme: theme });
+      if (isFirst) await showStory(page, storyId);
+      await waitForStableLayout(page);
+
+      const file = path.join(
+        outputDirectory,
+        `${storyId}-${width}-${theme}.png`
+      );
+      await page.screenshot({ path: file, animations: 'disabled' });
+      files.push(file);
+
+      if (isFirst || variant === variants.at(-1))
+        for (const violation of await listViolations(page))
+          problems.add(violation);
+    }
+
+    const result = { files, problems: [...problems] };
+    problems.clear();
+    return result;
+  };
+};
+
+module.exports = { createStoryCapturer };
