@@ -53,6 +53,8 @@ BLUEPRINTS = [
 
 MAX_BODY_BYTES = 512 * 1024
 REDIS_POOL_SIZE = 50
+# The pool serves waiters in no order. In a burst, 30 s would fail cycles whose claims still hold.
+DATABASE_POOL_TIMEOUT_SECONDS = 120
 # The second is how WebView2, on Windows, presents the first.
 DESKTOP_ORIGINS = ["app://localhost", "http://app.localhost"]
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
@@ -77,6 +79,7 @@ def configure_storage(app: Flask, settings: Settings) -> None:
         # Each statement sees the latest commit, which claims and locks rely on.
         "isolation_level": "READ COMMITTED",
         "pool_size": settings.database_pool_size,
+        "pool_timeout": DATABASE_POOL_TIMEOUT_SECONDS,
         "pool_pre_ping": True,
         # Keeps ciphertexts and e-mail addresses out of exception messages.
         "hide_parameters": True,

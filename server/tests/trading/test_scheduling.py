@@ -2,10 +2,12 @@ from datetime import timedelta
 
 import pytest
 import time_machine
+from sqlalchemy import update
 
 from tests.support.trading import OPEN_BTC
 from tickwell.bots.models import Bot
 from tickwell.database import generate_id, utc_now
+from tickwell.extensions import db
 from tickwell.trading.claims import STAGE_TIMEOUTS
 from tickwell.trading.cycle import run_cycle
 from tickwell.trading.scheduling import dispatch_due_tick
@@ -119,3 +121,25 @@ def test_cycle_that_outlives_its_claim_sends_no_order(trader, during_model_call)
     decision = trader.start(OPEN_BTC)
 
     assert (decision["failureReason"], decision["orders"]) == ("interrupted", [])
+
+
+def test_dispatcher_does_not_visit_bots_that_an_overlapping_one_took(
+    trader, create_trader, monkeypatch
+):
+    traders = [trader, create_trader(trader.address)]
+    for each_trader in traders:
+        each_trader.start()
+    visited_bot_ids = []
+
+    def record_visit(bot_id):
+        visited_bot_ids.append(bot_id)
+        return dispatch_due_tick(bot_id)
+
+    monkeypatch.setattr("tickwell.trading.scheduling.dispatch_due_tick", record_visit)
+    monkeypatch.setattr(run_cycle, "delay", lambda _: dispatch_due_ticks.delay())
+    db.session.execute(update(Bot).values(next_tick_at=utc_now()))
+    db.session.commit()
+
+    dispatch_due_ticks.delay()
+
+    assert sorted(visited_bot_ids) == sorted(each_trader.bot.id for each_trader in traders)

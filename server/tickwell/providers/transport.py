@@ -52,6 +52,7 @@ class _NoRedirectSession(requests.Session):
 
 _session = _NoRedirectSession()
 _session.mount("https://", _SharedTlsContextAdapter(pool_maxsize=CONNECTIONS_PER_HOST))
+_session.mount("http://", HTTPAdapter(pool_maxsize=CONNECTIONS_PER_HOST))
 # All owners share the session, so it must not store cookies.
 _session.cookies.set_policy(DefaultCookiePolicy(allowed_domains=[]))
 

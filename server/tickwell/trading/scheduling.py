@@ -25,12 +25,15 @@ MISSED_NOTE = "Decisions were missed while the bot could not run. They are not m
 
 
 def dispatch_server_bots() -> None:
+    """Take one due bot at a time, so that overlapping calls share a backlog and never repeat it."""
     is_on_device = exists().where(Lease.bot_id == Bot.id, Lease.is_on_server == false())
     query = select(Bot.id).where(
         Bot.state == BotState.RUNNING, Bot.next_tick_at <= utc_now(), ~is_on_device
     )
-    for bot_id in db.session.scalars(query.order_by(Bot.next_tick_at)).all():
+    oldest_due = query.order_by(Bot.next_tick_at).limit(1).with_for_update(skip_locked=True)
+    while bot_id := db.session.scalar(oldest_due):
         dispatch_due_tick(bot_id)
+    db.session.commit()
 
 
 def dispatch_due_tick(bot_id: str) -> str | None:
