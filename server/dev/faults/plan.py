@@ -71,7 +71,7 @@ STEPS_BY_KIND: dict[Kind, Sequence[Step]] = {
 
 # Kills take seconds to recover from, and a 429 pauses its sender for ten, so they are few.
 COUNT_PER_ROUND = {
-    Kind.KILL_WORKER: 4,
+    Kind.KILL_WORKER: 3,
     Kind.KILL_BEAT: 2,
     Kind.KILL_API: 2,
     Kind.KILL_MYSQL: 1,

@@ -47,6 +47,8 @@ class RunOptions:
     fault_count: int = 1000
     worker_count: int = 2
     count_per_round: Mapping[Kind, int] = field(default_factory=lambda: COUNT_PER_ROUND)
+    # A round's faults become due at random times within this long.
+    spread_seconds: float = 15
     # A round ends sooner if all its faults have taken effect.
     round_seconds: float = 25
     # No round starts after this long, even if `fault_count` has not been reached.
@@ -152,7 +154,7 @@ class FaultRun:
     def _run_round(self, missed_faults: list[PlannedFault]) -> list[PlannedFault]:
         """Return the faults whose step did not occur."""
         seconds = self._options.round_seconds
-        faults = self._plan.plan_round(missed_faults, seconds / 2)
+        faults = self._plan.plan_round(missed_faults, self._options.spread_seconds)
         act_as_owner = partial(send_owner_commands, self._bots, self._owner_random)
         with (
             repeat_in_background(self._advance_schedule, 1),
