@@ -1,4 +1,4 @@
-import { Runner } from '@tickwell/runner';
+import { Runner, SIGNED_OUT_STATUS } from '@tickwell/runner';
 import {
   createFetchRequest,
   createFileStorage
@@ -6,13 +6,6 @@ import {
 import { EventEmitter } from 'node:events';
 
 const TICK_INTERVAL_MS = 1000;
-const MAX_NAME_LENGTH = 60;
-const SIGNED_OUT_STATUS = {
-  state: 'signedOut',
-  deviceId: null,
-  botIds: [],
-  isBackup: false
-};
 
 /**
  * Runs this computer's bots from Node, so they go on while the window is hidden.
@@ -29,11 +22,7 @@ export class ComputerHost extends EventEmitter {
 
   constructor({ name, storagePath }) {
     super();
-    this.#device = {
-      kind: 'computer',
-      name: name.slice(0, MAX_NAME_LENGTH),
-      runsInBackground: true
-    };
+    this.#device = { kind: 'computer', name, runsInBackground: true };
     this.#storage = createFileStorage(storagePath);
   }
 

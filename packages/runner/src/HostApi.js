@@ -1,3 +1,5 @@
+export const MAX_DEVICE_NAME_LENGTH = 60;
+
 const REQUEST_TIMEOUT_MS = 10000;
 // The bot has stopped, was deleted or runs somewhere else.
 const REFUSAL_STATUSES = [404, 409];
@@ -33,7 +35,8 @@ export class HostApi {
    *   options.storage Keeps one JSON value across restarts.
    */
   constructor({ device, request, storage }) {
-    this.#device = device;
+    const name = [...device.name].slice(0, MAX_DEVICE_NAME_LENGTH).join('');
+    this.#device = { ...device, name };
     this.#request = request;
     this.#storage = storage;
   }

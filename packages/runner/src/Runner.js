@@ -10,6 +10,14 @@ const RETRY_DELAY_MS = 5000;
  * @property {boolean} isBackup Whether this device backs up a computer.
  */
 
+/** @type {RunnerStatus} The status of a device that has no session, and so no runner. */
+export const SIGNED_OUT_STATUS = {
+  state: 'signedOut',
+  deviceId: null,
+  botIds: [],
+  isBackup: false
+};
+
 /**
  * Hosts bots on one device for one session. It sets no timer: the platform calls `tick` every few
  * seconds. The server says what to run and after what delay, so only differences of `now` matter.
@@ -139,14 +147,22 @@ export class Runner {
 
   async #claimAndRun(botId, bot) {
     bot.leaseToken ??= await this.#api.claimLease(botId);
-    if (bot.leaseToken !== null && bot.dueAt <= this.#now()) {
-      const dueInMs = await this.#api.requestCycle(botId, bot.leaseToken);
-      if (dueInMs === null) bot.leaseToken = null;
-      else bot.dueAt = this.#now() + dueInMs;
+    if (bot.leaseToken === null) {
+      this.#bots.delete(botId);
+      return;
     }
-    if (bot.leaseToken === null) this.#bots.delete(botId);
+    if (bot.dueAt <= this.#now()) {
+      const dueInMs = await this.#api.requestCycle(botId, bot.leaseToken);
+      if (dueInMs === null) {
+        // The bot can have been restarted on this device with a new token. A status without it
+        // would stop Android's service, and no later heartbeat would find that out.
+        await this.sendHeartbeat();
+        return;
+      }
+      bot.dueAt = this.#now() + dueInMs;
+    }
     // A heartbeat can have withdrawn the bot in the meantime.
-    else if (this.#bots.has(botId)) this.#bots.set(botId, bot);
+    if (this.#bots.has(botId)) this.#bots.set(botId, bot);
   }
 
   async #attempt(exchange) {

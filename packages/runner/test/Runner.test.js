@@ -22,7 +22,11 @@ const replyToHeartbeat = fields =>
     ...fields
   });
 
-const createSetup = ({ bots = [], stored = { deviceId: 'device' } } = {}) => {
+const createSetup = ({
+  bots = [],
+  stored = { deviceId: 'device' },
+  name = 'Pixel'
+} = {}) => {
   const setup = {
     now: 0,
     stored,
@@ -50,7 +54,7 @@ const createSetup = ({ bots = [], stored = { deviceId: 'device' } } = {}) => {
     }
   };
   setup.runner = new Runner({
-    device: { kind: 'phone', name: 'Pixel', runsInBackground: true },
+    device: { kind: 'phone', name, runsInBackground: true },
     now: () => setup.now,
     request: ({ method, path, body }) => {
       const route = `${method} ${path}`;
@@ -79,6 +83,17 @@ for (const [situation, stored] of [
     assert.equal(setup.stored.deviceId, 'device');
   });
 }
+
+test('truncates a long device name between code points', async () => {
+  const setup = createSetup({ stored: null, name: `a${'📱'.repeat(60)}` });
+
+  await setup.tickAt(0);
+
+  assert.equal(
+    setup.listBodies('POST /devices')[0].name,
+    `a${'📱'.repeat(59)}`
+  );
+});
 
 test('sends heartbeats at the interval that the server names', async () => {
   const setup = createSetup();
@@ -125,17 +140,27 @@ test('claims a lease before it requests the cycle', async () => {
   ]);
 });
 
-for (const route of [CLAIM, CYCLE]) {
-  test(`drops a bot when ${route} is refused`, async () => {
-    const setup = createSetup({ bots: [{ ...DUE_BOT, leaseToken: null }] });
-    setup.replies[route] = failWith(409);
+test('drops a bot when its claim is refused', async () => {
+  const setup = createSetup({ bots: [{ ...DUE_BOT, leaseToken: null }] });
+  setup.replies[CLAIM] = failWith(409);
 
-    await setup.tickAt(0, 5);
+  await setup.tickAt(0, 5);
 
-    assert.deepEqual(setup.runner.status.botIds, []);
-    assert.equal(setup.countRequests(route), 1);
-  });
-}
+  assert.deepEqual(setup.runner.status.botIds, []);
+  assert.equal(setup.countRequests(CLAIM), 1);
+});
+
+test('drops a bot that has moved when its cycle is refused', async () => {
+  const setup = createSetup({ bots: [{ ...DUE_BOT, dueInMs: 5000 }] });
+  await setup.tickAt(0);
+  setup.replies[CYCLE] = failWith(409);
+  setup.replies[HEARTBEAT] = replyToHeartbeat({ bots: [] });
+
+  await setup.tickAt(5, 10);
+
+  assert.deepEqual(setup.runner.status.botIds, []);
+  assert.equal(setup.countRequests(CYCLE), 1);
+});
 
 test('requests no cycle while it is waiting for network', async () => {
   const setup = createSetup({ bots: [{ ...DUE_BOT, dueInMs: 40000 }] });

@@ -6,8 +6,6 @@ import { useInvalidateResources } from './invalidation';
 /** @typedef {import('./schema').components['schemas']['Device']} Device */
 /** @typedef {import('./schema').components['schemas']['Lease']} Lease */
 
-export const MAX_DEVICE_NAME_LENGTH = 60;
-
 /**
  * Heartbeats publish no change, so a screen that shows their times passes `refetchInterval`.
  *

@@ -1,5 +1,6 @@
 // The phone's one runner. Android's service ticks it with the screen off, and an interval ticks it
 // while the app is open. botHost.web.js has the same exports.
+import { SIGNED_OUT_STATUS } from '@tickwell/runner';
 import { addNetworkStateListener } from 'expo-network';
 import { AppRegistry, AppState } from 'react-native';
 
@@ -8,7 +9,7 @@ import {
   setBackgroundCheckEnabled
 } from './backgroundCheck';
 import { updateForegroundService } from './foregroundService';
-import { SIGNED_OUT_STATUS, useHostStatus } from './hostStore';
+import { useHostStatus } from './hostStore';
 import { createPhoneRunner } from './phoneRunner';
 import { BotRunner, TICK_TASK_KEY } from '../../../modules/bot-runner';
 import { setApiUrl } from '../../api/client';

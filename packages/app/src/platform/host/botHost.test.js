@@ -106,6 +106,20 @@ test.each([
   expect(phone.service.startRunner).not.toHaveBeenCalled();
 });
 
+test('keeps the service when its bot was restarted with a new lease token', async () => {
+  const phone = startProcess({
+    replies: {
+      [HEARTBEAT]: buildHeartbeat(1),
+      [CYCLE]: () => [409, { code: 'lease_stale' }]
+    }
+  });
+
+  await phone.tickFor(10);
+
+  expect(phone.countRequests('/cycles')).toBe(1);
+  expect(phone.service.stopRunner).not.toHaveBeenCalled();
+});
+
 test('keeps the service and says that it is waiting for network', async () => {
   const phone = startProcess({
     replies: { [HEARTBEAT]: () => Promise.reject(new Error('Network Error')) }

@@ -16,10 +16,3 @@ export const useHostStatus = create(() => ({
 export const useThisDeviceId = () => useHostStatus(status => status.deviceId);
 
 export const getThisDeviceId = () => useHostStatus.getState().deviceId;
-
-export const SIGNED_OUT_STATUS = {
-  state: 'signedOut',
-  deviceId: null,
-  botIds: [],
-  isBackup: false
-};

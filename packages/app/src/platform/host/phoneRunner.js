@@ -4,18 +4,12 @@ import * as Device from 'expo-device';
 
 import { BotRunner } from '../../../modules/bot-runner';
 import { apiClient } from '../../api/client';
-import { MAX_DEVICE_NAME_LENGTH } from '../../api/devices';
 import { i18n } from '../../i18n';
 
 const STORAGE_KEY = 'tickwell.device';
 
-const getPhoneName = () => {
-  const name =
-    Device.deviceName?.trim() ||
-    Device.modelName ||
-    i18n.t('hosts.kinds.phone');
-  return [...name].slice(0, MAX_DEVICE_NAME_LENGTH).join('');
-};
+const getPhoneName = () =>
+  Device.deviceName?.trim() || Device.modelName || i18n.t('hosts.kinds.phone');
 
 // The timeout of axios is native, so it also fires while JavaScript timers are frozen.
 const request = async ({ method, path, body, timeoutMs }) => {

@@ -1,9 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { MAX_DEVICE_NAME_LENGTH } from '@tickwell/runner';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { MAX_DEVICE_NAME_LENGTH, useUpdateDevice } from '../../api/devices';
+import { useUpdateDevice } from '../../api/devices';
 import { applyServerErrors } from '../../api/formErrors';
 import { Banner, Button, FormTextField, Sheet } from '../../components';
 import { i18n } from '../../i18n';
