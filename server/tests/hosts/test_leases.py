@@ -4,7 +4,8 @@ import pytest
 
 from tests.support.trading import OPEN_BTC
 from tickwell.database import utc_now
-from tickwell.trading import execution
+from tickwell.hosts.tasks import check_hosts
+from tickwell.trading import cycle, execution
 from tickwell.trading.tasks import dispatch_due_ticks
 
 SILENCE_SECONDS = 90
@@ -40,6 +41,10 @@ def start_on(trader, device_id):
 
 def claim_lease(trader, device_id):
     return trader.client.post(f"{trader.url}/lease", json={"deviceId": device_id})
+
+
+def release_lease(trader, device_id):
+    return trader.client.delete(f"{trader.url}/lease", json={"deviceId": device_id})
 
 
 def request_cycle(trader, device_id, lease_token):
@@ -104,6 +109,35 @@ def test_device_that_is_not_the_backup_cannot_claim(loop, trader, register_devic
     assert claim_lease(trader, register_device("phone", "Other")).status_code == 409
 
 
+@pytest.mark.usefixtures("lease_token")
+@pytest.mark.parametrize(("kind", "expected"), [("phone", 200), ("browser", 409)])
+def test_released_lease_can_be_claimed_by_any_host(
+    trader, computer_id, register_device, kind, expected
+):
+    release_lease(trader, computer_id)
+
+    assert claim_lease(trader, register_device(kind, "Other")).status_code == expected
+
+
+@pytest.mark.usefixtures("lease_token")
+def test_heartbeat_lists_a_bot_that_the_device_holds_without_being_its_host(
+    client, trader, computer_id, register_device
+):
+    other_id = register_device("phone", "Other")
+    release_lease(trader, computer_id)
+    claim_lease(trader, other_id)
+
+    assignments = client.post(f"/devices/{other_id}/heartbeat").json["bots"]
+
+    assert [assignment["botId"] for assignment in assignments] == [trader.bot.id]
+
+
+def test_released_token_starts_no_cycle(trader, computer_id, lease_token):
+    release_lease(trader, computer_id)
+
+    assert request_cycle(trader, computer_id, lease_token).json["code"] == "lease_stale"
+
+
 def test_stale_token_starts_no_cycle(loop, trader, computer_id, phone_id, lease_token):
     advance_to_next_tick(loop, trader)
     claim_lease(trader, phone_id)
@@ -165,6 +199,27 @@ def test_cycle_whose_lease_goes_stale_just_before_its_entry_sends_no_order(
     assert (trader.get_bot()["hostType"], trader.get_account()["positions"]) == ("server", [])
 
 
+def test_cycle_whose_lease_goes_stale_while_prices_are_read_sends_no_exit(
+    loop, trader, computer_id, monkeypatch
+):
+    trader.queue_actions(OPEN_BTC)
+    start_on(trader, computer_id)
+    lease_token = claim_lease(trader, computer_id).json["leaseToken"]
+    read_market_state = cycle.read_market_state
+
+    def move_then_read(*args):
+        move_to_server(trader)
+        return read_market_state(*args)
+
+    monkeypatch.setattr(cycle, "read_market_state", move_then_read)
+    trader.queue_actions({"action": "close", "symbol": "BTC"})
+    advance_to_next_tick(loop, trader)
+
+    request_cycle(trader, computer_id, lease_token)
+
+    assert (trader.get_bot()["hostType"], len(trader.get_account()["positions"])) == ("server", 1)
+
+
 @pytest.mark.usefixtures("lease_token")
 def test_bot_that_is_moved_to_the_server_goes_on_deciding(loop, trader):
     move_to_server(trader)
@@ -184,6 +239,19 @@ def test_timeline_names_no_device(loop, trader, phone_id):
 
     assert entry["event"] == "hostTakeover"
     assert "Studio PC" not in entry["summary"]
+
+
+@pytest.mark.parametrize(("seconds", "expected"), [(89, False), (90, True)])
+def test_public_profile_is_paused_while_the_host_is_silent(
+    loop, trader, phone_id, seconds, expected
+):
+    trader.client.patch(trader.url, json={"version": 1, "isPublic": True})
+    start_on(trader, phone_id)
+    loop.advance(seconds)
+
+    check_hosts.delay()
+
+    assert trader.client.get(f"/public{trader.url}").json["isPaused"] is expected
 
 
 def test_stopped_bot_starts_no_cycle(trader, computer_id, lease_token):

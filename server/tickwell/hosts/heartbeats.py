@@ -67,12 +67,16 @@ def record_heartbeat(session: UserSession, device: Device) -> None:
 
 
 def list_hosted_bots(device: Device) -> list[tuple[Bot, Lease]]:
-    """Return the running bots of which `device` is the host or the backup."""
+    """Return the running bots of which `device` is the host, the backup or the holder."""
     query = (
         select(Bot, Lease)
         .join(Lease)
         .where(Bot.user_id == device.user_id, Bot.state == BotState.RUNNING)
-        .where((Bot.host_device_id == device.id) | (Bot.backup_device_id == device.id))
+        .where(
+            (Bot.host_device_id == device.id)
+            | (Bot.backup_device_id == device.id)
+            | (Lease.device_id == device.id)
+        )
     )
     return [(bot, lease) for bot, lease in db.session.execute(query)]
 

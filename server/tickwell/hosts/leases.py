@@ -8,7 +8,7 @@ from tickwell.bots.models import Bot, BotState, HostType
 from tickwell.errors import ApiError
 from tickwell.extensions import db
 from tickwell.hosts import notices
-from tickwell.hosts.models import Device, Lease
+from tickwell.hosts.models import Device, DeviceKind, Lease
 from tickwell.hosts.presence import is_ready_for_handback, is_silent
 
 
@@ -32,6 +32,12 @@ def find_lease(bot_id: str) -> Lease | None:
 
 def get_lease_token(bot_id: str | None) -> int | None:
     return db.session.scalar(select(Lease.token).where(Lease.bot_id == bot_id))
+
+
+def is_paused(bot: Bot) -> bool:
+    """Return whether the bot is started but makes no decisions, because its host is silent."""
+    lease = find_lease(bot.id) if bot.state == BotState.RUNNING else None
+    return lease is not None and lease.silent_since is not None
 
 
 def list_running_leases(user_id: str) -> list[Lease]:
@@ -82,13 +88,14 @@ def replace_backup(bot: Bot, phone_id: str | None) -> None:
 
 def may_claim(bot: Bot, lease: Lease, device: Device) -> bool:
     """Return whether `device`, which does not hold the lease, may take it now."""
-    if device.id not in (bot.host_device_id, bot.backup_device_id):
-        return False
     if device.id == bot.host_device_id and is_ready_for_handback(device):
         return True
     if lease.is_on_server:
         return False
-    return lease.device_id is None or is_silent(db.session.get_one(Device, lease.device_id))
+    if lease.device_id is None:
+        return device.kind != DeviceKind.BROWSER
+    is_host_or_backup = device.id in (bot.host_device_id, bot.backup_device_id)
+    return is_host_or_backup and is_silent(db.session.get_one(Device, lease.device_id))
 
 
 def claim_lease(bot_id: str, device: Device) -> Lease:
@@ -101,6 +108,8 @@ def claim_lease(bot_id: str, device: Device) -> Lease:
     if lease.device_id != device.id:
         if device.id == bot.backup_device_id:
             notices.record_takeover(bot, db.session.get_one(Device, bot.host_device_id), device)
+        elif device.id != bot.host_device_id:
+            notices.record_claim_by_other_device(bot)
         elif lease.is_on_server or lease.device_id is not None:
             notices.record_handback(bot)
         grant_lease(lease, device.id)

@@ -27,6 +27,11 @@ def record_server_cover(bot: Bot) -> None:
     record_timeline_event(bot, TimelineEvent.HOST_TAKEOVER, text)
 
 
+def record_claim_by_other_device(bot: Bot) -> None:
+    text = f"Another device took over while {HOST_NAMES[bot.host_type]} is away."
+    record_timeline_event(bot, TimelineEvent.HOST_TAKEOVER, text)
+
+
 def record_handback(bot: Bot) -> None:
     text = f"Running on {HOST_NAMES[bot.host_type]} again."
     record_timeline_event(bot, TimelineEvent.HOST_HANDBACK, text)

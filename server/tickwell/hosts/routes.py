@@ -68,7 +68,7 @@ def list_leases() -> Page:
 @blueprint.arguments(schemas.LeaseClaimSchema, as_kwargs=True)
 @blueprint.response(200, schemas.LeaseGrantSchema)
 def claim_lease(bot_id: str, device_id: str) -> Lease:
-    """Claim a bot for its host or its backup. Answers 409 while another host holds it."""
+    """Claim a bot for a phone or computer. Answers 409 while another host holds it."""
     bot = get_owned_bot(get_current_user(), bot_id)
     return leases.claim_lease(bot.id, get_own_device(device_id))
 

@@ -72,6 +72,8 @@ def run_cycle(decision_id: str) -> None:
             view = execution.read_account_view(account, bot, include_open_orders=has_entry)
             state = apply_fee_rate(bot.user_id, view.state)
             market = read_market_state(snapshot, has_entry)
+            # A move to another host does not wait for the account lock.
+            require_current_lease(decision)
             plans = check_limits(decision, answer, bot.settings, state, market).plans
             advance_stage(decision, DecisionStage.PLACING_ORDERS)
 
@@ -97,6 +99,10 @@ def require_same_run(bot: Bot, decision: Decision, allowed_states: set[BotState]
     db.session.refresh(bot)
     if bot.run_id != decision.run_id or bot.state not in allowed_states:
         raise CycleSkippedError(RUN_ENDED_NOTE)
+    require_current_lease(decision)
+
+
+def require_current_lease(decision: Decision) -> None:
     if not has_current_lease(decision):
         raise CycleSkippedError(LEASE_LOST_NOTE)
 
