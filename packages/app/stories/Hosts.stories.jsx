@@ -1,5 +1,7 @@
 import { BotDetailScreen } from '../src/screens/botDetail/BotDetailScreen';
+import { SettingsScreen } from '../src/screens/settings/SettingsScreen';
 import { TradeScreen } from '../src/screens/trade/TradeScreen';
+import { connectedAccountReplies } from '../testing/accountFixtures';
 import {
   buildBotReplies,
   buildListedBot,
@@ -100,3 +102,14 @@ export const StartOnIphone = createBotStory(
   { devices: [IPHONE] },
   { hostStatus: ON_IPHONE, play: pressButton('Start Trend Rider') }
 );
+export const StartWithNotificationsOff = createBotStory(
+  { state: 'stopped' },
+  {},
+  { play: pressButton('Start Trend Rider') }
+);
+export const SignOut = createStory(SettingsScreen, {
+  tab: 'Settings',
+  hostStatus: { ...ON_ANDROID, isBackup: true },
+  replies: { ...connectedAccountReplies, ...buildHostReplies() },
+  play: pressButton('Sign out')
+});

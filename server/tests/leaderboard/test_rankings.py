@@ -143,6 +143,11 @@ def test_new_leader_does_not_shift_the_next_page(create_public_bot, visitor_clie
     assert list_names(cursor=cursor) == ["Second"]
 
 
+def test_empty_parameters_mean_the_defaults(create_public_bot, list_rows):
+    create_public_bot("Only")
+    assert [row["period"] for row in list_rows(sort="", period="")] == ["30d"]
+
+
 @pytest.mark.parametrize("query", ["sort=name", "period=24h", "cursor=1", "search=" + "a" * 81])
 def test_bad_query_is_refused(visitor_client, query):
     assert visitor_client.get(f"/leaderboard?{query}").status_code == 422

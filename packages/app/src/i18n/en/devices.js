@@ -14,6 +14,8 @@ export const devices = {
     hint: 'It takes over if the computer goes offline, and hands back when it returns.',
     replaces: 'Replaces {{name}} as its backup.',
     other: 'Backed up by {{name}}',
+    offline:
+      'It is offline, and cannot take over until Tickwell is open and signed in on it.',
     unavailable:
       'This phone cannot be a backup, because it runs bots only while Tickwell is open.'
   },

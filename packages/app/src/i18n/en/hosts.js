@@ -27,6 +27,8 @@ export const hosts = {
     withThisBackup:
       'With this phone as backup: it takes over if the computer goes offline.',
     withBackup: 'With {{name}} as backup.',
+    withBackup_offline:
+      'Its backup, {{name}}, is offline and cannot take over.',
     offline: 'Offline since {{time}}. Open Tickwell on it to run bots there.',
     coveredTitle: '{{name}}, then the server',
     covered:
@@ -69,7 +71,7 @@ export const hosts = {
       '1 bot runs on this device and cannot run here once you sign out. Its open positions keep their stops.',
     message_other:
       '{{count}} bots run on this device and cannot run here once you sign out. Their open positions keep their stops.',
-    backup: 'It also stops backing up your computer.',
+    backup: 'This phone also stops backing up your computer.',
     move: 'Move to server and sign out',
     stop_one: 'Stop it and sign out',
     stop_other: 'Stop them and sign out',

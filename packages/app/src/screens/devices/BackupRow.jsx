@@ -47,7 +47,7 @@ export const BackupRow = ({ computer, backup }) => {
     return (
       <SwitchRow
         title={t('devices.backup.other', { name: backup.name })}
-        subtitle={t('devices.backup.hint')}
+        subtitle={t(`devices.backup.${backup.isOnline ? 'hint' : 'offline'}`)}
         value={backupId !== null}
         onChange={setBackup}
       />

@@ -16,7 +16,10 @@ const describeComputer = (computer, devices, thisDevice) => {
   if (!backupId) return { subtitle: i18n.t('hosts.selector.computer') };
   if (backupId !== thisDevice.id)
     return {
-      subtitle: i18n.t('hosts.selector.withBackup', { name: backup.name })
+      subtitle: i18n.t('hosts.selector.withBackup', {
+        name: backup.name,
+        context: backup.isOnline ? undefined : 'offline'
+      })
     };
   return {
     subtitle: i18n.t('hosts.selector.withThisBackup'),

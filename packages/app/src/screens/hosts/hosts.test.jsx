@@ -156,6 +156,20 @@ describe('a running bot', () => {
     await expectBody(api.history.put, COMPUTER_HOST);
   });
 
+  test('is not promised a backup that is offline', async () => {
+    renderBot(COMPUTER_HOST, {
+      hostStatus: {},
+      devices: [
+        buildPhone({ isOnline: false }),
+        buildComputer({ backupDeviceId: 'phone' })
+      ]
+    });
+
+    await press(/^Runs on/);
+
+    expect(await screen.findByText(/Pixel 9, is offline/)).toBeOnTheScreen();
+  });
+
   test('cannot move to a computer that is offline', async () => {
     renderBot(PHONE_HOST, {
       devices: [buildPhone(), buildComputer({ isOnline: false })]

@@ -48,7 +48,7 @@ const Profile = ({ query }) => {
       title={profile.name}
       subtitle={joinDetails([
         profile.modelName,
-        t(`trade.states.${profile.state}`)
+        t(`trade.states.${profile.isPaused ? 'paused' : profile.state}`)
       ])}
       maxWidth={960}
       left={<Avatar name={profile.name} size={36} />}

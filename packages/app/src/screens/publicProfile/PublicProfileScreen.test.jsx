@@ -28,6 +28,16 @@ test('a timeline entry opens the public decision', async () => {
   ]);
 });
 
+test('a bot with a silent host reads "Paused"', async () => {
+  renderScreen(PublicProfileScreen, {
+    isSignedIn: false,
+    params: { botId: 'bot-1' },
+    replies: buildProfileReplies({ isPaused: true })
+  });
+
+  expect(await screen.findByText(/ · Paused$/)).toBeOnTheScreen();
+});
+
 test('the risk warning opens from the profile', async () => {
   renderAsVisitor(PublicProfileScreen);
 
