@@ -29,9 +29,10 @@ def connect_exchange(user, create_exchange_account):
 
     def connect(owner=user, equity_usd=10_000, account=None):
         account = account or create_exchange_account(equity_usd)
-        return exchange_connections.save_connection(
+        candidate = exchange_connections.verify_candidate(
             owner.id, account["accountAddress"], account["apiWalletPrivateKey"]
         )
+        return exchange_connections.store_connection(candidate)
 
     return connect
 

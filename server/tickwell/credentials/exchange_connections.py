@@ -30,14 +30,6 @@ def decrypt_api_wallet_key(connection: ExchangeConnection) -> str:
     return decrypt_secret(connection.api_wallet_key_cipher)
 
 
-def save_connection(
-    user_id: str, account_address: str, api_wallet_private_key: str
-) -> ExchangeConnection:
-    """Verify, then store if `can_store_connection`. Otherwise return the unsaved candidate."""
-    candidate = verify_candidate(user_id, account_address, api_wallet_private_key)
-    return store_connection(candidate) if can_store_connection(candidate) else candidate
-
-
 def verify_candidate(
     user_id: str, account_address: str, api_wallet_private_key: str
 ) -> ExchangeConnection:

@@ -4,7 +4,6 @@ export const common = {
   cancel: 'Cancel',
   clear: 'Clear',
   close: 'Close',
-  delete: 'Delete',
   done: 'Done',
   hasError: '{{label}}, needs attention',
   hide: 'Hide {{label}}',
