@@ -79,12 +79,13 @@ def test_sweep_is_postponed_while_cycles_need_the_budget(account_driver, bot_dri
     assert count_sweeps(account_driver) == 0
 
 
-def test_postponed_sweep_runs_five_minutes_later(account_driver, bot_driver, use_budget):
+def test_postponed_sweep_runs_three_minutes_later(account_driver, bot_driver, use_budget):
     account_driver.advance_clock(3_600)
     use_budget(800)
     account_driver.run_beat(2)
 
-    account_driver.run_routine_check()
+    account_driver.advance_clock(180)
+    account_driver.run_beat(2)
 
     assert count_sweeps(account_driver) == 1
 

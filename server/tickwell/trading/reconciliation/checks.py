@@ -19,9 +19,10 @@ logger = logging.getLogger(__name__)
 LOCK_WAIT_SECONDS = 0.5
 # A routine read that has found no request budget for this long takes it from the reserve.
 MAX_STATE_AGE = STATE_READ_INTERVAL + timedelta(seconds=30)
-# A sweep costs up to 84, and must leave enough for the cycles that follow it.
-SWEEP_SPARE_WEIGHT = 220
-SWEEP_POSTPONEMENT = timedelta(minutes=5)
+# A sweep costs up to 84, and must leave the 100 that a cycle waits for.
+SWEEP_SPARE_WEIGHT = 184
+# Not five minutes, or a sweep that met the close of the 5m candles would meet every later one.
+SWEEP_POSTPONEMENT = timedelta(minutes=3)
 MAX_SWEEP_AGE = timedelta(hours=2)
 
 
