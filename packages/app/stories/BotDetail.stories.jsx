@@ -113,8 +113,12 @@ export const ClosedTrades = createBotStory(
   {},
   {},
   {
-    play: async ({ canvas, userEvent }) =>
-      userEvent.click(await canvas.findByRole('tab', { name: 'Closed trades' }))
+    play: async ({ canvas, userEvent }) => {
+      const tab = await canvas.findByRole('tab', { name: 'Closed trades' });
+      await userEvent.click(tab);
+      await canvas.findAllByText('Why it opened');
+      tab.scrollIntoView();
+    }
   }
 );
 

@@ -20,6 +20,7 @@ import {
   buildSeries,
   getMinutesAgo
 } from '../testing/decisionFixtures';
+import { buildComputer, ON_ANDROID } from '../testing/hostFixtures';
 
 export default { title: 'Trade' };
 
@@ -70,6 +71,11 @@ const createTradeStory = (replies, options) =>
   });
 
 export const Default = createTradeStory();
+
+export const OnComputer = createTradeStory(
+  { 'GET /devices': buildPage([buildComputer()]) },
+  { hostStatus: { ...ON_ANDROID, kind: 'computer', deviceId: 'computer' } }
+);
 
 export const NeedsAttention = createTradeStory({
   'GET /exchange-connection': buildConnection({ validDays: 5 }),

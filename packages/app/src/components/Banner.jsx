@@ -34,23 +34,26 @@ export const Banner = ({
     <View className="pt-px">
       <Icon name={icon} size={16} tone={tone} />
     </View>
-    <Text variant="small" tone={tone} className="flex-1">
-      {Boolean(title) && (
-        <Text variant="small" weight="semibold" tone={tone}>
-          {title}{' '}
-        </Text>
+    {/* An action that would squeeze the message moves below it. */}
+    <View className="flex-1 flex-row flex-wrap items-start gap-x-3 gap-y-1">
+      <Text variant="small" tone={tone} className="shrink grow basis-40">
+        {Boolean(title) && (
+          <Text variant="small" weight="semibold" tone={tone}>
+            {title}{' '}
+          </Text>
+        )}
+        {message}
+      </Text>
+      {Boolean(actionLabel) && (
+        <Touchable
+          className="-mx-3 -my-3 min-h-11 max-w-full justify-center rounded-control px-3"
+          onPress={onAction}
+        >
+          <Text variant="small" weight="semibold" tone={tone}>
+            {actionLabel}
+          </Text>
+        </Touchable>
       )}
-      {message}
-    </Text>
-    {Boolean(actionLabel) && (
-      <Touchable
-        className="-my-3 -mr-3 min-h-11 max-w-[45%] justify-center rounded-control pl-1 pr-3"
-        onPress={onAction}
-      >
-        <Text variant="small" weight="semibold" tone={tone}>
-          {actionLabel}
-        </Text>
-      </Touchable>
-    )}
+    </View>
   </View>
 );

@@ -23,12 +23,14 @@ export const ListRow = ({
   ...props
 }) => {
   const Container = onPress ? Touchable : View;
+  // Beside a lone title, a value that does not fit moves below it instead of squeezing both.
+  const isValueInline = value != null && !subtitle && !badge;
   return (
     <Container
       className={mergeClasses(
         'min-h-12 flex-row items-center gap-2.5 px-3.5 py-3',
         onPress &&
-          'hover:bg-background hover:opacity-100 active:bg-fill active:opacity-100',
+          'hover:bg-background web:hover:brightness-100 active:bg-fill active:opacity-100',
         className
       )}
       {...(onPress && { onPress })}
@@ -38,10 +40,27 @@ export const ListRow = ({
       {icon && <Icon name={icon} tone={tone ?? iconTone} />}
       <View className="flex-1">
         <View className="flex-row flex-wrap items-center gap-x-1.5">
-          <Text weight={titleWeight} tone={tone} className="max-w-full shrink">
+          <Text
+            weight={titleWeight}
+            tone={tone}
+            className={mergeClasses(
+              'max-w-full shrink',
+              isValueInline && 'grow'
+            )}
+          >
             {title}
           </Text>
           {badge}
+          {isValueInline && (
+            <Text
+              variant="small"
+              tone="secondary"
+              numberOfLines={2}
+              className="max-w-full"
+            >
+              {value}
+            </Text>
+          )}
         </View>
         {Boolean(subtitle) && (
           <Text variant="small" tone="secondary">
@@ -49,7 +68,7 @@ export const ListRow = ({
           </Text>
         )}
       </View>
-      {value != null && (
+      {value != null && !isValueInline && (
         <Text
           variant="small"
           tone="secondary"

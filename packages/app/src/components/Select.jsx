@@ -4,6 +4,7 @@ import SelectDropdown from 'react-native-select-dropdown';
 import { Field } from './Field';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { labelDropdown } from './labelDropdown';
 import { useTheme } from '../theme/useTheme';
 
 // The dropdown copies these rows' props onto its own touchable, which ignores `className` and `role`.
@@ -73,6 +74,7 @@ export const Select = ({
     const isSelected = option.value === value;
     return (
       <View
+        ref={node => labelDropdown(node, fieldProps.label ?? selected?.label)}
         accessibilityRole="menuitem"
         style={[
           ROW_STYLE,
@@ -91,6 +93,7 @@ export const Select = ({
   return (
     <Field {...fieldProps}>
       <SelectDropdown
+        testID="dropdown"
         data={options}
         disabled={disabled}
         disableAutoScroll

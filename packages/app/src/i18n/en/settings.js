@@ -11,7 +11,7 @@ export const settings = {
     setup: 'Setup checklist',
     exchange: 'Exchange',
     aiKeys: 'AI keys',
-    statuses: { missing: 'Not set up', ok: 'Works', error: 'Check' }
+    statuses: { missing: 'Not set up', ok: 'Working', error: 'Check' }
   },
   devices: {
     title: 'Devices and alerts',

@@ -18,7 +18,7 @@ export const BotSubtitle = ({ bot, isDetailed }) => {
   const { t } = useTranslation();
   const { isPaused } = usePlacement(bot);
   const schedule = joinDetails([
-    bot.modelName,
+    bot.modelName ?? t('trade.noModel'),
     t('botDetail.frequency', {
       interval: formatDuration(bot.frequencyMin * 60000)
     })

@@ -107,7 +107,7 @@ export const BotRow = memo(function BotRow({ row, rank, sort, onOpen }) {
   const Figures = useIsWide() ? TableFigures : CompactFigures;
   return (
     <Touchable
-      className="flex-row items-center gap-2.5 px-3.5 py-3 hover:bg-background hover:opacity-100 active:bg-fill active:opacity-100"
+      className="flex-row items-center gap-2.5 px-3.5 py-3 hover:bg-background web:hover:brightness-100 active:bg-fill active:opacity-100"
       onPress={() => onOpen(row.botId)}
     >
       {Boolean(rank) && <Rank rank={rank} />}

@@ -10,7 +10,7 @@ export const NotificationRow = ({ notification, isNew, onPress }) => {
   const { event, title, body, createdAt } = notification;
   return (
     <Touchable
-      className="flex-row gap-3 px-3.5 py-3 hover:bg-background hover:opacity-100 active:bg-fill active:opacity-100"
+      className="flex-row gap-3 px-3.5 py-3 hover:bg-background web:hover:brightness-100 active:bg-fill active:opacity-100"
       onPress={onPress}
     >
       <IconCircle icon="bell" {...EVENT_APPEARANCES[event]} size={36} />

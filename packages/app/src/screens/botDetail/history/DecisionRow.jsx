@@ -14,7 +14,7 @@ import {
 } from '../../decision/describeDecision';
 
 const ROW_CLASSES =
-  'flex-row items-center gap-2.5 px-3.5 py-3 hover:bg-background hover:opacity-100 active:bg-fill active:opacity-100';
+  'flex-row items-center gap-2.5 px-3.5 py-3 hover:bg-background web:hover:brightness-100 active:bg-fill active:opacity-100';
 
 const RowTime = ({ at }) => (
   <Text variant="caption" tone="secondary" className="text-right">

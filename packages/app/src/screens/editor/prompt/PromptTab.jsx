@@ -72,21 +72,21 @@ export const PromptTab = ({ isSelected, isWriting, onFocusChange }) => {
           <Chip
             icon="book-open"
             label={t('templates.title')}
-            className="px-2.5"
+            className="px-1.5 min-[360px]:px-2.5"
             onPress={() => openSheet('templates')}
           />
           {savedBot && (
             <Chip
               icon="clock"
               label={t('versions.version', { version: savedBot.version })}
-              className="px-2.5"
+              className="px-1.5 min-[360px]:px-2.5"
               onPress={() => openRoute('BotVersions', { botId })}
             />
           )}
           <Chip
             icon="eye"
             label={t('editor.preview.open')}
-            className="px-2.5"
+            className="px-1.5 min-[360px]:px-2.5"
             onPress={() => openSheet('preview')}
           />
         </ScrollView>
