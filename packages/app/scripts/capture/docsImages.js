@@ -20,7 +20,7 @@ const DOCS_IMAGES = {
   },
   'wide.png': {
     variant: { width: 1440, theme: 'light' },
-    storyIds: ['trade--default']
+    storyIds: ['trade--on-computer']
   }
 };
 

@@ -1,4 +1,3 @@
-#!/usr/bin/env node
 // Renders the app's icons into assets/ from the logo and the palette in src/theme.
 const path = require('node:path');
 const { chromium } = require('playwright-core');
@@ -30,11 +29,18 @@ const buildSvg = ({ pixels, cornerRadius, margin = 0 }) => {
 };
 
 const drawIcons = async () => {
-  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH ?? '/usr/bin/chromium' });
+  const browser = await chromium.launch({
+    executablePath: process.env.CHROMIUM_PATH ?? '/usr/bin/chromium'
+  });
   const page = await browser.newPage();
   for (const icon of ICONS) {
     await page.setContent(buildSvg(icon));
-    await page.locator('svg').screenshot({ path: path.join(__dirname, '../assets', icon.file), omitBackground: true });
+    await page
+      .locator('svg')
+      .screenshot({
+        path: path.join(__dirname, '../assets', icon.file),
+        omitBackground: true
+      });
   }
   await browser.close();
 };

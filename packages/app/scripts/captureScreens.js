@@ -1,4 +1,3 @@
-#!/usr/bin/env node
 // Screenshots and checks stories. `--help` lists the options.
 const fs = require('node:fs');
 const path = require('node:path');
