@@ -18,7 +18,7 @@ def report(tmp_path_factory):
         count_per_round=dict.fromkeys(Kind, 1),
         worker_count=1,
         spread_seconds=5,
-        round_seconds=40,
+        round_seconds=120,
         advances_final_schedule=True,
     )
     report = run_faults(options)
