@@ -35,12 +35,10 @@ const drawIcons = async () => {
   const page = await browser.newPage();
   for (const icon of ICONS) {
     await page.setContent(buildSvg(icon));
-    await page
-      .locator('svg')
-      .screenshot({
-        path: path.join(__dirname, '../assets', icon.file),
-        omitBackground: true
-      });
+    await page.locator('svg').screenshot({
+      path: path.join(__dirname, '../assets', icon.file),
+      omitBackground: true
+    });
   }
   await browser.close();
 };

@@ -1,4 +1,4 @@
-/* global axe, MutationObserver */
+/* global axe, document, MutationObserver */
 const path = require('node:path');
 
 const { openPreview, showStory } = require('./storybook');
