@@ -38,7 +38,9 @@ def runners(stack, connected_owner, tmp_path):
         yield processes
 
 
-def test_check_9_phone_process_takes_over_from_a_killed_computer_process(connected_owner, runners):
+def test_acceptance_check_9_phone_process_takes_over_from_a_killed_computer_process(
+    connected_owner, runners
+):
     api = connected_owner.api
 
     def get_devices():

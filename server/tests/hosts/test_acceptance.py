@@ -1,4 +1,4 @@
-"""The specification's acceptance checks 7, 8 and 9, and their neighbours, with real runners."""
+"""Acceptance checks 7, 8 and 9, and their neighbours, with real runners."""
 
 from datetime import datetime
 from itertools import pairwise
@@ -67,7 +67,9 @@ def leave_app(device):
     device.is_ticking = False
 
 
-def test_check_7_locked_phone_keeps_deciding_at_the_set_frequency(loop, trader, start_on, phone):
+def test_acceptance_check_7_locked_phone_keeps_deciding_at_the_set_frequency(
+    loop, trader, start_on, phone
+):
     start_on(phone)
 
     loop.advance(10 * MINUTE)
@@ -78,7 +80,9 @@ def test_check_7_locked_phone_keeps_deciding_at_the_set_frequency(loop, trader, 
     assert phone.bot_ids == [trader.bot.id]
 
 
-def test_check_8_bot_runs_again_within_2_minutes_of_a_reboot(loop, trader, start_on, phone):
+def test_acceptance_check_8_bot_runs_again_within_2_minutes_of_a_reboot(
+    loop, trader, start_on, phone
+):
     start_on(phone).kill()
     loop.advance(45)
     decision_count = len(list_decision_times(trader))
@@ -90,7 +94,7 @@ def test_check_8_bot_runs_again_within_2_minutes_of_a_reboot(loop, trader, start
     assert len(trader.client.get("/devices").json["items"]) == 1
 
 
-def test_check_9_phone_takes_over_after_90_seconds_and_hands_back_after_60(
+def test_acceptance_check_9_phone_takes_over_after_90_seconds_and_hands_back_after_60(
     loop, trader, start_on, phone, computer
 ):
     start_on(computer).kill()

@@ -20,6 +20,7 @@ const FOREGROUND_TICK_INTERVAL_MS = 1000;
 const notificationListeners = new Set();
 let runner = null;
 let isSessionRestored = false;
+let pendingDelivery = Promise.resolve();
 
 const applyStatus = status => {
   useHostStatus.setState(status);
@@ -31,10 +32,17 @@ const applyStatus = status => {
   ).catch(console.warn);
 };
 
-const deliverNotifications = notifications =>
+const notifyListeners = notifications =>
   Promise.all(
     [...notificationListeners].map(listener => listener(notifications))
   );
+
+// Resolves before the delivery: Android can be slow to show them, and the runner would wait.
+const queueNotifications = async notifications => {
+  pendingDelivery = pendingDelivery
+    .then(() => notifyListeners(notifications))
+    .catch(console.error);
+};
 
 const replaceRunner = token => {
   const newRunner =
@@ -42,7 +50,7 @@ const replaceRunner = token => {
     createPhoneRunner({
       // A late reply for an earlier session must not restart the service.
       onStatus: status => runner === newRunner && applyStatus(status),
-      onNotifications: deliverNotifications
+      onNotifications: queueNotifications
     });
   runner = newRunner;
   if (!token) applyStatus(SIGNED_OUT_STATUS);
@@ -65,6 +73,7 @@ const runBackgroundCheck = async current => {
   // With a lease that it cannot serve, the phone would count as back, then as silent again.
   if (!BotRunner && AppState.currentState === 'background')
     await current.suspend();
+  await pendingDelivery;
 };
 
 /** An entry point calls this before it registers the root component. */

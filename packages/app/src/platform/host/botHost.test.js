@@ -150,6 +150,21 @@ test('hands new notifications to its subscribers', async () => {
   expect(listener).toHaveBeenCalledWith(items);
 });
 
+test('runs a bot while a notification is still being shown', async () => {
+  const phone = startProcess({
+    replies: {
+      [HEARTBEAT]: buildHeartbeat(1, {
+        notifications: { items: [{ title: 'Order filled' }], cursor: 'next' }
+      })
+    }
+  });
+  phone.host.subscribeToHeartbeatNotifications(() => new Promise(() => {}));
+
+  await phone.tickFor(10);
+
+  expect(phone.countRequests('/cycles')).toBe(1);
+});
+
 test.each([
   [0, 'registerTaskAsync'],
   [1, 'unregisterTaskAsync']

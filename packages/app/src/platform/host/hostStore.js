@@ -13,6 +13,4 @@ export const useHostStatus = create(() => ({
   isBackup: false
 }));
 
-export const useThisDeviceId = () => useHostStatus(status => status.deviceId);
-
 export const getThisDeviceId = () => useHostStatus.getState().deviceId;

@@ -20,7 +20,7 @@ export const isSameHost = (first, second) =>
   Boolean(first.hasServerCover) === Boolean(second.hasServerCover);
 
 /** The host of a running bot, or the one that Start will use: the chosen one, else this device. */
-export const findHost = (bot, { leases, devices, chosenHosts, thisDevice }) => {
+const findHost = (bot, { leases, devices, chosenHosts, thisDevice }) => {
   if (bot.state === 'running') {
     const lease = leases?.find(({ botId }) => botId === bot.id);
     const { hostType, hostDeviceId } = bot;
