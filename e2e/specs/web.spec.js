@@ -28,3 +28,23 @@ test('fills download as a UTF-8 CSV file', async ({ computer }) => {
     /^\ufeffTime \(UTC\),Market,/
   );
 });
+
+test('an offline sign-out also signs out the other tab', async ({
+  computer,
+  bot,
+  expectedConsoleErrors
+}) => {
+  expectedConsoleErrors.push(/ERR_FAILED/);
+  const secondTab = await computer.context().newPage();
+  await secondTab.goto('/');
+  await expect(getText(secondTab, bot.name)).toBeVisible();
+  await computer.route('**/auth/session', route => route.abort());
+
+  await computer.getByRole('tab', { name: 'Settings' }).click();
+  await getButton(computer, 'Sign out').click();
+  await getButton(computer.getByRole('dialog'), 'Sign out').click();
+
+  await expect(
+    getText(secondTab, 'You were signed out in another tab.')
+  ).toBeVisible();
+});
