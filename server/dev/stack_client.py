@@ -46,12 +46,19 @@ class Owner:
         self.model_settings: dict[str, str] = {}
         self.account_address: str | None = None
 
+    def request_sign_in_token(self) -> str:
+        """Return the token of a newly mailed sign-in link."""
+        path = f"/mail?to={self.email}"
+        old_mails = self.control.call("GET", path)["items"]
+        self.api.call("POST", "/auth/request", {"email": self.email})
+        (mail,) = wait_until(
+            lambda: [m for m in self.control.call("GET", path)["items"] if m not in old_mails]
+        )
+        return re.findall(r"token=([\w-]+)", mail["text"])[0]
+
     def sign_in(self) -> None:
         """Sign in through the mailed link and accept the risk warning."""
-        self.api.call("POST", "/auth/request", {"email": self.email})
-        (mail,) = wait_until(lambda: self.control.call("GET", f"/mail?to={self.email}")["items"])
-        (token, *_) = re.findall(r"token=([\w-]+)", mail["text"])
-        session = self.api.call("POST", "/auth/verify", {"token": token})
+        session = self.api.call("POST", "/auth/verify", {"token": self.request_sign_in_token()})
         self.api.headers["Authorization"] = f"Bearer {session['sessionToken']}"
         self.api.call("PATCH", "/me", {"riskAccepted": True})
 

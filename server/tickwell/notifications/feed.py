@@ -7,7 +7,7 @@ Readers therefore number the committed rows, and the cursor is such a number.
 from dataclasses import dataclass
 from datetime import timedelta
 
-from sqlalchemy import select, update
+from sqlalchemy import case, select, update
 from sqlalchemy.dialects.mysql import insert
 
 from tickwell.database import utc_now
@@ -68,13 +68,18 @@ def assign_sequences(user_id: str) -> None:
     # The upsert locks the counter until the commit, which serializes concurrent readers.
     counter = insert(PushCounter).values(user_id=user_id, last_sequence=0)
     db.session.execute(counter.on_duplicate_key_update(user_id=user_id))
-    sequence = get_last_sequence(user_id)
-    for notification_id in db.session.scalars(unnumbered_ids).all():
-        sequence += 1
-        db.session.execute(
-            update(Notification).filter_by(id=notification_id).values(push_sequence=sequence)
-        )
-    db.session.execute(
-        update(PushCounter).filter_by(user_id=user_id).values(last_sequence=sequence)
+    numbered_ids = enumerate(
+        db.session.scalars(unnumbered_ids).all(), get_last_sequence(user_id) + 1
     )
+    # A concurrent reader can have numbered all of them before it released the counter.
+    if sequences := {notification_id: sequence for sequence, notification_id in numbered_ids}:
+        db.session.execute(
+            update(Notification)
+            .where(Notification.id.in_(sequences))
+            .values(push_sequence=case(sequences, value=Notification.id))
+        )
+        last_sequence = max(sequences.values())
+        db.session.execute(
+            update(PushCounter).filter_by(user_id=user_id).values(last_sequence=last_sequence)
+        )
     db.session.commit()
