@@ -1,3 +1,5 @@
+import { screen } from 'storybook/test';
+
 import { BotDetailScreen } from '../src/screens/botDetail/BotDetailScreen';
 import { SettingsScreen } from '../src/screens/settings/SettingsScreen';
 import { TradeScreen } from '../src/screens/trade/TradeScreen';
@@ -105,7 +107,13 @@ export const StartOnIphone = createBotStory(
 export const StartWithNotificationsOff = createBotStory(
   { state: 'stopped' },
   {},
-  { play: pressButton('Start Trend Rider') }
+  {
+    play: async context => {
+      await pressButton('Start Trend Rider')(context);
+      // The menu opens only after the browser has answered the permission request.
+      await screen.findByText('Notifications are off', {}, { timeout: 20000 });
+    }
+  }
 );
 export const SignOut = createStory(SettingsScreen, {
   tab: 'Settings',

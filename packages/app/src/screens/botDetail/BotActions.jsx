@@ -39,7 +39,7 @@ export const BotHeaderActions = ({ hasButtons, ...controlProps }) => {
 export const BotActionBar = controlProps => (
   <>
     <View className="flex-1">
-      <HostSelector bot={controlProps.bot} className="px-2" />
+      <HostSelector bot={controlProps.bot} className="gap-1 px-1.5" />
     </View>
     <View className="flex-1">
       <StartStopButton {...controlProps} />
