@@ -11,7 +11,7 @@ from tickwell.ledger.queries import get_current_ledger
 from tickwell.market.candles import CLOSE, HISTORY_CANDLE_COUNT, OPEN_TIME, get_candle_series
 from tickwell.market.prices import get_cached_mark_prices
 from tickwell.market.timeframes import TIMEFRAMES
-from tickwell.results.equity import downsample, get_equity_chart
+from tickwell.results.equity import downsample, get_equity_curve
 from tickwell.results.periods import Period
 from tickwell.results.stats import get_stats
 from tickwell.results.valuation import calculate_roi_pct
@@ -32,8 +32,8 @@ def compare_bots(bots: list[Bot], period: Period) -> dict[str, Any]:
 
 def describe_entry(bot: Bot, period: Period) -> dict[str, Any]:
     ledger = get_current_ledger(bot.id)
-    chart = get_equity_chart(ledger, period)
-    points = downsample(chart.points, MAX_POINT_COUNT) if chart.roi_pct is not None else []
+    chart = get_equity_curve(ledger, period, MAX_POINT_COUNT)
+    points = chart.points if chart.roi_pct is not None else []
     return {
         **vars(bot.settings),
         "id": bot.id,

@@ -9,6 +9,7 @@ from tickwell.extensions import db
 from tickwell.ledger.models import ACTIVE_TRADE_STATUSES, Ledger, Order, Trade, TradeStatus
 
 IS_ACTIVE_TRADE = Trade.status.in_(ACTIVE_TRADE_STATUSES)
+CLOSED_TRADE_PNL = Trade.realized_pnl_usd - Trade.fees_usd + Trade.funding_usd
 
 
 def get_current_ledger(bot_id: str) -> Ledger | None:

@@ -1,6 +1,6 @@
 """The equity chart. It plots equity at the period's start plus PnL, so transfers move nothing."""
 
-from dataclasses import dataclass, field
+from dataclasses import dataclass, field, replace
 from datetime import datetime, timedelta
 from decimal import Decimal
 from typing import TypeVar
@@ -11,6 +11,7 @@ from tickwell.bots.models import BotVersion
 from tickwell.database import utc_now
 from tickwell.extensions import db
 from tickwell.ledger.models import EquityPoint, Ledger, Trade, TradeStatus
+from tickwell.ledger.queries import CLOSED_TRADE_PNL
 from tickwell.ledger.valuation import POINT_SPANS_MINUTES
 from tickwell.results.periods import Opening, Period, get_opening
 from tickwell.results.valuation import calculate_roi_pct, value_ledger
@@ -78,14 +79,15 @@ def list_pnl_history(
     return [(opening.at, ZERO), *((at, pnl - opening.pnl_usd) for at, pnl in sorted(rows))]
 
 
-def get_equity_chart(ledger: Ledger | None, period: Period) -> EquityChart:
+def get_equity_curve(ledger: Ledger | None, period: Period, max_point_count: int) -> EquityChart:
+    """Return the chart without markers."""
     if ledger is None:
         return EquityChart()
     end = ledger.closed_at or utc_now()
     opening = get_opening(ledger, period)
     valuation = value_ledger(ledger)
     period_pnl = valuation.pnl_usd - opening.pnl_usd
-    history = [*list_pnl_history(ledger, opening, end, MAX_POINT_COUNT), (end, period_pnl)]
+    history = [*list_pnl_history(ledger, opening, end, max_point_count), (end, period_pnl)]
     return EquityChart(
         equity_usd=valuation.equity_usd,
         pnl_usd=period_pnl,
@@ -93,16 +95,28 @@ def get_equity_chart(ledger: Ledger | None, period: Period) -> EquityChart:
         transfers_usd=ledger.transfers_usd - opening.transfers_usd,
         points=[
             ChartPoint(at, opening.equity_usd + pnl, pnl)
-            for at, pnl in downsample(history, MAX_POINT_COUNT)
+            for at, pnl in downsample(history, max_point_count)
         ],
-        markers=list_markers(ledger, opening.at, end),
     )
+
+
+def get_equity_chart(ledger: Ledger | None, period: Period) -> EquityChart:
+    curve = get_equity_curve(ledger, period, MAX_POINT_COUNT)
+    if ledger is None:
+        return curve
+    return replace(curve, markers=list_markers(ledger, curve.points[0].at, curve.points[-1].at))
 
 
 def list_markers(ledger: Ledger, start: datetime, end: datetime) -> list[Marker]:
     """Return the newest closed trades and version changes between `start` and `end`."""
-    trades = db.session.scalars(
-        select(Trade)
+    trades = db.session.execute(
+        select(
+            Trade.closed_at,
+            Trade.bot_version,
+            Trade.symbol,
+            CLOSED_TRADE_PNL,
+            Trade.closing_decision_id,
+        )
         .where(
             Trade.bot_id == ledger.bot_id,
             Trade.status == TradeStatus.CLOSED,
@@ -112,11 +126,9 @@ def list_markers(ledger: Ledger, start: datetime, end: datetime) -> list[Marker]
         .limit(MAX_MARKER_COUNT)
     )
     markers = [
-        Marker(
-            at, "trade", trade.bot_version, trade.symbol, trade.pnl_usd, trade.closing_decision_id
-        )
-        for trade in trades
-        if (at := trade.closed_at)
+        Marker(closed_at, "trade", version, symbol, pnl_usd, decision_id)
+        for closed_at, version, symbol, pnl_usd, decision_id in trades
+        if closed_at
     ]
     versions = db.session.execute(
         select(BotVersion.created_at, BotVersion.version)

@@ -49,6 +49,8 @@ def get_opening(ledger: Ledger, period: Period) -> Opening:
             EquityPoint.trade_count,
         )
         .where(EquityPoint.ledger_id == ledger.id, EquityPoint.at <= start)
+        # Without the hint, MariaDB reads every newer point first.
+        .with_hint(EquityPoint, "FORCE INDEX (ix_equity_points_ledger_id_at)", "mysql")
         .order_by(EquityPoint.at.desc())
         .limit(1)
     ).first()

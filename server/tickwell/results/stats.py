@@ -11,7 +11,7 @@ from tickwell.decisions.usage import ModelUsage
 from tickwell.errors import ApiError
 from tickwell.extensions import db
 from tickwell.ledger.models import Ledger, Trade, TradeStatus
-from tickwell.ledger.queries import get_current_ledger
+from tickwell.ledger.queries import CLOSED_TRADE_PNL, get_current_ledger
 from tickwell.results.valuation import calculate_roi_pct, value_ledger
 
 ZERO = Decimal(0)
@@ -103,7 +103,7 @@ def list_version_results(bot: Bot) -> list[VersionResult]:
         select(
             Trade.bot_version,
             func.count(),
-            func.sum(Trade.realized_pnl_usd - Trade.fees_usd + Trade.funding_usd),
+            func.sum(CLOSED_TRADE_PNL),
         )
         .where(
             Trade.bot_id == bot.id,

@@ -4,10 +4,20 @@ from dataclasses import dataclass
 from decimal import Decimal
 
 from sqlalchemy import select
+from sqlalchemy.orm import load_only
 
 from tickwell.extensions import db
 from tickwell.ledger.models import Ledger, Trade, TradeStatus
 from tickwell.market.prices import get_cached_mark_prices
+
+VALUATION_COLUMNS = (
+    Trade.ledger_id,
+    Trade.symbol,
+    Trade.side,
+    Trade.size,
+    Trade.entry_price,
+    Trade.mark_price,
+)
 
 
 @dataclass(frozen=True)
@@ -27,7 +37,9 @@ class Valuation:
 
 def value_ledgers(ledgers: list[Ledger]) -> list[Valuation]:
     open_trades = db.session.scalars(
-        select(Trade).where(
+        select(Trade)
+        .options(load_only(*VALUATION_COLUMNS))
+        .where(
             Trade.bot_id.in_([ledger.bot_id for ledger in ledgers]),
             Trade.status == TradeStatus.OPEN,
         )
