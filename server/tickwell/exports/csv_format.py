@@ -12,13 +12,19 @@ from typing import Any
 BYTE_ORDER_MARK = "\ufeff"
 # Where the list separator is a semicolon, Excel starts a cell after each one, even inside quotes.
 # The last four characters are the full-width forms, which East Asian versions also evaluate.
-FORMULA_START = re.compile('(^|;)(?=[ "]*[-=+@\uff0d\uff1d\uff0b\uff20])')
-LINE_BREAKS_AND_CONTROLS = re.compile(r"[\s\x00-\x1f\x7f\ufeff]+")
+FORMULA_START = re.compile(';(?=[ "]*[-=+@\uff0d\uff1d\uff0b\uff20])')
+CONTROL_CHARACTERS = re.compile(r"[\x00-\x1f\x7f\ufeff]")
+
+
+def format_text(text: str) -> str:
+    line = " ".join(CONTROL_CHARACTERS.sub(" ", text).split())
+    # A leading semicolon stands for the cell's start. A pattern with `^|;` is several times slower.
+    return FORMULA_START.sub(";'", f";{line}").removeprefix(";")
 
 
 def format_cell(value: Any) -> Any:
     if isinstance(value, str):
-        return FORMULA_START.sub(r"\1'", LINE_BREAKS_AND_CONTROLS.sub(" ", value).strip())
+        return format_text(value)
     if isinstance(value, Decimal):
         return format(value.normalize(), "f")
     if isinstance(value, datetime):
