@@ -17,8 +17,8 @@ const UNIT_PATTERNS = {
   minutes: /^(?:m|mins?|minutes?)$/
 };
 
-const getDecimalSeparator = () =>
-  getLocales()[0]?.decimalSeparator === ',' ? ',' : '.';
+// Read once: `getLocales` is slow, and the editor formats every number field on each keystroke.
+const DECIMAL_SEPARATOR = getLocales()[0]?.decimalSeparator === ',' ? ',' : '.';
 
 const convertCharacter = character => {
   const codePoint = character.codePointAt(0);
@@ -74,7 +74,7 @@ const parseDigits = (text, decimalSeparator) => {
  */
 export const parseTypedNumber = (
   text,
-  { unit, decimalSeparator = getDecimalSeparator() } = {}
+  { unit, decimalSeparator = DECIMAL_SEPARATOR } = {}
 ) => {
   if (Number.isFinite(text)) return { value: text };
   const normalizedText = normalizeText(String(text ?? ''));
@@ -100,7 +100,7 @@ export const parseTypedNumber = (
 /** The text for an input field, which `parseTypedNumber` reads back as `value`. */
 export const formatTypedNumber = (
   value,
-  decimalSeparator = getDecimalSeparator()
+  decimalSeparator = DECIMAL_SEPARATOR
 ) => {
   if (value === null) return '';
   const [integer, fraction] = String(value).split('.');

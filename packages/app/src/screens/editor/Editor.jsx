@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import { EditorBody } from './EditorBody';
 import { EditorContext } from './EditorContext';
@@ -22,12 +23,20 @@ import { Button, Screen, useIsWide, useKeyboardHeight } from '../../components';
 import { showToast } from '../../store/toast';
 import { DryRunPanel } from '../dryRun/DryRunPanel';
 
+// Each synchronization replaces `remote.bot`. Selecting all of it would render the whole editor.
+const selectSavedBot = ({ remote: { bot } }) =>
+  bot && {
+    id: bot.id,
+    version: bot.version,
+    maxDailyLossPct: bot.maxDailyLossPct
+  };
+
 export const Editor = ({ botId, store, syncError, hasSynchronized }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isWide = useIsWide();
   const form = useDraftForm(store);
-  const savedBot = useStore(store, state => state.remote.bot);
+  const savedBot = useStore(store, useShallow(selectSavedBot));
   const name = useStore(store, state => state.values.name.trim());
   const { tab, selectTab, showInvalidField } = useEditorTab(form);
   const conflictSheet = useConflictSheet(store);

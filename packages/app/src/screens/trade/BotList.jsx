@@ -103,7 +103,10 @@ export const BotList = ({ selectedBotId }) => {
       list={{
         data: botsQuery.data,
         keyExtractor: bot => bot.id,
-        renderItem: renderBot
+        renderItem: renderBot,
+        // The defaults render 10 cards before the first paint, and then all of them.
+        initialNumToRender: 4,
+        windowSize: 5
       }}
       onRefresh={() =>
         Promise.all([botsQuery.refetch(), overviewQuery.refetch()])

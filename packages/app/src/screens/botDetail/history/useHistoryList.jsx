@@ -122,6 +122,8 @@ export const useHistoryList = ({
       // A browser's scroll anchoring would keep the footer in view, and so load page after page.
       className: 'web:[overflow-anchor:none]',
       windowSize: 7,
+      // A batch renders in one task, during which scrolling cannot be handled.
+      maxToRenderPerBatch: 4,
       onEndReachedThreshold: 1.5,
       onEndReached: () => !visibleList.loadMoreError && visibleList.loadMore()
     }

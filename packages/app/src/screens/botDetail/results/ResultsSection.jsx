@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EquityPanel } from './EquityPanel';
@@ -15,7 +15,12 @@ export const ChartSkeleton = () => (
   </>
 );
 
-export const ResultsSection = ({ botId, ledgerId, isExpanded }) => {
+// Memoized, because its parent renders again for each page of history that loads.
+export const ResultsSection = memo(function ResultsSection({
+  botId,
+  ledgerId,
+  isExpanded
+}) {
   const { t } = useTranslation();
   const [period, setPeriod] = useState('30d');
   const equityQuery = useBotEquity(botId, ledgerId, period);
@@ -75,4 +80,4 @@ export const ResultsSection = ({ botId, ledgerId, isExpanded }) => {
       <Card>{stats}</Card>
     </>
   );
-};
+});
