@@ -1,10 +1,13 @@
 """The application factory."""
 
+from datetime import datetime
 from pathlib import Path
 from urllib.parse import urlsplit
 
 from flask import Flask, Response
 from flask_cors import CORS
+from pymysql.constants import FIELD_TYPE
+from pymysql.converters import conversions
 from redis import BlockingConnectionPool, Redis
 from sqlalchemy import make_url
 from werkzeug.middleware.proxy_fix import ProxyFix
@@ -83,6 +86,8 @@ def configure_storage(app: Flask, settings: Settings) -> None:
         "pool_pre_ping": True,
         # Keeps ciphertexts and e-mail addresses out of exception messages.
         "hide_parameters": True,
+        # PyMySQL's own parser, a regular expression, is the largest cost of reading a row.
+        "connect_args": {"conv": {**conversions, FIELD_TYPE.DATETIME: datetime.fromisoformat}},
     }
     db.init_app(app)
     migrate.init_app(app, db, directory=str(MIGRATIONS_DIRECTORY))

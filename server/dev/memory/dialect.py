@@ -40,6 +40,9 @@ class StatementCompiler(SQLiteCompiler):
     def visit_select(self, *args: Any, **options: Any) -> str:
         return super().visit_select(*args, **options).replace("SELECT STRAIGHT_JOIN ", "SELECT ")
 
+    def visit_json_arrayagg_func(self, function: Any, **options: Any) -> str:
+        return f"json_group_array{self.function_argspec(function, **options)}"
+
     def for_update_clause(self, select: Any, **options: Any) -> str:
         return LOCKING_READ_MARKER
 
@@ -60,6 +63,7 @@ class MySqlLikeDialect(SQLiteDialect_pysqlite):
     colspecs = SQLiteDialect_pysqlite.colspecs | {Numeric: ShortestDecimal, Float: Float}
 
     def connect(self, *args: Any, **kwargs: Any) -> sqlite3.Connection:
+        kwargs.pop("conv", None)  # An option of PyMySQL.
         # SQLite's own wait blocks every greenlet, the lock's holder included, so it is short.
         connection = sqlite3.connect(*args, **kwargs, isolation_level=None, timeout=0.02)
         connection.executescript("PRAGMA foreign_keys = ON; PRAGMA synchronous = OFF")
