@@ -30,12 +30,14 @@ const createEditorStory = ({
   return createStory(EditorScreen, {
     isOffline,
     params: { ...server.params, tab },
-    replies: { ...server.replies, ...replies },
+    replies: {
+      'GET /provider-keys': { items: [] },
+      ...server.replies,
+      ...replies
+    },
     play: async () => {
       for (const text of presses)
-        await fireEvent.click(
-          await screen.findByText(text, {}, { timeout: 10000 })
-        );
+        await fireEvent.click(await screen.findByText(text));
     }
   });
 };

@@ -1,8 +1,16 @@
-import { fireEventAsync, render, screen } from '@testing-library/react-native';
+import {
+  configure,
+  fireEventAsync,
+  render,
+  screen
+} from '@testing-library/react-native';
 
 import { createHarness } from './harness';
 
 export { errorReply, networkErrorReply, pendingReply } from './mockApi';
+
+// A screen's first render can exceed the default 1 s of `findBy` on a busy machine.
+configure({ asyncUtilTimeout: 10_000 });
 
 /**
  * Renders a screen for Jest; `createHarness` lists the options. Returns `api` (the mock adapter,
