@@ -59,6 +59,11 @@ class FaultStack(DevelopmentStack):
         process.kill()
         self._restarts[name] = self._executor.submit(process.start)
 
+    def get_cpu_wait_seconds(self) -> float:
+        """Return how long the first worker was runnable without a CPU. Only Linux reports it."""
+        path = Path(f"/proc/{self.processes['worker'].pid}/schedstat")
+        return int(path.read_text().split()[1]) / 1e9 if path.exists() else 0
+
     def flush_redis(self) -> None:
         with Redis.from_url(self.environment["REDIS_URL"]) as redis:
             redis.flushall()
