@@ -12,6 +12,7 @@ export const common = {
   pasteFailed:
     'Tickwell could not read the clipboard. Paste into the field instead.',
   retry: 'Retry',
+  showMore: 'Show more',
   save: 'Save',
   show: 'Show {{label}}',
   tabs: { Trade: 'Trade', Leaderboard: 'Leaderboard', Settings: 'Settings' },

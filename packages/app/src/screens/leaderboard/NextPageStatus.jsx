@@ -10,6 +10,7 @@ export const NextPageStatus = ({ query }) => (
   <PagedListStatus
     pagedList={{
       hasMore: query.hasNextPage,
+      isLoadingMore: query.isFetchingNextPage,
       loadMoreError:
         query.isFetchNextPageError && !query.isFetching && query.error,
       loadMore: () => query.fetchNextPage()
