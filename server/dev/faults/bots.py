@@ -76,7 +76,10 @@ def wait_for_live_update(bot: TradingBot) -> None:
     with LiveSocket(api.base_url, api) as socket:
 
         def has_live_update() -> bool:
-            api.send("PATCH", f"/bots/{bot.id}", {"name": f"Bot {random.getrandbits(32)}"})
+            # Either request can answer 503 while the API replaces its connections.
+            version = api.send("GET", f"/bots/{bot.id}").json().get("version")
+            changes = {"version": version, "name": f"Bot {random.getrandbits(32)}"}
+            api.send("PATCH", f"/bots/{bot.id}", changes)
             return bool(socket.changes)
 
         wait_until(has_live_update)
