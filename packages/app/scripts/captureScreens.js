@@ -11,15 +11,18 @@ const { listStoryIds, serveStorybook } = require('./capture/storybook');
 
 const USAGE = `Usage: npm run capture -- [filter] [options]
 Screenshots stories into captures/ at the repository root. Exits with status 1
-after a serious axe violation, a console error or a console warning.
+after a serious axe violation, a console error or warning, a touch target under
+44 px or a horizontal overflow.
   filter             Regular expression for story ids, such as "settings--"
   --url <address>    A running Storybook (default: a fresh build)
   --widths <list>    Default: 320,390,1440
   --themes <list>    Default: light,dark
   --height <pixels>  Default: 844
+  --font-scale <n>   A phone's text size setting: 2 is 200% (default: 1)
   --jobs <count>     Stories captured at the same time (default: 2)
   --sheet <name>     Also put the captures side by side in <name>-1.png, <name>-2.png, ...
-  --columns <count>  Captures in one such picture (default: 6)
+  --columns <count>  Captures in a row of such a picture (default: 6)
+  --rows <count>     Rows in such a picture (default: 1)
   --docs             Instead, redraw the pictures in docs/images/
 $CHROMIUM_PATH names the browser (default: /usr/bin/chromium).`;
 
@@ -34,9 +37,11 @@ const { values: options, positionals } = parseArgs({
     widths: { type: 'string', default: '320,390,1440' },
     themes: { type: 'string', default: 'light,dark' },
     height: { type: 'string', default: '844' },
+    'font-scale': { type: 'string', default: '1' },
     jobs: { type: 'string', default: '2' },
     sheet: { type: 'string' },
     columns: { type: 'string', default: '6' },
+    rows: { type: 'string', default: '1' },
     docs: { type: 'boolean' },
     help: { type: 'boolean' }
   }
@@ -50,6 +55,7 @@ const captureStories = async (browser, url, storyIds, variants) => {
     const captureStory = await createStoryCapturer(browser, {
       url,
       height: Number(options.height),
+      fontScale: Number(options['font-scale']),
       outputDirectory: OUTPUT_DIRECTORY
     });
     for (const [index, storyId] of queue) {
@@ -65,13 +71,18 @@ const captureStories = async (browser, url, storyIds, variants) => {
 
 const writeContactSheets = async (browser, files) => {
   const columnCount = Number(options.columns);
-  for (let index = 0; index * columnCount < files.length; index++) {
+  const pageSize = columnCount * Number(options.rows);
+  for (let index = 0; index * pageSize < files.length; index++) {
     const outputFile = path.join(
       OUTPUT_DIRECTORY,
       `${options.sheet}-${index + 1}.png`
     );
-    const row = files.slice(index * columnCount, (index + 1) * columnCount);
-    await composeSheet(browser, row, { outputFile, hasCaptions: true });
+    const sheetFiles = files.slice(index * pageSize, (index + 1) * pageSize);
+    await composeSheet(browser, sheetFiles, {
+      outputFile,
+      columnCount,
+      hasCaptions: true
+    });
     console.log(outputFile);
   }
 };

@@ -1,8 +1,14 @@
 import { useState } from 'react';
 
 import { createHarness } from './harness';
+import { errorReply } from './mockApi';
 
 export { errorReply, networkErrorReply, pendingReply } from './mockApi';
+
+export const serverErrorReply = errorReply(
+  500,
+  'Something went wrong on our side.'
+);
 
 const HarnessedScreen = ({ Component, options }) => {
   const [{ element }] = useState(() => createHarness(Component, options));

@@ -2,7 +2,7 @@ const fs = require('node:fs');
 const path = require('node:path');
 
 const STYLE = `
-  main { display: flex; gap: 20px; width: max-content; padding: 20px; background: #dde1ec; font: 11px sans-serif }
+  main { display: grid; gap: 20px; width: max-content; padding: 20px; background: #dde1ec; font: 11px sans-serif }
   figure { margin: 0 }
   img { display: block; border-radius: 16px }`;
 
@@ -12,16 +12,16 @@ const renderFigure = (file, hasCaption) => `
     ${hasCaption ? path.basename(file, '.png') : ''}
   </figure>`;
 
-/** Writes the PNG `files`, side by side, to `outputFile`. */
+/** Writes the PNG `files`, in rows of `columnCount`, to `outputFile`. */
 const composeSheet = async (
   browser,
   files,
-  { outputFile, hasCaptions = false }
+  { outputFile, columnCount = files.length, hasCaptions = false }
 ) => {
   const figures = files.map(file => renderFigure(file, hasCaptions));
   const page = await browser.newPage();
   await page.setContent(
-    `<style>${STYLE}</style><main>${figures.join('')}</main>`
+    `<style>${STYLE}</style><main style="grid-template-columns: repeat(${columnCount}, auto)">${figures.join('')}</main>`
   );
   await page.locator('main').screenshot({ path: outputFile });
   await page.close();

@@ -7,6 +7,8 @@ const STABLE_FRAME_COUNT = 4;
 const STORY_TIMEOUT_MS = 120_000;
 const FAILING_IMPACTS = ['serious', 'critical'];
 const FAILING_MESSAGE_TYPES = ['error', 'warning'];
+// A development build of Reanimated warns of the preference that the captures emulate.
+const EXPECTED_MESSAGE = '[Reanimated] Reduced motion setting is enabled';
 
 // Sheets and charts lay themselves out in JavaScript, over several frames, and signal no end.
 const waitForStableLayout = page =>
@@ -38,22 +40,26 @@ const listViolations = async page => {
 /**
  * Opens Storybook's preview in a new browser profile and returns `captureStory(storyId, variants)`.
  * That renders a story once, screenshots it in each `{width, theme}`, and resolves to
- * `{files, problems}`. axe checks the first and the last variant: by default, both layouts and themes.
+ * `{files, problems}`. The layout is checked in each variant.
+ * axe checks the first and the last variant: by default, both layouts and themes.
  */
 const createStoryCapturer = async (
   browser,
-  { url, height, outputDirectory }
+  { url, height, fontScale, outputDirectory }
 ) => {
   const problems = new Set();
   const page = await browser.newPage({ reducedMotion: 'reduce' });
   page.setDefaultTimeout(STORY_TIMEOUT_MS);
   page.on('pageerror', error => problems.add(`exception: ${error.message}`));
   page.on('console', message => {
+    if (message.text().startsWith(EXPECTED_MESSAGE)) return;
     if (FAILING_MESSAGE_TYPES.includes(message.type()))
       problems.add(`console ${message.type()}: ${message.text()}`);
   });
   await page.addInitScript({ path: require.resolve('axe-core/axe.min.js') });
-  await openPreview(page, url);
+  await openPreview(page, url, fontScale);
+
+  const fileSuffix = fontScale === 1 ? '' : `-x${fontScale}`;
 
   return async (storyId, variants) => {
     const files = [];
@@ -67,10 +73,15 @@ const createStoryCapturer = async (
 
       const file = path.join(
         outputDirectory,
-        `${storyId}-${width}-${theme}.png`
+        `${storyId}-${width}-${theme}${fileSuffix}.png`
       );
       await page.screenshot({ path: file, animations: 'disabled' });
       files.push(file);
+
+      for (const problem of await page.evaluate(() =>
+        window.listLayoutProblems()
+      ))
+        problems.add(`layout at ${width} px: ${problem}`);
 
       if (isFirst || variant === variants.at(-1))
         for (const violation of await listViolations(page))

@@ -24,8 +24,8 @@ const listStoryIds = async (url, filter) => {
   return storyIds;
 };
 
-const openPreview = async (page, url) => {
-  await page.goto(new URL('iframe.html', url).href);
+const openPreview = async (page, url, fontScale) => {
+  await page.goto(new URL(`iframe.html?fontScale=${fontScale}`, url).href);
   await page.waitForFunction(() => window.__STORYBOOK_PREVIEW__);
   await page.evaluate(() => window.__STORYBOOK_PREVIEW__.ready().then(Boolean));
 };

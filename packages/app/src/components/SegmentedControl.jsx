@@ -34,7 +34,7 @@ export const SegmentedControl = ({
             aria-checked={isSelected}
             hitSlop={{ top: 6, bottom: 6 }}
             className={mergeClasses(
-              'min-h-8 items-center justify-center rounded-[7px] border px-1',
+              'min-h-8 min-w-11 items-center justify-center rounded-[7px] border px-1',
               hasLargeText ? 'grow' : 'flex-1',
               isSelected ? 'border-border bg-surface' : 'border-transparent'
             )}

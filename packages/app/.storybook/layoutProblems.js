@@ -1,0 +1,92 @@
+import { readNativeProp } from './readNativeProp';
+
+const MIN_TARGET_SIZE = 44;
+// Layout positions are fractional.
+const TOLERANCE = 0.75;
+
+const CONTROL_SELECTOR = [
+  'a[href], button, input, textarea',
+  ...[
+    'button',
+    'checkbox',
+    'link',
+    'menuitem',
+    'radio',
+    'slider',
+    'switch',
+    'tab'
+  ].map(role => `[role=${role}]`)
+].join();
+const TEXT_SELECTOR = '[dir=auto]';
+
+const listVisibleElements = selector =>
+  [...document.querySelectorAll(selector)].filter(element =>
+    element.checkVisibility({ opacityProperty: true })
+  );
+
+const describeElement = element =>
+  `"${(element.ariaLabel ?? element.textContent).slice(0, 50)}"`;
+
+const measureTarget = element => {
+  const { width, height } = element.getBoundingClientRect();
+  const hitSlop = readNativeProp(element, 'hitSlop') ?? 0;
+  const getSlop = side =>
+    typeof hitSlop === 'number' ? hitSlop : (hitSlop[side] ?? 0);
+  return {
+    width: width + getSlop('left') + getSlop('right'),
+    height: height + getSlop('top') + getSlop('bottom')
+  };
+};
+
+const isInsideText = element => element.parentElement.closest(TEXT_SELECTOR);
+
+// WCAG exempts a link inside a sentence.
+const listSmallTargets = () =>
+  listVisibleElements(CONTROL_SELECTOR)
+    .filter(element => !isInsideText(element))
+    .flatMap(element => {
+      const { width, height } = measureTarget(element);
+      return Math.min(width, height) + TOLERANCE < MIN_TARGET_SIZE
+        ? `target ${describeElement(element)} is ${Math.round(width)}x${Math.round(height)}, under ${MIN_TARGET_SIZE}`
+        : [];
+    });
+
+/** The pixels by which `element` passes the side of the page, or of a frame or clipping view around it. */
+const measureOverflow = element => {
+  const { left, right } = element.getBoundingClientRect();
+  let overflow = 0;
+  for (let view = element.parentElement; view; view = view.parentElement) {
+    const { overflowX, borderRightWidth } = getComputedStyle(view);
+    if (['auto', 'scroll'].includes(overflowX)) break;
+    const isBoundary =
+      overflowX === 'hidden' ||
+      borderRightWidth !== '0px' ||
+      view === document.body;
+    if (!isBoundary) continue;
+    const bounds = view.getBoundingClientRect();
+    overflow = Math.max(overflow, bounds.left - left, right - bounds.right);
+  }
+  return overflow;
+};
+
+const listOverflows = () =>
+  listVisibleElements(`${TEXT_SELECTOR}, ${CONTROL_SELECTOR}`)
+    .filter(element => !isInsideText(element))
+    .flatMap(element => {
+      const overflow = measureOverflow(element);
+      return overflow > TOLERANCE
+        ? `${describeElement(element)} overflows by ${Math.ceil(overflow)} px`
+        : [];
+    });
+
+const listPageOverflows = () => {
+  const { scrollWidth, clientWidth } = document.documentElement;
+  return scrollWidth > clientWidth ? [`page is ${scrollWidth} px wide`] : [];
+};
+
+/** Describes each touch target that is too small and each horizontal overflow. */
+export const listLayoutProblems = () => [
+  ...listSmallTargets(),
+  ...listOverflows(),
+  ...listPageOverflows()
+];
