@@ -1,3 +1,4 @@
+/* global document, getComputedStyle, MutationObserver */
 import { Dimensions } from 'react-native';
 
 import { readNativeProp } from './readNativeProp';

@@ -1,8 +1,12 @@
+/* global document, getComputedStyle, NodeFilter, Range */
 import { readNativeProp } from './readNativeProp';
 
 const MIN_TARGET_SIZE = 44;
 // Layout positions are fractional.
 const TOLERANCE = 0.75;
+// A longer string, such as an address, may have to break.
+const MAX_WORD_LENGTH = 14;
+const WORD_PATTERN = /[^\s-]+/g;
 
 const CONTROL_SELECTOR = [
   'a[href], button, input, textarea',
@@ -79,14 +83,32 @@ const listOverflows = () =>
         : [];
     });
 
+const listBrokenWords = element => {
+  const brokenWords = [];
+  const walker = document.createTreeWalker(element, NodeFilter.SHOW_TEXT);
+  const range = new Range();
+  while (walker.nextNode()) {
+    const node = walker.currentNode;
+    for (const { 0: word, index } of node.data.matchAll(WORD_PATTERN)) {
+      range.setStart(node, index);
+      range.setEnd(node, index + word.length);
+      const lineTops = [...range.getClientRects()].map(({ top }) => top);
+      if (word.length <= MAX_WORD_LENGTH && new Set(lineTops).size > 1)
+        brokenWords.push(`"${word}" breaks across lines`);
+    }
+  }
+  return brokenWords;
+};
+
 const listPageOverflows = () => {
   const { scrollWidth, clientWidth } = document.documentElement;
   return scrollWidth > clientWidth ? [`page is ${scrollWidth} px wide`] : [];
 };
 
-/** Describes each touch target that is too small and each horizontal overflow. */
+/** Describes each touch target that is too small, horizontal overflow and word in too narrow a column. */
 export const listLayoutProblems = () => [
   ...listSmallTargets(),
   ...listOverflows(),
-  ...listPageOverflows()
+  ...listPageOverflows(),
+  ...listVisibleElements(TEXT_SELECTOR).flatMap(listBrokenWords)
 ];

@@ -9,7 +9,7 @@ import { useAppFonts } from '../src/theme/useAppFonts';
 // A `play` function waits for the fonts and the first replies, which can exceed the default 1 s.
 configure({ asyncUtilTimeout: 15_000 });
 
-const fontScale = new URLSearchParams(location.search).get('fontScale');
+const fontScale = new URLSearchParams(window.location.search).get('fontScale');
 if (Number(fontScale) > 1) applyFontScale(Number(fontScale));
 
 // The capture script calls it.
