@@ -1,3 +1,5 @@
+import { expect, waitFor } from 'storybook/test';
+
 import { BotDetailScreen } from '../src/screens/botDetail/BotDetailScreen';
 import {
   buildBotReplies,
@@ -13,7 +15,17 @@ import {
   pendingReply,
   pressButton
 } from '../testing/createStory';
-import { buildHold, getMinutesAgo } from '../testing/decisionFixtures';
+import { buildHold } from '../testing/decisionFixtures';
+import {
+  HUGE_EQUITY,
+  HUGE_EXPOSURE,
+  HUGE_STATS,
+  LONG_DECISION_PAGE,
+  LONG_NAME,
+  LONG_SETTINGS,
+  LONG_TRADE_PAGE
+} from '../testing/longBotFixtures';
+import { getMinutesAgo } from '../testing/timeFixtures';
 
 export default { title: 'Bot detail' };
 
@@ -24,6 +36,15 @@ const createBotStory = (bot, replies, options) =>
     replies: buildBotReplies(bot, replies),
     ...options
   });
+
+const openHistoryTab =
+  name =>
+  async ({ canvas, userEvent }) => {
+    const tab = await canvas.findByRole('tab', { name });
+    await userEvent.click(tab);
+    await waitFor(() => expect(canvas.queryByLabelText('Loading')).toBeNull());
+    tab.scrollIntoView();
+  };
 
 export const Running = createBotStory();
 
@@ -40,7 +61,7 @@ export const Halted = createBotStory(
 
 export const StoppedByErrors = createBotStory(
   {
-    name: 'Cross-market momentum with a news filter',
+    name: LONG_NAME,
     state: 'error',
     stateReason: 'Your Anthropic account has no credit left.'
   },
@@ -72,7 +93,7 @@ export const StoppedByErrors = createBotStory(
   }
 );
 
-export const Draft = createBotStory(
+export const Empty = createBotStory(
   {
     state: 'draft',
     model: null,
@@ -112,15 +133,10 @@ export const ExpandedHolds = createBotStory(
 export const ClosedTrades = createBotStory(
   {},
   {},
-  {
-    play: async ({ canvas, userEvent }) => {
-      const tab = await canvas.findByRole('tab', { name: 'Closed trades' });
-      await userEvent.click(tab);
-      await canvas.findAllByText('Why it opened');
-      tab.scrollIntoView();
-    }
-  }
+  { play: openHistoryTab('Closed trades') }
 );
+
+const SERVER_ERROR = errorReply(500, 'Something went wrong on our side.');
 
 export const Menu = createBotStory(
   {},
@@ -137,25 +153,39 @@ export const NotFound = createBotStory(
 
 export const Offline = createBotStory({}, {}, { isOffline: true });
 
-export const Failed = createBotStory(
-  {},
-  { 'GET /bots/bot-1': errorReply(500, 'Something went wrong on our side.') }
-);
+export const Failed = createBotStory({}, { 'GET /bots/bot-1': SERVER_ERROR });
 
-export const FailedSections = createBotStory(
-  {},
-  {
-    'GET /bots/bot-1/stats': errorReply(
-      500,
-      'Something went wrong on our side.'
-    ),
-    'GET /bots/bot-1/positions': errorReply(
-      500,
-      'Something went wrong on our side.'
-    ),
-    'GET /bots/bot-1/decisions': errorReply(
-      500,
-      'Something went wrong on our side.'
-    )
-  }
-);
+const createSectionsStory = reply =>
+  createBotStory(
+    {},
+    {
+      'GET /bots/bot-1/equity': reply,
+      'GET /bots/bot-1/stats': reply,
+      'GET /bots/bot-1/positions': reply,
+      'GET /bots/bot-1/decisions': reply
+    }
+  );
+
+export const LoadingSections = createSectionsStory(pendingReply);
+export const FailedSections = createSectionsStory(SERVER_ERROR);
+
+const createLongStory = options =>
+  createBotStory(
+    { ...LONG_SETTINGS, copiedFromName: LONG_NAME },
+    {
+      'GET /bots/bot-1/equity': HUGE_EQUITY,
+      'GET /bots/bot-1/stats': HUGE_STATS,
+      'GET /bots/bot-1/positions': HUGE_EXPOSURE,
+      'GET /bots/bot-1/decisions': LONG_DECISION_PAGE,
+      'GET /bots/bot-1/trades': LONG_TRADE_PAGE
+    },
+    options
+  );
+
+export const LongContent = createLongStory();
+export const LongContentDecisions = createLongStory({
+  play: openHistoryTab('Decisions')
+});
+export const LongContentTrades = createLongStory({
+  play: openHistoryTab('Closed trades')
+});

@@ -1,5 +1,10 @@
 import { CompareScreen } from '../src/screens/compare/CompareScreen';
-import { comparisonReply, leaderboardReplies } from '../testing/arenaFixtures';
+import {
+  buildComparedBot,
+  buildComparison,
+  comparisonReply,
+  leaderboardReplies
+} from '../testing/arenaFixtures';
 import { buildListedBot, buildPage } from '../testing/botDetailFixtures';
 import {
   createStory,
@@ -7,6 +12,12 @@ import {
   pendingReply,
   pressButton
 } from '../testing/createStory';
+import {
+  HUGE_STATS,
+  LONG_NAME,
+  LONG_SETTINGS,
+  UNBROKEN_NAME
+} from '../testing/longBotFixtures';
 
 export default { title: 'Compare' };
 
@@ -49,4 +60,21 @@ export const Offline = createCompareStory(
   'Trend Rider,Swing Basket',
   comparisonReply,
   { isOffline: true }
+);
+
+const LONG_BOTS = [
+  buildComparedBot(UNBROKEN_NAME, 12845.67, 30, {
+    ...LONG_SETTINGS,
+    stats: HUGE_STATS,
+    transfersUsd: -25000000,
+    isTestnet: true
+  }),
+  buildComparedBot(LONG_NAME, -99.99, 30),
+  buildComparedBot('Night Scalper', 0.001, 12),
+  buildComparedBot('Funding Fade', 4210.5, 22)
+];
+
+export const LongContent = createCompareStory(
+  LONG_BOTS.map(({ id }) => id).join(),
+  buildComparison(LONG_BOTS)
 );

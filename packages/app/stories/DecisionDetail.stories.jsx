@@ -12,11 +12,11 @@ import {
   buildDecision,
   buildFailure,
   buildHold,
-  buildMarket,
   buildRejection,
-  buildSnapshot,
   buildTakeProfit
 } from '../testing/decisionFixtures';
+import { buildLongDecision, LONG_DETAIL } from '../testing/longBotFixtures';
+import { buildMarket, buildSnapshot } from '../testing/snapshotFixtures';
 
 export default { title: 'Decision detail' };
 
@@ -42,6 +42,17 @@ export const Failure = createDecisionStory(
   addDetail(buildFailure(), { modelOutput: null })
 );
 export const Hold = createDecisionStory(addDetail(buildHold()));
+export const Pending = createDecisionStory(
+  buildHold({
+    kind: 'pending',
+    status: 'pending',
+    stage: 'queued',
+    summary: null,
+    model: null,
+    latencyMs: null,
+    costUsd: null
+  })
+);
 export const TakeProfit = createDecisionStory(buildTakeProfit());
 export const SnapshotMarkets = createDecisionStory(ENTRY, {
   play: openSnapshotTab('Markets')
@@ -84,13 +95,13 @@ export const Offline = createDecisionStory(ENTRY, { isOffline: true });
 export const Failed = createDecisionStory(
   errorReply(500, 'Something went wrong on our side.')
 );
-export const LongContent = createDecisionStory(
-  addDetail(
-    buildDecision({
-      summary:
-        'BTC reclaimed the 4h EMA 50 on rising volume while funding stays neutral and open interest climbs. '.repeat(
-          5
-        )
-    })
-  )
-);
+
+const LONG_ENTRY = addDetail(buildLongDecision(), LONG_DETAIL);
+
+export const LongContent = createDecisionStory(LONG_ENTRY);
+export const LongContentSnapshot = createDecisionStory(LONG_ENTRY, {
+  play: openSnapshotTab('Markets')
+});
+export const LongContentAnswer = createDecisionStory(LONG_ENTRY, {
+  play: pressButton('Raw model answer')
+});

@@ -2,7 +2,6 @@ import { screen } from 'storybook/test';
 
 import { DevicesScreen } from '../src/screens/devices/DevicesScreen';
 import { createStory, errorReply, pendingReply } from '../testing/createStory';
-import { getMinutesAgo } from '../testing/decisionFixtures';
 import {
   buildComputer,
   buildHostReplies,
@@ -10,6 +9,7 @@ import {
   ON_ANDROID,
   ON_IPHONE
 } from '../testing/hostFixtures';
+import { getMinutesAgo } from '../testing/timeFixtures';
 
 export default { title: 'Devices' };
 

@@ -1,6 +1,8 @@
+import { useEffect, useEffectEvent } from 'react';
 import { screen } from 'storybook/test';
 
 import { BotDetailScreen } from '../src/screens/botDetail/BotDetailScreen';
+import { useExplainPhoneProblem } from '../src/screens/hosts/usePreparePhone';
 import { SettingsScreen } from '../src/screens/settings/SettingsScreen';
 import { TradeScreen } from '../src/screens/trade/TradeScreen';
 import { connectedAccountReplies } from '../testing/accountFixtures';
@@ -10,8 +12,12 @@ import {
   buildOverview,
   buildSummary
 } from '../testing/botDetailFixtures';
-import { createStory, pressButton } from '../testing/createStory';
-import { getMinutesAgo } from '../testing/decisionFixtures';
+import {
+  createStory,
+  errorReply,
+  pendingReply,
+  pressButton
+} from '../testing/createStory';
 import {
   buildComputer,
   buildHostReplies,
@@ -22,6 +28,7 @@ import {
   ON_IPHONE,
   PHONE_HOST
 } from '../testing/hostFixtures';
+import { getMinutesAgo } from '../testing/timeFixtures';
 
 export default { title: 'Hosts' };
 
@@ -99,6 +106,51 @@ export const SelectorInBrowser = createBotStory(
   { devices: [] },
   { hostStatus: {}, play: openSelector }
 );
+
+const createSelectorStory = (devicesReply, options) =>
+  createBotStory(
+    {},
+    {},
+    {
+      replies: buildBotReplies({}, { 'GET /devices': devicesReply }),
+      play: openSelector,
+      ...options
+    }
+  );
+
+export const SelectorLoading = createSelectorStory(pendingReply);
+export const SelectorFailed = createSelectorStory(
+  errorReply(500, 'Something went wrong on our side.')
+);
+export const SelectorOffline = createBotStory(
+  PHONE_HOST,
+  {},
+  { isOffline: true, play: openSelector }
+);
+
+const LONG_DEVICES = [
+  buildComputer({
+    name: 'Workstation'.padEnd(60, 'W'),
+    backupDeviceId: 'tablet'
+  }),
+  buildPhone({
+    id: 'tablet',
+    name: 'The old tablet on the kitchen shelf, next to the coffee mill',
+    isOnline: false
+  }),
+  buildPhone()
+];
+
+export const SelectorLongContent = createBotStory(
+  COMPUTER_HOST,
+  { devices: LONG_DEVICES },
+  { play: openSelector }
+);
+export const BotLongContent = createBotStory(COMPUTER_HOST, {
+  devices: LONG_DEVICES,
+  leases: { 'bot-1': SILENT }
+});
+
 export const StartOnIphone = createBotStory(
   { state: 'stopped' },
   { devices: [IPHONE] },
@@ -115,6 +167,22 @@ export const StartWithNotificationsOff = createBotStory(
     }
   }
 );
+
+// A browser reports no battery restriction, so the story opens the menu itself.
+const BotWithBatteryMenu = props => {
+  const explainProblem = useEffectEvent(useExplainPhoneProblem());
+  useEffect(() => {
+    explainProblem('batteryRestricted');
+  }, []);
+  return <BotDetailScreen {...props} />;
+};
+
+export const StartWithBatteryRestricted = createStory(BotWithBatteryMenu, {
+  params: { botId: 'bot-1' },
+  preferences: PREFERENCES,
+  hostStatus: ON_ANDROID,
+  replies: buildBotReplies({ state: 'stopped' }, buildHostReplies())
+});
 export const SignOut = createStory(SettingsScreen, {
   tab: 'Settings',
   hostStatus: { ...ON_ANDROID, isBackup: true },

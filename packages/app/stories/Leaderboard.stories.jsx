@@ -1,5 +1,9 @@
 import { LeaderboardScreen } from '../src/screens/leaderboard/LeaderboardScreen';
-import { buildRow, leaderboardReplies } from '../testing/arenaFixtures';
+import {
+  buildModelRow,
+  buildRow,
+  leaderboardReplies
+} from '../testing/arenaFixtures';
 import { buildPage } from '../testing/botDetailFixtures';
 import {
   createStory,
@@ -7,6 +11,11 @@ import {
   pendingReply,
   pressButton
 } from '../testing/createStory';
+import {
+  LONG_MODEL_NAME,
+  LONG_NAME,
+  UNBROKEN_NAME
+} from '../testing/longBotFixtures';
 
 export default { title: 'Leaderboard' };
 
@@ -23,10 +32,28 @@ const createLeaderboardStory = (reply, options) =>
 
 export const Bots = createLeaderboardStory();
 
-export const Models = createLeaderboardStory(null, {
-  play: async ({ canvas, userEvent }) =>
-    userEvent.click(await canvas.findByRole('tab', { name: 'Models' }))
-});
+const createModelsStory = reply =>
+  createLeaderboardStory(null, {
+    replies: {
+      'GET /leaderboard': buildPage([]),
+      'GET /leaderboard/models': reply
+    },
+    play: async ({ canvas, userEvent }) =>
+      userEvent.click(await canvas.findByRole('tab', { name: 'Models' }))
+  });
+
+export const Models = createModelsStory(
+  leaderboardReplies['GET /leaderboard/models']
+);
+
+export const ModelsLoading = createModelsStory(pendingReply);
+
+export const ModelsLongContent = createModelsStory(
+  buildPage([
+    buildModelRow(LONG_MODEL_NAME, 12845.67, 12840),
+    buildModelRow(UNBROKEN_NAME, -99.99, 1)
+  ])
+);
 
 export const SortAndFilter = createLeaderboardStory(null, {
   play: pressButton(/^By ROI/)
@@ -34,13 +61,21 @@ export const SortAndFilter = createLeaderboardStory(null, {
 
 export const LongContent = createLeaderboardStory(
   buildPage([
-    buildRow('Cross-market momentum with a news filter', 1284.5, 2841200, {
-      modelName: 'Gemini 3.1 Pro Preview Customtools',
-      trades: 12840
+    buildRow(LONG_NAME, 12845.67, 128456789, {
+      modelName: LONG_MODEL_NAME,
+      trades: 128400,
+      hasLargeDeposits: true
     }),
-    buildRow('A very patient contrarian on the majors', 412.33, 98410),
+    buildRow(UNBROKEN_NAME, 10412.33, 98410, {
+      modelName: LONG_MODEL_NAME,
+      trades: 128400,
+      ageDays: 1284
+    }),
     buildRow('Top-up Trader', 44.7, 268, { hasLargeDeposits: true }),
-    buildRow('Emptied account', null, 0, { ageDays: 0, trades: 1 })
+    buildRow('Emptied account', null, 0, { ageDays: 0, trades: 1 }),
+    ...Array.from({ length: 46 }, (_, index) =>
+      buildRow(`Grid ${index + 1}`, -0.001 - index, -0.001 - index * 50)
+    )
   ])
 );
 

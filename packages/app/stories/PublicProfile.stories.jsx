@@ -2,14 +2,25 @@ import { CopyBotScreen } from '../src/screens/publicProfile/CopyBotScreen';
 import { PublicDecisionScreen } from '../src/screens/publicProfile/PublicDecisionScreen';
 import { PublicProfileScreen } from '../src/screens/publicProfile/PublicProfileScreen';
 import { PublicVersionsScreen } from '../src/screens/publicProfile/PublicVersionsScreen';
-import { buildProfileReplies } from '../testing/arenaFixtures';
+import { buildProfile, buildProfileReplies } from '../testing/arenaFixtures';
 import { buildPage, buildStats } from '../testing/botDetailFixtures';
 import {
   createStory,
   errorReply,
+  networkErrorReply,
   pendingReply,
   pressButton
 } from '../testing/createStory';
+import { addDetail } from '../testing/decisionFixtures';
+import {
+  buildLongDecision,
+  HUGE_EQUITY,
+  HUGE_EXPOSURE,
+  HUGE_STATS,
+  LONG_DECISION_PAGE,
+  LONG_DETAIL,
+  LONG_SETTINGS
+} from '../testing/longBotFixtures';
 
 export default { title: 'Public profile' };
 
@@ -31,7 +42,7 @@ export const Risks = createPublicStory(PublicProfileScreen, {
   play: pressButton('Read the risks')
 });
 
-export const NotStarted = createPublicStory(PublicProfileScreen, {
+export const Empty = createPublicStory(PublicProfileScreen, {
   replies: {
     ...buildProfileReplies({
       state: 'stopped',
@@ -59,22 +70,12 @@ export const Offline = createPublicStory(PublicProfileScreen, {
   isOffline: true
 });
 
-export const Decision = createPublicStory(PublicDecisionScreen, {
-  params: { decisionId: 'decision-1' }
-});
-
-export const Versions = createPublicStory(PublicVersionsScreen);
-
-export const VersionChanges = createPublicStory(PublicVersionsScreen, {
-  params: { version: 2 }
-});
-
-export const Copying = createPublicStory(CopyBotScreen, {
+export const CopyLoading = createPublicStory(CopyBotScreen, {
   isSignedIn: true,
   replies: { 'POST /bots/bot-1/copy': pendingReply }
 });
 
-export const CopyRefused = createPublicStory(CopyBotScreen, {
+export const CopyFailed = createPublicStory(CopyBotScreen, {
   isSignedIn: true,
   replies: {
     'POST /bots/bot-1/copy': errorReply(
@@ -84,11 +85,79 @@ export const CopyRefused = createPublicStory(CopyBotScreen, {
   }
 });
 
-export const Failed = createPublicStory(PublicProfileScreen, {
-  replies: {
-    'GET /public/bots/bot-1': errorReply(
-      500,
-      'Something went wrong on our side.'
-    )
-  }
+export const CopyOffline = createPublicStory(CopyBotScreen, {
+  isSignedIn: true,
+  isOffline: true,
+  replies: { 'POST /bots/bot-1/copy': networkErrorReply }
 });
+
+const SERVER_ERROR = errorReply(500, 'Something went wrong on our side.');
+
+export const Failed = createPublicStory(PublicProfileScreen, {
+  replies: { 'GET /public/bots/bot-1': SERVER_ERROR }
+});
+
+const LONG_REPLIES = {
+  ...buildProfileReplies({
+    ...LONG_SETTINGS,
+    version: 1284,
+    isTestnet: true,
+    stats: HUGE_STATS,
+    positions: HUGE_EXPOSURE.positions.slice(0, 2)
+  }),
+  'GET /public/bots/bot-1/equity': HUGE_EQUITY,
+  'GET /public/bots/bot-1/decisions': LONG_DECISION_PAGE
+};
+
+export const LongContent = createPublicStory(PublicProfileScreen, {
+  replies: LONG_REPLIES
+});
+
+export const LongContentSettings = createPublicStory(PublicProfileScreen, {
+  replies: buildProfileReplies({
+    ...LONG_SETTINGS,
+    prompt: LONG_SETTINGS.prompt.slice(0, 120)
+  }),
+  play: pressButton(/Prompt and settings/)
+});
+
+const createDecisionStory = (reply, options) =>
+  createPublicStory(PublicDecisionScreen, {
+    params: { decisionId: 'decision-1' },
+    ...(reply && {
+      replies: { 'GET /public/bots/bot-1/decisions/decision-1': reply }
+    }),
+    ...options
+  });
+
+export const Decision = createDecisionStory();
+export const DecisionLoading = createDecisionStory(pendingReply);
+export const DecisionFailed = createDecisionStory(SERVER_ERROR);
+export const DecisionOffline = createDecisionStory(null, { isOffline: true });
+export const DecisionLongContent = createDecisionStory(
+  addDetail(buildLongDecision(), LONG_DETAIL)
+);
+
+const createVersionsStory = (reply, options) =>
+  createPublicStory(PublicVersionsScreen, {
+    ...(reply && { replies: { 'GET /public/bots/bot-1/versions': reply } }),
+    ...options
+  });
+
+export const Versions = createVersionsStory();
+export const VersionChanges = createVersionsStory(null, {
+  params: { version: 2 }
+});
+export const VersionsLoading = createVersionsStory(pendingReply);
+export const VersionsFailed = createVersionsStory(SERVER_ERROR);
+export const VersionsOffline = createVersionsStory(null, { isOffline: true });
+export const VersionsLongContent = createVersionsStory(
+  buildPage(
+    Array.from({ length: 30 }, (_, index) =>
+      buildProfile({
+        ...(index % 3 === 0 && LONG_SETTINGS),
+        version: 1284 - index
+      })
+    )
+  )
+);

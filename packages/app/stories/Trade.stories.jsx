@@ -15,12 +15,15 @@ import {
   pressButton
 } from '../testing/createStory';
 import { buildConnection } from '../testing/credentialFixtures';
-import {
-  buildHold,
-  buildSeries,
-  getMinutesAgo
-} from '../testing/decisionFixtures';
+import { buildHold } from '../testing/decisionFixtures';
 import { buildComputer, ON_ANDROID } from '../testing/hostFixtures';
+import {
+  buildLongDecision,
+  LONG_MODEL_NAME,
+  LONG_NAME,
+  UNBROKEN_NAME
+} from '../testing/longBotFixtures';
+import { buildSeries, getMinutesAgo } from '../testing/timeFixtures';
 
 export default { title: 'Trade' };
 
@@ -81,8 +84,8 @@ export const NeedsAttention = createTradeStory({
   'GET /exchange-connection': buildConnection({ validDays: 5 }),
   'GET /bots': buildPage([
     buildListedBot({
-      name: 'Cross-market momentum with a news filter',
-      modelName: 'Llama 4 Maverick 17b 128e Instruct',
+      name: LONG_NAME,
+      modelName: LONG_MODEL_NAME,
       state: 'error',
       stateReason: 'Your OpenRouter account has no credit left.'
     }),
@@ -133,19 +136,24 @@ export const StartRefused = createTradeStory(
 
 export const LongContent = createTradeStory({
   'GET /bots': buildPage(
-    Array.from({ length: 20 }, (_, index) =>
+    Array.from({ length: 50 }, (_, index) =>
       buildListedBot({
         id: `bot-${index + 1}`,
-        name: `Cross-market momentum with a news filter ${index + 1}`,
-        modelName: 'Llama 4 Maverick 17b 128e Instruct'
+        name: index % 2 === 0 ? UNBROKEN_NAME : LONG_NAME,
+        modelName: LONG_MODEL_NAME
       })
     )
   ),
   'GET /overview': {
     ...buildOverview([
-      buildSummary({ todayPnlUsd: -128450.75 }),
+      buildSummary({
+        todayPnlUsd: -12845678.75,
+        openPositionCount: 10,
+        lastDecision: buildLongDecision()
+      }),
       ...SUMMARIES.slice(1)
     ]),
-    accountEquityUsd: 12486550.55
+    accountEquityUsd: 128461789.12,
+    todayPnlUsd: -12845716.4
   }
 });

@@ -4,13 +4,9 @@ import {
   buildPosition,
   buildStats
 } from './botDetailFixtures';
-import {
-  addDetail,
-  buildDecision,
-  buildSeries,
-  getMinutesAgo
-} from './decisionFixtures';
+import { addDetail, buildDecision } from './decisionFixtures';
 import { buildSavedBot } from './editorFixtures';
+import { buildSeries, getMinutesAgo } from './timeFixtures';
 
 export const buildRow = (botName, roiPct, pnlUsd, overrides) => ({
   botId: botName.toLowerCase().replace(/\W/g, '-'),
@@ -37,7 +33,7 @@ export const ROWS = [
   buildRow('Night Scalper', -18.3, -915, { modelName: 'Grok' })
 ];
 
-const buildModelRow = (modelName, medianRoiPct, botCount) => ({
+export const buildModelRow = (modelName, medianRoiPct, botCount) => ({
   model: modelName.toLowerCase().replace(' ', '-'),
   modelName,
   medianRoiPct,
@@ -98,7 +94,7 @@ const buildRoiPoints = (roiPct, dayCount) =>
     roiPct: value
   }));
 
-const buildComparedBot = (name, roiPct, dayCount, overrides) =>
+export const buildComparedBot = (name, roiPct, dayCount, overrides) =>
   buildProfile({
     id: name,
     name,
@@ -122,11 +118,13 @@ const COMPARED_BOTS = [
   buildComparedBot('Funding Fade', 1.02, 22, { transfersUsd: 2400 })
 ];
 
+export const buildComparison = bots => ({
+  bots,
+  benchmark: { symbol: 'BTC', roiPct: 5.6, points: buildRoiPoints(5.6, 30) }
+});
+
 /** A reply that compares the requested ones of COMPARED_BOTS, whose ids are their names. */
 export const comparisonReply = ({ params }) => [
   200,
-  {
-    bots: COMPARED_BOTS.filter(({ id }) => params.botIds.includes(id)),
-    benchmark: { symbol: 'BTC', roiPct: 5.6, points: buildRoiPoints(5.6, 30) }
-  }
+  buildComparison(COMPARED_BOTS.filter(({ id }) => params.botIds.includes(id)))
 ];

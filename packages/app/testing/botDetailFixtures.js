@@ -6,10 +6,9 @@ import {
   buildFailure,
   buildHold,
   buildRejection,
-  buildSeries,
-  buildTakeProfit,
-  getMinutesAgo
+  buildTakeProfit
 } from './decisionFixtures';
+import { buildSeries, getMinutesAgo } from './timeFixtures';
 
 const DAY_MIN = 1440;
 
@@ -50,7 +49,7 @@ export const buildSummary = overrides => ({
   ...overrides
 });
 
-const buildPoints = (pnlUsd, dayCount) =>
+export const buildPoints = (pnlUsd, dayCount) =>
   buildSeries(0, pnlUsd, 90).map((value, index) => ({
     at: getMinutesAgo(((89 - index) / 89) * dayCount * DAY_MIN),
     pnlUsd: value,

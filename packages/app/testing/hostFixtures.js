@@ -1,5 +1,5 @@
 import { buildListedBot, buildPage } from './botDetailFixtures';
-import { getMinutesAgo } from './decisionFixtures';
+import { getMinutesAgo } from './timeFixtures';
 
 // Values for the harness option `hostStatus`.
 export const ON_ANDROID = {

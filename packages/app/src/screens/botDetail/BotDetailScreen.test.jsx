@@ -8,12 +8,13 @@ import {
   buildPosition,
   buildStats
 } from '../../../testing/botDetailFixtures';
-import { buildFailure, getMinutesAgo } from '../../../testing/decisionFixtures';
+import { buildFailure } from '../../../testing/decisionFixtures';
 import {
   chooseMenuOption,
   networkErrorReply,
   renderScreen
 } from '../../../testing/renderScreen';
+import { getMinutesAgo } from '../../../testing/timeFixtures';
 
 const renderBot = (bot, replies) =>
   renderScreen(BotDetailScreen, {

@@ -5,11 +5,10 @@ import {
   addDetail,
   buildDecision,
   buildFailure,
-  buildMarket,
-  buildOrder,
-  buildSnapshot
+  buildOrder
 } from '../../../testing/decisionFixtures';
 import { renderScreen } from '../../../testing/renderScreen';
+import { buildMarket, buildSnapshot } from '../../../testing/snapshotFixtures';
 
 const renderDecision = (decision = addDetail(buildDecision())) =>
   renderScreen(DecisionDetailScreen, {

@@ -11,16 +11,12 @@ import {
   requestNotificationPermission
 } from '../../platform/notificationPermission';
 
-/**
- * Returns `preparePhone()`, which explains what keeps Android from running bots with the screen
- * off and opens the setting. It resolves to false if the owner cancels or leaves for the settings.
- */
-export const usePreparePhone = () => {
+/** Returns `explainProblem(problem)`, which resolves to 'fix', 'skip' or undefined. */
+export const useExplainPhoneProblem = () => {
   const { t } = useTranslation();
   const showMenu = useActionMenu();
-  const { kind, runsInBackground } = useThisDevice();
 
-  const explainProblem = async problem => {
+  return async problem => {
     const { title, message, fix, skip } = t(`hosts.${problem}`, {
       returnObjects: true
     });
@@ -30,6 +26,15 @@ export const usePreparePhone = () => {
     ];
     return (await showMenu({ title, message, options }))?.answer;
   };
+};
+
+/**
+ * Returns `preparePhone()`, which explains what keeps Android from running bots with the screen
+ * off and opens the setting. It resolves to false if the owner cancels or leaves for the settings.
+ */
+export const usePreparePhone = () => {
+  const explainProblem = useExplainPhoneProblem();
+  const { kind, runsInBackground } = useThisDevice();
 
   return async () => {
     if (kind !== 'phone' || !runsInBackground) return true;

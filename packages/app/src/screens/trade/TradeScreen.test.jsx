@@ -10,7 +10,6 @@ import {
   buildSummary
 } from '../../../testing/botDetailFixtures';
 import { buildConnection } from '../../../testing/credentialFixtures';
-import { getMinutesAgo } from '../../../testing/decisionFixtures';
 import {
   chooseMenuOption,
   errorReply,
@@ -18,6 +17,7 @@ import {
   pendingReply,
   renderScreen
 } from '../../../testing/renderScreen';
+import { getMinutesAgo } from '../../../testing/timeFixtures';
 
 const START = 'POST /bots/bot-1/start';
 const NOT_CONNECTED = errorReply(
