@@ -1,0 +1,78 @@
+"""The part of a cycle between the model's answer and its orders."""
+
+from dataclasses import replace
+
+from tickwell.bots.models import Bot, BotState
+from tickwell.credentials.exchange_connections import find_connection
+from tickwell.database import utc_now
+from tickwell.decisions import failures
+from tickwell.decisions.models import Decision, DecisionStage
+from tickwell.extensions import db
+from tickwell.market.prices import get_market_snapshot, get_market_snapshot_since
+from tickwell.risk.decision_format import ActionType, ModelDecision
+from tickwell.risk.state import AccountState, MarketState
+from tickwell.trading import execution
+from tickwell.trading.budget import wait_for_budget
+from tickwell.trading.claims import (
+    advance_stage,
+    may_send_entry,
+)
+from tickwell.trading.context.snapshot import Json, list_stale_symbols
+from tickwell.trading.outcomes import CycleFailedError
+from tickwell.trading.run_checks import require_current_lease, require_same_run
+from tickwell.trading.steps import check_limits
+
+ENTRY_ACTIONS = {ActionType.OPEN_LONG, ActionType.OPEN_SHORT}
+
+
+def execute_answer(
+    bot: Bot, decision: Decision, answer: ModelDecision, snapshot: Json, address: str
+) -> None:
+    # The model can take minutes, so everything that the limits depend on is read again.
+    has_entry = any(action.action in ENTRY_ACTIONS for action in answer.actions)
+    if all(action.action in ENTRY_ACTIONS for action in answer.actions):
+        wait_for_budget()
+    with execution.lock_account(address) as account:
+        # A halt blocks only entries: an exit that the model has decided on still goes out.
+        require_same_run(bot, decision, {BotState.RUNNING, BotState.HALTED_BY_LIMIT})
+        account.is_urgent = any(action.action == ActionType.CLOSE for action in answer.actions)
+        view = execution.read_account_view(account, bot, include_open_orders=has_entry)
+        state = apply_fee_rate(bot.user_id, view.state)
+        market = read_market_state(snapshot, has_entry)
+        # A move to another host does not wait for the account lock.
+        require_current_lease(decision)
+        plans = check_limits(decision, answer, bot.settings, state, market).plans
+        advance_stage(decision, DecisionStage.PLACING_ORDERS)
+
+        results = execution.execute_plans(
+            account, bot, decision.id, plans, may_enter=lambda: may_send_entry(decision)
+        )
+        record_results(decision, results)
+    if any(result.is_exchange_failure for result in results):
+        raise CycleFailedError(failures.ORDER_FAILED)
+
+
+def apply_fee_rate(user_id: str, state: AccountState) -> AccountState:
+    connection = find_connection(user_id)
+    db.session.commit()
+    return replace(state, taker_fee_rate=connection.taker_fee_rate) if connection else state
+
+
+def read_market_state(snapshot: Json, has_entry: bool) -> MarketState:
+    """Return prices. A symbol is stale if they are not new, or if the model saw stale data."""
+    requested_at = utc_now()
+    # A short fills at any higher price, so sizing it from the shared copy could exceed its limit.
+    prices = get_market_snapshot_since(requested_at) if has_entry else get_market_snapshot()
+    if prices.fetched_at < requested_at:
+        return MarketState(prices.markets, utc_now(), frozenset(prices.markets))
+    return MarketState(prices.markets, utc_now(), list_stale_symbols(snapshot))
+
+
+def record_results(decision: Decision, results: list[execution.PlanResult]) -> None:
+    """`results` has one item for each action that was not rejected, in their order."""
+    outcomes = (result.outcome for result in results)
+    decision.action = [
+        action if action["plan"] is None else {**action, "outcome": next(outcomes)}
+        for action in decision.action
+    ]
+    decision.notes = [*decision.notes, *(result.note for result in results if result.note)]
