@@ -30,7 +30,7 @@ def test_an_entry_without_the_rate_limiter_is_skipped(trader, disconnect_rate_li
         disconnect_rate_limiter()
         return True
 
-    monkeypatch.setattr("tickwell.trading.cycle.may_send_entry", disconnect_and_permit_entry)
+    monkeypatch.setattr("tickwell.trading.acting.may_send_entry", disconnect_and_permit_entry)
 
     decision = trader.start(OPEN_BTC)
 

@@ -5,7 +5,7 @@ import pytest
 from tests.support.trading import OPEN_BTC
 from tickwell.database import utc_now
 from tickwell.hosts.tasks import check_hosts
-from tickwell.trading import cycle, execution
+from tickwell.trading import acting, execution
 from tickwell.trading.tasks import dispatch_due_ticks
 
 SILENCE_SECONDS = 90
@@ -205,13 +205,13 @@ def test_cycle_whose_lease_goes_stale_while_prices_are_read_sends_no_exit(
     trader.queue_actions(OPEN_BTC)
     start_on(trader, computer_id)
     lease_token = claim_lease(trader, computer_id).json["leaseToken"]
-    read_market_state = cycle.read_market_state
+    read_market_state = acting.read_market_state
 
     def move_then_read(*args):
         move_to_server(trader)
         return read_market_state(*args)
 
-    monkeypatch.setattr(cycle, "read_market_state", move_then_read)
+    monkeypatch.setattr(acting, "read_market_state", move_then_read)
     trader.queue_actions({"action": "close", "symbol": "BTC"})
     advance_to_next_tick(loop, trader)
 

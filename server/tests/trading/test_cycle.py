@@ -155,7 +155,7 @@ def test_exchange_outage_is_a_failed_cycle(trader, standins):
 def test_tick_without_exchange_budget_is_skipped_and_is_not_a_failure(
     trader, standins, monkeypatch
 ):
-    monkeypatch.setattr("tickwell.trading.cycle.BUDGET_TIMEOUT_SECONDS", 0)
+    monkeypatch.setattr("tickwell.trading.budget.BUDGET_TIMEOUT_SECONDS", 0)
     trader.start()
     standins.exchange.add_fault("rateLimit", request_type="info", count=None)
 

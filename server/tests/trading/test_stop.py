@@ -1,5 +1,5 @@
 from tests.support.trading import OPEN_BTC, RESTING_ETH
-from tickwell.trading import cycle
+from tickwell.trading import execution
 from tickwell.trading.states import stop_bot_row
 
 
@@ -51,13 +51,13 @@ def test_cycle_of_an_earlier_run_sends_no_order_after_a_restart(trader, during_m
 
 
 def test_no_entry_is_sent_after_a_stop_that_follows_validation(trader, monkeypatch):
-    execute_plans = cycle.execution.execute_plans
+    execute_plans = execution.execute_plans
 
     def stop_then_execute(account, bot, *args, **kwargs):
         stop_bot_row(bot)
         return execute_plans(account, bot, *args, **kwargs)
 
-    monkeypatch.setattr(cycle.execution, "execute_plans", stop_then_execute)
+    monkeypatch.setattr(execution, "execute_plans", stop_then_execute)
 
     assert trader.start(OPEN_BTC)["action"][0]["outcome"] == "skipped"
     assert list_position_symbols(trader) == []

@@ -7,7 +7,6 @@ from tickwell.credentials.exchange_connections import find_connection
 from tickwell.database import utc_now
 from tickwell.decisions import failures
 from tickwell.decisions.models import Decision, DecisionStage
-from tickwell.extensions import db
 from tickwell.market.prices import get_market_snapshot, get_market_snapshot_since
 from tickwell.risk.decision_format import ActionType, ModelDecision
 from tickwell.risk.state import AccountState, MarketState
@@ -38,6 +37,7 @@ def execute_answer(
         account.is_urgent = any(action.action == ActionType.CLOSE for action in answer.actions)
         view = execution.read_account_view(account, bot, include_open_orders=has_entry)
         state = apply_fee_rate(bot.user_id, view.state)
+        account.commit()
         market = read_market_state(snapshot, has_entry)
         # A move to another host does not wait for the account lock.
         require_current_lease(decision)
@@ -54,7 +54,6 @@ def execute_answer(
 
 def apply_fee_rate(user_id: str, state: AccountState) -> AccountState:
     connection = find_connection(user_id)
-    db.session.commit()
     return replace(state, taker_fee_rate=connection.taker_fee_rate) if connection else state
 
 

@@ -19,7 +19,7 @@ def has_spare_actions(account: LockedAccount) -> bool:
     is_low = row.remaining_action_count < required_count
     max_age = MAX_LOW_ESTIMATE_AGE if is_low else MAX_ESTIMATE_AGE
     if row.action_allowance_read_at is None or utc_now() - row.action_allowance_read_at > max_age:
-        client = account.prepare_request(is_priority=False)
+        client = account.prepare_read(is_priority=False)
         row.remaining_action_count = client.fetch_action_allowance(account.address).remaining_count
         row.action_allowance_read_at = utc_now()
     return row.remaining_action_count >= required_count

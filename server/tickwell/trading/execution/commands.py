@@ -44,5 +44,6 @@ def secure_positions(account: LockedAccount, user_id: str) -> list[Trade]:
 
 def synchronize_trades(account: LockedAccount, trades: list[Trade]) -> None:
     if trades:
+        account.commit()
         account.is_urgent = True
         try_synchronize_account(account, trades)

@@ -1,13 +1,18 @@
-"""The account lock: an expiring row that lets one process at a time act on an address."""
+"""The account lock: an expiring row that lets one process at a time act on an address.
+
+The holder commits only together with an UPDATE that checks its token, so a process that has lost
+the lock writes nothing. A lock that expires marks a crash, and makes its account due for a check.
+"""
 
 import time
 from collections.abc import Iterator
 from contextlib import contextmanager, suppress
 from datetime import timedelta
-from functools import cached_property
+from typing import Any
 
-from sqlalchemy import ColumnElement, or_, select, update
+from sqlalchemy import ColumnElement, bindparam, event, or_, select, update
 from sqlalchemy.exc import IntegrityError
+from sqlalchemy.orm import Session, SessionTransaction
 
 from tickwell.config import get_settings
 from tickwell.database import generate_id, utc_now
@@ -20,11 +25,30 @@ from tickwell.ledger.models import Ledger, Trade, TradingAccount
 from tickwell.ledger.queries import list_current_ledgers, list_unfinished_trades
 from tickwell.market.exchange_client import get_exchange_client
 
-# Renewed before each exchange request. It exceeds the lifetime of a signed action, so the actions
-# of a process that lost the lock have expired before the next holder reads the account.
-LOCK_LIFETIME = timedelta(seconds=10)
+# Renewed before each action. It exceeds the lifetime of a signed action, so the actions of a
+# process that lost the lock have expired before the next holder reads the account.
+LOCK_LIFETIME = timedelta(seconds=7)
+# A read renews an older lock. With the request's timeout, this stays below LOCK_LIFETIME.
+RENEWAL_INTERVAL = timedelta(seconds=1)
 DEFAULT_WAIT_SECONDS = 20.0
 POLL_INTERVAL_SECONDS = 0.05
+HAS_CONNECTION_KEY = "has_connection"
+
+IS_GIVEN_ACCOUNT = (TradingAccount.address == bindparam("account_address")) & (
+    TradingAccount.network == bindparam("account_network")
+)
+SELECT_ACCOUNT = (
+    select(TradingAccount).where(IS_GIVEN_ACCOUNT).execution_options(populate_existing=True)
+)
+# These two set the columns that their parameters name.
+UPDATE_FREE_ACCOUNT = update(TradingAccount).where(
+    IS_GIVEN_ACCOUNT,
+    or_(TradingAccount.lock_token.is_(None), TradingAccount.lock_expires_at < bindparam("now")),
+)
+UPDATE_HELD_ACCOUNT = update(TradingAccount).where(
+    TradingAccount.id == bindparam("account_id"), TradingAccount.lock_token == bindparam("token")
+)
+FREE_LOCK_VALUES = {"lock_token": None, "lock_expires_at": None}
 
 
 class AccountBusyError(ApiError):
@@ -40,23 +64,19 @@ class LockedAccount:
     # The exchange's answer at the last observation.
     state: AccountState
 
-    def __init__(self, row: TradingAccount, token: str) -> None:
+    def __init__(self, row: TradingAccount) -> None:
+        # The UPDATE that checks the lock writes this row's changes, so the session must not.
+        db.session.expunge(row)
         self.row = row
         self.address = row.address
+        self.ledgers = list_current_ledgers(row.id)
+        self.trades = list_unfinished_trades(row.id)
         # False until an observation completes, and again after each action.
         self.is_observed = False
         # Whether reads may use the request budget that is reserved for stops and closes.
         self.is_urgent = False
-        self._id = row.id
-        self._token = token
-
-    @cached_property
-    def trades(self) -> list[Trade]:
-        return list_unfinished_trades(self._id)
-
-    @cached_property
-    def ledgers(self) -> list[Ledger]:
-        return list_current_ledgers(self._id)
+        self._stored_values = get_column_values(row)
+        self._renewed_at = utc_now()
 
     def list_active_trades(self, bot_id: str | None = None) -> list[Trade]:
         return [t for t in self.trades if t.is_active and bot_id in (None, t.bot_id)]
@@ -64,28 +84,45 @@ class LockedAccount:
     def find_ledger(self, bot_id: str) -> Ledger | None:
         return next((ledger for ledger in self.ledgers if ledger.bot_id == bot_id), None)
 
-    def commit(self) -> None:
-        """Renew the lock and commit. If the lock was lost, roll back and raise instead."""
-        self._commit_if_held(lock_expires_at=utc_now() + LOCK_LIFETIME)
+    def prepare_read(self, *, is_priority: bool | None = None) -> ExchangeClient:
+        """Return a client for one read, first committing if that frees a database connection."""
+        is_renewal_due = utc_now() - self._renewed_at >= RENEWAL_INTERVAL
+        if is_renewal_due or db.session.info.get(HAS_CONNECTION_KEY):
+            self.commit()
+        return get_client(self.is_urgent if is_priority is None else is_priority)
 
-    def prepare_request(self, *, is_priority: bool | None = None) -> ExchangeClient:
-        """Commit, which releases the database connection, and return a client for one request."""
+    def prepare_action(self, *, is_priority: bool) -> ExchangeClient:
+        """Commit, which stores the action's orders and nonce, and return a client to send it."""
         self.commit()
-        client = get_exchange_client()
-        use_reserve = self.is_urgent if is_priority is None else is_priority
-        return client.with_priority() if use_reserve else client
+        return get_client(is_priority)
 
     def allocate_nonce(self) -> int:
         self.row.last_nonce = max(to_milliseconds(utc_now()), self.row.last_nonce + 1)
         return self.row.last_nonce
 
+    def commit(self) -> None:
+        """Renew the lock and commit. If the lock was lost, roll back and raise instead."""
+        self._renewed_at = utc_now()
+        lock_values = {"lock_expires_at": self._renewed_at + LOCK_LIFETIME}
+        self._commit_if_held(self._get_changed_values() | lock_values)
+        self._stored_values = get_column_values(self.row)
+
     def release(self) -> None:
         """Free the lock and commit. If the lock was lost, roll back and raise instead."""
-        self._commit_if_held(lock_token=None, lock_expires_at=None)
+        self._commit_if_held(self._get_changed_values() | FREE_LOCK_VALUES)
 
-    def _commit_if_held(self, **lock_values: object) -> None:
-        is_held = (TradingAccount.id == self._id) & (TradingAccount.lock_token == self._token)
-        if not update_account(is_held, **lock_values):
+    def roll_back_and_release(self) -> None:
+        db.session.rollback()
+        with suppress(AccountBusyError):
+            self._commit_if_held(FREE_LOCK_VALUES)
+
+    def _get_changed_values(self) -> dict[str, Any]:
+        values = get_column_values(self.row)
+        return {name: value for name, value in values.items() if value != self._stored_values[name]}
+
+    def _commit_if_held(self, values: dict[str, Any]) -> None:
+        parameters = {"account_id": self.row.id, "token": self.row.lock_token, **values}
+        if not db.session.connection().execute(UPDATE_HELD_ACCOUNT, parameters).rowcount:
             db.session.rollback()
             raise AccountBusyError
         db.session.commit()
@@ -101,9 +138,7 @@ def lock_account(
         yield account
         account.release()
     except Exception:
-        db.session.rollback()
-        with suppress(AccountBusyError):
-            account.release()
+        account.roll_back_and_release()
         raise
 
 
@@ -113,29 +148,26 @@ def is_account_at(address: str) -> ColumnElement[bool]:
 
 
 def acquire_lock(address: str, wait_seconds: float) -> LockedAccount:
-    token = generate_id()
     deadline = time.monotonic() + wait_seconds
     db.session.commit()
-    while (row := try_lock(address, token)) is None:
+    while (account := try_lock(address)) is None:
         if create_missing_account(address):
             continue
         if time.monotonic() >= deadline:
             raise AccountBusyError
         time.sleep(POLL_INTERVAL_SECONDS)
-    return LockedAccount(row, token)
+    return account
 
 
-def try_lock(address: str, token: str) -> TradingAccount | None:
-    """Return the account's row, or None if it is locked or does not exist."""
-    now, row = utc_now(), None
-    is_free = or_(TradingAccount.lock_token.is_(None), TradingAccount.lock_expires_at < now)
-    if update_account(
-        is_account_at(address) & is_free, lock_token=token, lock_expires_at=now + LOCK_LIFETIME
-    ):
-        query = select(TradingAccount).where(is_account_at(address))
-        row = db.session.scalars(query.execution_options(populate_existing=True)).one()
+def try_lock(address: str) -> LockedAccount | None:
+    """Return None if the account is locked or does not exist."""
+    now, account = utc_now(), None
+    key = {"account_address": address, "account_network": get_settings().exchange_network}
+    values = {"now": now, "lock_token": generate_id(), "lock_expires_at": now + LOCK_LIFETIME}
+    if db.session.connection().execute(UPDATE_FREE_ACCOUNT, key | values).rowcount:
+        account = LockedAccount(db.session.scalars(SELECT_ACCOUNT, key).one())
     db.session.commit()
-    return row
+    return account
 
 
 def create_missing_account(address: str) -> bool:
@@ -148,7 +180,21 @@ def create_missing_account(address: str) -> bool:
     return is_missing
 
 
-def update_account(condition: ColumnElement[bool], **values: object) -> bool:
-    """Return whether an account row matched `condition`."""
-    statement = update(TradingAccount).where(condition).values(values)
-    return db.session.connection().execute(statement).rowcount > 0
+def get_column_values(row: TradingAccount) -> dict[str, Any]:
+    return {column.key: getattr(row, column.key) for column in TradingAccount.__table__.columns}
+
+
+def get_client(is_priority: bool) -> ExchangeClient:
+    client = get_exchange_client()
+    return client.with_priority() if is_priority else client
+
+
+@event.listens_for(db.session, "after_begin")
+def record_connection_checkout(session: Session, *_: Any) -> None:
+    session.info[HAS_CONNECTION_KEY] = True
+
+
+@event.listens_for(db.session, "after_transaction_end")
+def record_connection_release(session: Session, transaction: SessionTransaction) -> None:
+    if transaction.parent is None:
+        session.info.pop(HAS_CONNECTION_KEY, None)

@@ -46,7 +46,7 @@ def observe_account(
 
 def read_state(account: LockedAccount) -> None:
     row = account.row
-    state = account.prepare_request().fetch_account_state(account.address)
+    state = account.prepare_read().fetch_account_state(account.address)
     mark_prices = get_mark_prices(state)
 
     # The day starts from whichever read is nearer to 00:00 UTC: this one or the previous.
@@ -85,7 +85,7 @@ def import_fills(account: LockedAccount) -> None:
     row, trades = account.row, account.list_active_trades()
     if not trades or row.fills_cursor is None:
         return
-    fills = account.prepare_request().fetch_fills(account.address, row.fills_cursor)
+    fills = account.prepare_read().fetch_fills(account.address, row.fills_cursor)
     applied_fills = apply_fills(row, trades, fills)
     row.fills_cursor = max([row.fills_cursor, *(fill.filled_at for fill in fills)])
     for applied_fill in applied_fills:

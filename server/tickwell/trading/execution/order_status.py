@@ -46,7 +46,7 @@ def refresh_orders(account: LockedAccount, trade: Trade, *, include_take_profit:
         is_optional = order.role == OrderRole.TAKE_PROFIT and order.confirmed_at is not None
         if is_waiting_for_entry(trade, order) or (is_optional and not include_take_profit):
             continue
-        client = account.prepare_request()
+        client = account.prepare_read()
         status = client.fetch_order_status(account.address, order.client_order_id)
         if status is not None:
             record_status(trade, order, status)
@@ -90,7 +90,7 @@ def describe_status(status: exchange.OrderStatus) -> str | None:
 
 def read_open_orders(account: LockedAccount) -> list[exchange.OpenOrder]:
     """Return the open orders of the owner. One of ours that was taken for finished is reopened."""
-    open_orders = account.prepare_request().fetch_open_orders(account.address)
+    open_orders = account.prepare_read().fetch_open_orders(account.address)
     account.row.open_orders_read_at = utc_now()
     client_order_ids = [order.client_order_id for order in open_orders if order.client_order_id]
     own_orders = db.session.scalars(

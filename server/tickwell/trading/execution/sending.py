@@ -102,14 +102,14 @@ def send_orders(account: LockedAccount, trade: Trade, orders: Sequence[Order], b
 
 
 def post_orders(account: LockedAccount, first_order: Order, body: str) -> list[OrderResult]:
-    client = account.prepare_request(is_priority=first_order.reduce_only)
+    client = account.prepare_action(is_priority=first_order.reduce_only)
     try:
         return client.send_orders(body)
     except OutcomeUnknownError:
         if first_order.reduce_only and utc_now() < first_order.expires_at - MIN_RESEND_LIFETIME:
             # The nonce executes once. A failed resend says nothing about the first attempt.
             with suppress(ExchangeError):
-                return account.prepare_request(is_priority=True).send_orders(body)
+                return account.prepare_action(is_priority=True).send_orders(body)
         raise
 
 
@@ -128,7 +128,7 @@ def cancel_orders(account: LockedAccount, trade: Trade, orders: Sequence[Order])
     action = actions.build_cancel_by_client_id_action(targets)
     body, _ = sign_for_user(account, trade.user_id, action, len(orders))
     with detect_revoked_signer(account, trade.user_id):
-        errors = account.prepare_request(is_priority=True).send_cancels(body)
+        errors = account.prepare_action(is_priority=True).send_cancels(body)
     for order, error in zip(orders, errors, strict=True):
         if error and ALREADY_FINISHED_ERROR not in error:
             raise RejectedError(error)
@@ -142,7 +142,7 @@ def set_leverage(account: LockedAccount, user_id: str, asset_index: int, leverag
     action = actions.build_leverage_action(asset_index, leverage)
     body, _ = sign_for_user(account, user_id, action, 1)
     with detect_revoked_signer(account, user_id):
-        account.prepare_request(is_priority=False).send_leverage(body)
+        account.prepare_action(is_priority=False).send_leverage(body)
 
 
 def build_request(trade: Trade, order: Order) -> actions.OrderRequest:

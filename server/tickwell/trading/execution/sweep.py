@@ -42,14 +42,14 @@ def sweep_account(account: LockedAccount) -> None:
     import_fills(account)
     if has_traded_since_last_sweep(account):
         since = row.funding_cursor or read_at
-        payments = account.prepare_request().fetch_funding(account.address, since)
+        payments = account.prepare_read().fetch_funding(account.address, since)
         # The bots' quantities are known up to `read_at`; the next sweep gets later payments.
         apply_funding(row, [payment for payment in payments if payment.paid_at <= read_at])
         if not row.open_orders_read_at or utc_now() - row.open_orders_read_at >= SWEEP_INTERVAL:
             read_open_orders(account)
     row.funding_cursor = read_at - CURSOR_OVERLAP
     if row.transfers_cursor:
-        transfers = account.prepare_request().fetch_transfers(account.address, row.transfers_cursor)
+        transfers = account.prepare_read().fetch_transfers(account.address, row.transfers_cursor)
         apply_transfers(row, account.ledgers, transfers)
     row.transfers_cursor = read_at - CURSOR_OVERLAP
 

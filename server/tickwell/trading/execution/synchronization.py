@@ -7,7 +7,7 @@ Reconciliation runs the same procedure, so a crash or timeout at any point needs
 import logging
 from datetime import datetime, timedelta
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from tickwell.bots.models import Bot, BotState
 from tickwell.database import utc_now
@@ -32,14 +32,27 @@ SLOW_RETRY_DELAY = timedelta(minutes=1)
 STATE_READ_INTERVAL = timedelta(minutes=5, seconds=5)
 SWEEP_INTERVAL = timedelta(hours=1)
 
+SELECT_RUNNING_BOTS = select(Bot.id, Bot.max_daily_loss_pct).where(
+    Bot.id.in_(bindparam("bot_ids")), Bot.state == BotState.RUNNING
+)
+
 
 def synchronize_account(account: LockedAccount, changed_trades: list[Trade] | None = None) -> None:
     """Observe and correct the account until it needs no action, then schedule its next check.
 
     `changed_trades` limits the first observation to trades that the caller has just acted on.
-    Raises ExchangeError if the account cannot be read; a retry is already scheduled then.
+    The caller commits the last observation. Raises ExchangeError if the account cannot be read,
+    after committing a retry.
     """
     schedule_retry(account)
+    try:
+        correct_account(account, changed_trades)
+    except ExchangeError:
+        account.commit()
+        raise
+
+
+def correct_account(account: LockedAccount, changed_trades: list[Trade] | None) -> None:
     if not account.is_observed:
         is_routine = changed_trades is None
         trades = account.trades if changed_trades is None else changed_trades
@@ -52,7 +65,6 @@ def synchronize_account(account: LockedAccount, changed_trades: list[Trade] | No
             break
         observe_account(account, changed_trades)
     schedule_next_check(account, has_running_bot)
-    account.commit()
 
 
 def try_synchronize_account(
@@ -63,8 +75,8 @@ def try_synchronize_account(
         synchronize_account(account, changed_trades)
     except ExchangeError as error:
         logger.warning("Synchronizing account_id=%s failed: %s", account.row.id, error)
-        account.commit()
         return False
+    account.commit()
     return True
 
 
@@ -73,10 +85,9 @@ def enforce_bot_states(account: LockedAccount) -> bool:
 
     Returns whether a bot is still running on the account.
     """
-    running_bots = select(Bot.id, Bot.max_daily_loss_pct).where(
-        Bot.id.in_([ledger.bot_id for ledger in account.ledgers]), Bot.state == BotState.RUNNING
-    )
-    limits = {bot.id: bot.max_daily_loss_pct for bot in db.session.execute(running_bots)}
+    bot_ids = [ledger.bot_id for ledger in account.ledgers]
+    running_bots = db.session.execute(SELECT_RUNNING_BOTS, {"bot_ids": bot_ids})
+    limits = {bot.id: bot.max_daily_loss_pct for bot in running_bots}
     for ledger in account.ledgers:
         if ledger.bot_id in limits and get_daily_loss(ledger, limits[ledger.bot_id]).is_reached:
             # Rows inserted so far share-lock the bot's row, which halt_bot locks exclusively.

@@ -3,13 +3,13 @@
 from collections.abc import Collection
 from datetime import datetime, timedelta
 
-from sqlalchemy import ColumnElement, delete, exists, or_, select
+from sqlalchemy import ColumnElement, delete, exists, or_, select, update
 
 from tickwell.config import get_settings
 from tickwell.database import generate_id, utc_now
 from tickwell.extensions import db
 from tickwell.ledger.models import Fill, Ledger, Trade, TradeStatus, TradingAccount, Transfer
-from tickwell.trading.execution.lock import is_account_at, update_account
+from tickwell.trading.execution.lock import is_account_at
 
 # A check that has not started by then is enqueued again.
 CLAIM_LIFETIME = timedelta(seconds=6)
@@ -21,10 +21,11 @@ def is_on_current_network() -> ColumnElement[bool]:
 
 def claim_due_addresses() -> list[str]:
     now = utc_now()
-    is_unlocked = or_(TradingAccount.lock_token.is_(None), TradingAccount.lock_expires_at < now)
+    is_due = (TradingAccount.next_check_at <= now) & TradingAccount.lock_token.is_(None)
+    has_crashed_holder = TradingAccount.lock_expires_at < now
     addresses = db.session.scalars(
         select(TradingAccount.address)
-        .where(TradingAccount.next_check_at <= now, is_unlocked, is_on_current_network())
+        .where(or_(is_due, has_crashed_holder), is_on_current_network())
         .order_by(TradingAccount.next_check_at)
     ).all()
     claim_addresses(addresses)
@@ -38,7 +39,8 @@ def claim_addresses(addresses: Collection[str]) -> None:
 
 
 def set_check_time(address: str, check_at: datetime) -> None:
-    update_account(is_account_at(address), next_check_at=check_at)
+    statement = update(TradingAccount).where(is_account_at(address)).values(next_check_at=check_at)
+    db.session.connection().execute(statement)
     db.session.commit()
 
 
