@@ -13,7 +13,8 @@ import {
   createStory,
   errorReply,
   pendingReply,
-  pressButton
+  pressButton,
+  serverErrorReply
 } from '../testing/createStory';
 import { buildHold } from '../testing/decisionFixtures';
 import {
@@ -21,10 +22,10 @@ import {
   HUGE_EXPOSURE,
   HUGE_STATS,
   LONG_DECISION_PAGE,
-  LONG_NAME,
   LONG_SETTINGS,
   LONG_TRADE_PAGE
 } from '../testing/longBotFixtures';
+import { LONG_NAME } from '../testing/longContent';
 import { getMinutesAgo } from '../testing/timeFixtures';
 
 export default { title: 'Bot detail' };
@@ -136,8 +137,6 @@ export const ClosedTrades = createBotStory(
   { play: openHistoryTab('Closed trades') }
 );
 
-const SERVER_ERROR = errorReply(500, 'Something went wrong on our side.');
-
 export const Menu = createBotStory(
   {},
   {},
@@ -153,7 +152,10 @@ export const NotFound = createBotStory(
 
 export const Offline = createBotStory({}, {}, { isOffline: true });
 
-export const Failed = createBotStory({}, { 'GET /bots/bot-1': SERVER_ERROR });
+export const Failed = createBotStory(
+  {},
+  { 'GET /bots/bot-1': serverErrorReply }
+);
 
 const createSectionsStory = reply =>
   createBotStory(
@@ -167,7 +169,7 @@ const createSectionsStory = reply =>
   );
 
 export const LoadingSections = createSectionsStory(pendingReply);
-export const FailedSections = createSectionsStory(SERVER_ERROR);
+export const FailedSections = createSectionsStory(serverErrorReply);
 
 const createLongStory = options =>
   createBotStory(

@@ -10,14 +10,11 @@ import {
   createStory,
   errorReply,
   pendingReply,
-  pressButton
+  pressButton,
+  serverErrorReply
 } from '../testing/createStory';
-import {
-  HUGE_STATS,
-  LONG_NAME,
-  LONG_SETTINGS,
-  UNBROKEN_NAME
-} from '../testing/longBotFixtures';
+import { HUGE_STATS, LONG_SETTINGS } from '../testing/longBotFixtures';
+import { LONG_NAME, UNBROKEN_NAME } from '../testing/longContent';
 
 export default { title: 'Compare' };
 
@@ -51,10 +48,7 @@ export const MissingBot = createCompareStory(
   errorReply(404, 'This bot is private or no longer exists.')
 );
 
-export const Failed = createCompareStory(
-  'Trend Rider',
-  errorReply(500, 'Something went wrong on our side.')
-);
+export const Failed = createCompareStory('Trend Rider', serverErrorReply);
 
 export const Offline = createCompareStory(
   'Trend Rider,Swing Basket',

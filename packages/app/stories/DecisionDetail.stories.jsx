@@ -5,7 +5,8 @@ import {
   createStory,
   errorReply,
   pendingReply,
-  pressButton
+  pressButton,
+  serverErrorReply
 } from '../testing/createStory';
 import {
   addDetail,
@@ -92,9 +93,7 @@ export const NotFound = createDecisionStory(
 );
 export const Offline = createDecisionStory(ENTRY, { isOffline: true });
 
-export const Failed = createDecisionStory(
-  errorReply(500, 'Something went wrong on our side.')
-);
+export const Failed = createDecisionStory(serverErrorReply);
 
 const LONG_ENTRY = addDetail(buildLongDecision(), LONG_DETAIL);
 

@@ -14,9 +14,9 @@ import {
 } from '../testing/botDetailFixtures';
 import {
   createStory,
-  errorReply,
   pendingReply,
-  pressButton
+  pressButton,
+  serverErrorReply
 } from '../testing/createStory';
 import {
   buildComputer,
@@ -119,9 +119,7 @@ const createSelectorStory = (devicesReply, options) =>
   );
 
 export const SelectorLoading = createSelectorStory(pendingReply);
-export const SelectorFailed = createSelectorStory(
-  errorReply(500, 'Something went wrong on our side.')
-);
+export const SelectorFailed = createSelectorStory(serverErrorReply);
 export const SelectorOffline = createBotStory(
   PHONE_HOST,
   {},

@@ -7,15 +7,12 @@ import {
 import { buildPage } from '../testing/botDetailFixtures';
 import {
   createStory,
-  errorReply,
   pendingReply,
-  pressButton
+  pressButton,
+  serverErrorReply
 } from '../testing/createStory';
-import {
-  LONG_MODEL_NAME,
-  LONG_NAME,
-  UNBROKEN_NAME
-} from '../testing/longBotFixtures';
+import { LONG_MODEL_NAME } from '../testing/longBotFixtures';
+import { LONG_NAME, UNBROKEN_NAME } from '../testing/longContent';
 
 export default { title: 'Leaderboard' };
 
@@ -83,8 +80,6 @@ export const Empty = createLeaderboardStory(buildPage([]));
 
 export const Loading = createLeaderboardStory(pendingReply);
 
-export const Failed = createLeaderboardStory(
-  errorReply(500, 'Something went wrong on our side. Try again.')
-);
+export const Failed = createLeaderboardStory(serverErrorReply);
 
 export const Offline = createLeaderboardStory(null, { isOffline: true });

@@ -9,7 +9,8 @@ import {
   errorReply,
   networkErrorReply,
   pendingReply,
-  pressButton
+  pressButton,
+  serverErrorReply
 } from '../testing/createStory';
 import { addDetail } from '../testing/decisionFixtures';
 import {
@@ -91,10 +92,8 @@ export const CopyOffline = createPublicStory(CopyBotScreen, {
   replies: { 'POST /bots/bot-1/copy': networkErrorReply }
 });
 
-const SERVER_ERROR = errorReply(500, 'Something went wrong on our side.');
-
 export const Failed = createPublicStory(PublicProfileScreen, {
-  replies: { 'GET /public/bots/bot-1': SERVER_ERROR }
+  replies: { 'GET /public/bots/bot-1': serverErrorReply }
 });
 
 const LONG_REPLIES = {
@@ -132,7 +131,7 @@ const createDecisionStory = (reply, options) =>
 
 export const Decision = createDecisionStory();
 export const DecisionLoading = createDecisionStory(pendingReply);
-export const DecisionFailed = createDecisionStory(SERVER_ERROR);
+export const DecisionFailed = createDecisionStory(serverErrorReply);
 export const DecisionOffline = createDecisionStory(null, { isOffline: true });
 export const DecisionLongContent = createDecisionStory(
   addDetail(buildLongDecision(), LONG_DETAIL)
@@ -149,7 +148,7 @@ export const VersionChanges = createVersionsStory(null, {
   params: { version: 2 }
 });
 export const VersionsLoading = createVersionsStory(pendingReply);
-export const VersionsFailed = createVersionsStory(SERVER_ERROR);
+export const VersionsFailed = createVersionsStory(serverErrorReply);
 export const VersionsOffline = createVersionsStory(null, { isOffline: true });
 export const VersionsLongContent = createVersionsStory(
   buildPage(

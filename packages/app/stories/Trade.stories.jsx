@@ -12,17 +12,14 @@ import {
   createStory,
   errorReply,
   pendingReply,
-  pressButton
+  pressButton,
+  serverErrorReply
 } from '../testing/createStory';
 import { buildConnection } from '../testing/credentialFixtures';
 import { buildHold } from '../testing/decisionFixtures';
 import { buildComputer, ON_ANDROID } from '../testing/hostFixtures';
-import {
-  buildLongDecision,
-  LONG_MODEL_NAME,
-  LONG_NAME,
-  UNBROKEN_NAME
-} from '../testing/longBotFixtures';
+import { buildLongDecision, LONG_MODEL_NAME } from '../testing/longBotFixtures';
+import { LONG_NAME, UNBROKEN_NAME } from '../testing/longContent';
 import { buildSeries, getMinutesAgo } from '../testing/timeFixtures';
 
 export default { title: 'Trade' };
@@ -112,7 +109,7 @@ export const Loading = createTradeStory({
 });
 
 export const Failed = createTradeStory({
-  'GET /bots': errorReply(500, 'Something went wrong on our side.')
+  'GET /bots': serverErrorReply
 });
 
 export const Offline = createTradeStory({}, { isOffline: true });

@@ -1,15 +1,14 @@
 import { Text } from './Text';
 import { formatSignedUsd } from '../format';
-import { getSignTone } from '../theme/classes';
+import { describeSignedValue } from '../theme/classes';
 
 /** A gain or loss, shown by sign and colour. Pass `format={formatSignedPercent}` for a percentage. */
 export const SignedAmount = ({ value, format = formatSignedUsd, ...props }) => {
-  const text = format(value);
-  const roundsToZero = !/[1-9]/.test(text);
+  const { text, tone } = describeSignedValue(value, format);
   return (
     <Text
       weight={props.variant === 'figure' ? 'bold' : 'semibold'}
-      tone={getSignTone(roundsToZero ? 0 : value)}
+      tone={tone}
       {...props}
     >
       {text}

@@ -28,7 +28,17 @@ export const SOLID_CLASSES = {
   warning: 'bg-warning'
 };
 
+/** The hover and pressed states of a Touchable that is a row of a card. */
+export const ROW_STATE_CLASSES =
+  'hover:bg-background web:hover:brightness-100 active:bg-fill active:opacity-100';
+
 export const getSignTone = value => {
   if (value > 0) return 'gain';
   return value < 0 ? 'loss' : 'secondary';
+};
+
+/** Returns `{text, tone}`. A value that `formatValue` rounds to zero is neither a gain nor a loss. */
+export const describeSignedValue = (value, formatValue) => {
+  const text = formatValue(value);
+  return { text, tone: getSignTone(/[1-9]/.test(text) ? value : 0) };
 };

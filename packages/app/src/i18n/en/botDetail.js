@@ -38,8 +38,6 @@ export const botDetail = {
   },
   chart: {
     label: 'Equity chart',
-    period: 'Period',
-    periods: { '24h': '24h', '7d': '7d', '30d': '30d', all: 'All' },
     captions: {
       '24h': 'past 24 hours',
       '7d': 'past 7 days',

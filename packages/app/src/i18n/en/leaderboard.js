@@ -2,7 +2,7 @@ export const leaderboard = {
   title: 'Leaderboard',
   views: { bots: 'Bots', models: 'Models' },
   period: 'Period',
-  periods: { '7d': '7d', '30d': '30d', all: 'All' },
+  periods: { '24h': '24h', '7d': '7d', '30d': '30d', all: 'All' },
   compare: 'Compare bots',
   search: 'Search bots, models or markets',
   openSearch: 'Search',

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { BotDashboard } from './BotDashboard';
-import { ChartSkeleton } from './results/ResultsSection';
+import { ResultsSkeleton } from './results/ResultsLayout';
 import { useBot } from '../../api/bots';
 import { useDeletedBot } from '../../api/deletion';
-import { QueryState, Screen, SkeletonRows, useIsWide } from '../../components';
+import { QueryState, Screen, useIsWide } from '../../components';
 import { DeletedBotHistory } from '../settings/deletion/DeletedBotHistory';
 
 /** A bot that is loading, failed to load, or was deleted. A notification can link to the latter. */
@@ -18,15 +18,7 @@ const UnavailableBot = ({ botId, query }) => {
     return <DeletedBotHistory bot={deletedBot} {...screenProps} />;
   return (
     <Screen title={t('botDetail.title')} {...screenProps}>
-      <QueryState
-        query={query}
-        skeleton={
-          <>
-            <ChartSkeleton />
-            <SkeletonRows rowCount={4} />
-          </>
-        }
-      />
+      <QueryState query={query} skeleton={<ResultsSkeleton />} />
     </Screen>
   );
 };

@@ -16,6 +16,7 @@ import {
   Touchable,
   useIsWide
 } from '../../components';
+import { ROW_STATE_CLASSES } from '../../theme/classes';
 
 // Below this width, in points at the default text size, the name needs the sparkline's room.
 const SPARKLINE_MIN_WIDTH = 350;
@@ -107,7 +108,7 @@ export const BotRow = memo(function BotRow({ row, rank, sort, onOpen }) {
   const Figures = useIsWide() ? TableFigures : CompactFigures;
   return (
     <Touchable
-      className="flex-row items-center gap-2.5 px-3.5 py-3 hover:bg-background web:hover:brightness-100 active:bg-fill active:opacity-100"
+      className={`flex-row items-center gap-2.5 px-3.5 py-3 ${ROW_STATE_CLASSES}`}
       onPress={() => onOpen(row.botId)}
     >
       {Boolean(rank) && <Rank rank={rank} />}

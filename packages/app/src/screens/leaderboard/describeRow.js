@@ -5,7 +5,7 @@ import {
   formatSignedUsd
 } from '../../format';
 import { i18n } from '../../i18n';
-import { getSignTone } from '../../theme/classes';
+import { describeSignedValue } from '../../theme/classes';
 
 export const SORTS = ['roi', 'pnl', 'volume', 'trades', 'age'];
 
@@ -13,12 +13,6 @@ export const formatPnl = pnlUsd =>
   Math.abs(pnlUsd) >= 1e5
     ? formatCompactUsd(pnlUsd, { isSigned: true })
     : formatSignedUsd(pnlUsd, { decimals: Math.abs(pnlUsd) < 10 ? 2 : 0 });
-
-const describeSignedValue = (value, formatValue) => {
-  const text = formatValue(value);
-  const roundsToZero = !/[1-9]/.test(text);
-  return { text, tone: getSignTone(roundsToZero ? 0 : value) };
-};
 
 /** A row's figure for each sort, as `{text, tone?}`. */
 export const describeMeasures = row => ({

@@ -1,4 +1,3 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -17,34 +16,34 @@ import {
   QueryState,
   Screen,
   SectionHeader,
-  SkeletonRows,
   useIsWide
 } from '../../components';
 import { useOpenRoute } from '../../navigation/actions';
-import { useHistoryList } from '../botDetail/history/useHistoryList';
+import { HistoryScreen } from '../botDetail/history/HistoryScreen';
 import { PositionRow } from '../botDetail/positions/PositionRow';
-import { ChartSkeleton } from '../botDetail/results/ResultsSection';
+import { ResultsSkeleton } from '../botDetail/results/ResultsLayout';
 import { joinDetails } from '../decision/describeDecision';
 
 const Profile = ({ query }) => {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const openRoute = useOpenRoute();
-  const queryClient = useQueryClient();
   const profile = query.data;
   const { id: botId, positions } = profile;
 
-  const history = useHistoryList({
+  const history = {
     decisionSource: getPublicListSource(botId, 'decisions'),
     tradeSource: getPublicListSource(botId, 'trades'),
     onOpenDecision: useCallback(
       ({ id }) => openRoute('PublicDecision', { botId, decisionId: id }),
       [openRoute, botId]
     )
-  });
+  };
 
   return (
-    <Screen
+    <HistoryScreen
+      botId={botId}
+      history={history}
       title={profile.name}
       subtitle={joinDetails([
         profile.modelName,
@@ -59,13 +58,6 @@ const Profile = ({ query }) => {
         </>
       }
       footer={!isWide && <ProfileActions botId={botId} />}
-      list={history.list}
-      onRefresh={() =>
-        queryClient.refetchQueries({
-          type: 'active',
-          predicate: query => query.meta?.botId === botId
-        })
-      }
     >
       <DataAge query={query} />
       {profile.isTestnet && <Banner message={t('publicProfile.testnet')} />}
@@ -82,8 +74,7 @@ const Profile = ({ query }) => {
         </>
       )}
       <StrategySection profile={profile} />
-      {history.controls}
-    </Screen>
+    </HistoryScreen>
   );
 };
 
@@ -111,15 +102,7 @@ export const PublicProfileScreen = ({ route }) => {
           />
         </EmptyState>
       ) : (
-        <QueryState
-          query={query}
-          skeleton={
-            <>
-              <ChartSkeleton />
-              <SkeletonRows rowCount={5} />
-            </>
-          }
-        />
+        <QueryState query={query} skeleton={<ResultsSkeleton />} />
       )}
     </Screen>
   );

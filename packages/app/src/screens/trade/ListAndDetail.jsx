@@ -6,7 +6,7 @@ import { BotDetail } from '../botDetail/BotDetail';
 /** The wide layout of both Trade and Bot detail. */
 export const ListAndDetail = ({ botId }) => (
   <View className="flex-1 flex-row bg-background">
-    <View className="w-[390px] border-r border-border">
+    <View className="w-1/3 min-w-[360px] max-w-[390px] border-r border-border">
       <BotList selectedBotId={botId} />
     </View>
     <View className="flex-1">

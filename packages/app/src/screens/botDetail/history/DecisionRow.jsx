@@ -1,9 +1,9 @@
 import moment from 'moment';
-import { memo } from 'react';
 import { View } from 'react-native';
 
 import { Badge, Icon, IconCircle, Text, Touchable } from '../../../components';
 import { formatDate, formatTime } from '../../../format';
+import { ROW_STATE_CLASSES } from '../../../theme/classes';
 import {
   describeRealizedPnl,
   getDecisionBadge,
@@ -13,24 +13,31 @@ import {
   joinDetails
 } from '../../decision/describeDecision';
 
-const ROW_CLASSES =
-  'flex-row items-center gap-2.5 px-3.5 py-3 hover:bg-background web:hover:brightness-100 active:bg-fill active:opacity-100';
+const ROW_CLASSES = `flex-row items-center gap-2.5 px-3.5 py-3 ${ROW_STATE_CLASSES}`;
 
-const RowTime = ({ at }) => (
-  <Text variant="caption" tone="secondary" className="text-right">
-    {moment().isSame(at, 'day')
-      ? formatTime(at)
-      : `${formatDate(at)}\n${formatTime(at)}`}
-  </Text>
-);
+const RowTime = ({ at }) => {
+  // moment parses a Date much faster than an ISO string.
+  const time = new Date(at);
+  return (
+    <Text
+      variant="caption"
+      tone="secondary"
+      className="self-start pt-0.5 text-right"
+    >
+      {moment().isSame(time, 'day')
+        ? formatTime(time)
+        : `${formatDate(time)}\n${formatTime(time)}`}
+    </Text>
+  );
+};
 
 /** One timeline entry. With `isRun` it stands for a run of holds, which `isExpanded` shows as open. */
-export const DecisionRow = memo(function DecisionRow({
+export const DecisionRow = ({
   decision,
   isRun = false,
   isExpanded,
   onPress
-}) {
+}) => {
   const badge = getDecisionBadge(decision, { showsAccepted: false });
   const description = getDecisionDescription(decision);
 
@@ -64,24 +71,20 @@ export const DecisionRow = memo(function DecisionRow({
           </Text>
         )}
       </View>
-      <View className="self-start pt-0.5">
-        <RowTime at={decision.at} />
-      </View>
-    </Touchable>
-  );
-});
-
-/** One hold of an expanded run, indented under it. */
-export const HoldRow = memo(function HoldRow({ decision, onPress }) {
-  return (
-    <Touchable
-      className={`${ROW_CLASSES} min-h-11 pl-14`}
-      onPress={() => onPress(decision)}
-    >
-      <Text variant="small" numberOfLines={2} className="flex-1">
-        {decision.summary || getDecisionTitle(decision)}
-      </Text>
       <RowTime at={decision.at} />
     </Touchable>
   );
-});
+};
+
+/** One hold of an expanded run, indented under it. */
+export const HoldRow = ({ decision, onPress }) => (
+  <Touchable
+    className={`${ROW_CLASSES} min-h-11 pl-14`}
+    onPress={() => onPress(decision)}
+  >
+    <Text variant="small" numberOfLines={2} className="flex-1">
+      {decision.summary || getDecisionTitle(decision)}
+    </Text>
+    <RowTime at={decision.at} />
+  </Touchable>
+);

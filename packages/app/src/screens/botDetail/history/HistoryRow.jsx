@@ -1,8 +1,10 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { DecisionRow, HoldRow } from './DecisionRow';
 import { TradeRow } from './TradeRow';
-import { Button } from '../../../components';
+import { Button, ListCardItem } from '../../../components';
 
 const MoreHoldsRow = ({
   holdList: { query, hasMore, isLoadingMore, loadMoreError, loadMore }
@@ -24,25 +26,48 @@ const MoreHoldsRow = ({
   );
 };
 
-/** Draws one of the rows that `buildDecisionRows` and `buildTradeRows` return. */
-export const HistoryRow = ({ row, holdList, onOpenDecision, onToggleRun }) => {
-  switch (row.type) {
+const RowContent = ({
+  type,
+  decision,
+  trade,
+  isExpanded,
+  holdList,
+  onOpenDecision,
+  onToggleRun
+}) => {
+  switch (type) {
     case 'trade':
-      return <TradeRow trade={row.trade} onOpenDecision={onOpenDecision} />;
+      return <TradeRow trade={trade} onOpenDecision={onOpenDecision} />;
     case 'run':
       return (
         <DecisionRow
           isRun
-          decision={row.decision}
-          isExpanded={row.isExpanded}
+          decision={decision}
+          isExpanded={isExpanded}
           onPress={onToggleRun}
         />
       );
     case 'hold':
-      return <HoldRow decision={row.decision} onPress={onOpenDecision} />;
+      return <HoldRow decision={decision} onPress={onOpenDecision} />;
     case 'moreHolds':
       return <MoreHoldsRow holdList={holdList} />;
     default:
-      return <DecisionRow decision={row.decision} onPress={onOpenDecision} />;
+      return <DecisionRow decision={decision} onPress={onOpenDecision} />;
   }
 };
+
+/** Draws a row of `buildDecisionRows` or `buildTradeRows`. Memoized, because the list renders all its rows as it scrolls. */
+export const HistoryRow = memo(function HistoryRow({
+  style,
+  isFirst,
+  isLast,
+  ...contentProps
+}) {
+  return (
+    <View style={style}>
+      <ListCardItem isFirst={isFirst} isLast={isLast}>
+        <RowContent {...contentProps} />
+      </ListCardItem>
+    </View>
+  );
+});

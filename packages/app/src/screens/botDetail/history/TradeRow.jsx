@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -18,7 +17,7 @@ const SIDE_ICONS = {
 };
 
 /** A closed trade. `onOpenDecision({id})` opens the decision that opened or closed it. */
-export const TradeRow = memo(function TradeRow({ trade, onOpenDecision }) {
+export const TradeRow = ({ trade, onOpenDecision }) => {
   const { t } = useTranslation();
   const links = [
     { name: 'opening', id: trade.openingDecisionId },
@@ -70,4 +69,4 @@ export const TradeRow = memo(function TradeRow({ trade, onOpenDecision }) {
       </View>
     </View>
   );
-});
+};

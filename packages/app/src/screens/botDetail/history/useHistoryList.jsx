@@ -1,12 +1,10 @@
 import { useCallback, useMemo, useState } from 'react';
-import { View } from 'react-native';
 
 import { HistoryControls } from './HistoryControls';
 import { HistoryFooter } from './HistoryFooter';
 import { HistoryRow } from './HistoryRow';
 import { buildDecisionRows, buildTradeRows } from './historyRows';
 import { usePagedList } from '../../../api/pagedList';
-import { ListCardItem } from '../../../components';
 
 // A short list keeps this height, so that choosing a filter does not move the controls.
 const MIN_LIST_HEIGHT = 280;
@@ -97,20 +95,17 @@ export const useHistoryList = ({
     ),
     list: {
       data: rows,
-      renderItem: ({ item, index }) => (
-        <View style={columnStyle}>
-          <ListCardItem
-            isFirst={index === 0}
-            isLast={index === rows.length - 1}
-          >
-            <HistoryRow
-              row={item}
-              holdList={holdList}
-              onOpenDecision={onOpenDecision}
-              onToggleRun={toggleRun}
-            />
-          </ListCardItem>
-        </View>
+      renderItem: ({ item: { key, ...row }, index }) => (
+        <HistoryRow
+          {...row}
+          style={columnStyle}
+          isFirst={index === 0}
+          isLast={index === rows.length - 1}
+          // A new object on each render, which would defeat the other rows' memoization.
+          holdList={row.type === 'moreHolds' ? holdList : undefined}
+          onOpenDecision={onOpenDecision}
+          onToggleRun={toggleRun}
+        />
       ),
       ListFooterComponent: (
         <HistoryFooter
@@ -121,9 +116,10 @@ export const useHistoryList = ({
       ListFooterComponentStyle: [columnStyle, { minHeight: footerHeight }],
       // A browser's scroll anchoring would keep the footer in view, and so load page after page.
       className: 'web:[overflow-anchor:none]',
-      windowSize: 7,
+      windowSize: 5,
       // A batch renders in one task, during which scrolling cannot be handled.
-      maxToRenderPerBatch: 4,
+      maxToRenderPerBatch: 3,
+      updateCellsBatchingPeriod: 25,
       onEndReachedThreshold: 1.5,
       onEndReached: () => !visibleList.loadMoreError && visibleList.loadMore()
     }

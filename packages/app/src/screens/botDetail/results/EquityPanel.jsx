@@ -3,12 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { MarkerLegend } from './MarkerLegend';
-import {
-  EquityChart,
-  SegmentedControl,
-  SignedAmount,
-  Text
-} from '../../../components';
+import { EquityChart, SignedAmount, Text } from '../../../components';
 import {
   findNearestPoint,
   toEpochMs
@@ -18,6 +13,7 @@ import {
   formatSignedUsd,
   formatUsd
 } from '../../../format';
+import { PeriodControl } from '../../leaderboard/PeriodControl';
 
 const PERIODS = ['24h', '7d', '30d', 'all'];
 
@@ -39,21 +35,6 @@ const buildChartData = chart => {
     pointTime: findNearestPoint(points, toEpochMs(marker.at)).time
   }));
   return { points, markers };
-};
-
-const PeriodControl = props => {
-  const { t } = useTranslation();
-  const options = PERIODS.map(value => ({
-    value,
-    label: t(`botDetail.chart.periods.${value}`)
-  }));
-  return (
-    <SegmentedControl
-      label={t('botDetail.chart.period')}
-      options={options}
-      {...props}
-    />
-  );
 };
 
 /**
@@ -78,6 +59,7 @@ export const EquityPanel = ({
       : `${formatSignedUsd(value)} (${formatSignedPercent(chart.roiPct)})`;
   const periodControl = (
     <PeriodControl
+      periods={PERIODS}
       value={period}
       className={isExpanded && 'w-52'}
       onChange={onChangePeriod}

@@ -1,17 +1,17 @@
 import { useTranslation } from 'react-i18next';
 
-import { Banner, IconButton, Screen, useActionMenu } from '../../../components';
+import { Banner, IconButton, useActionMenu } from '../../../components';
 import { formatDate } from '../../../format';
-import { useBotHistory } from '../../botDetail/history/useBotHistory';
+import { OwnerHistoryScreen } from '../../botDetail/history/OwnerHistoryScreen';
 import { useExportOptions } from '../../csvExport/useExportOptions';
 
 export const DeletedBotHistory = ({ bot, ...screenProps }) => {
   const { t } = useTranslation();
   const showMenu = useActionMenu();
   const exportOptions = useExportOptions(bot);
-  const history = useBotHistory({ botId: bot.id });
   return (
-    <Screen
+    <OwnerHistoryScreen
+      botId={bot.id}
       {...screenProps}
       title={bot.name}
       subtitle={t('deletion.deletedBots.detailTitle')}
@@ -22,7 +22,6 @@ export const DeletedBotHistory = ({ bot, ...screenProps }) => {
           onPress={() => showMenu({ title: bot.name, options: exportOptions })}
         />
       }
-      list={history.list}
     >
       <Banner
         icon="clock"
@@ -30,7 +29,6 @@ export const DeletedBotHistory = ({ bot, ...screenProps }) => {
           date: formatDate(bot.purgeAt)
         })}
       />
-      {history.controls}
-    </Screen>
+    </OwnerHistoryScreen>
   );
 };

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 
-import { useBotHistory } from './useBotHistory';
+import { OwnerHistoryScreen } from './OwnerHistoryScreen';
 import {
   buildBotReplies,
   buildPage
@@ -9,16 +9,12 @@ import {
 import { buildDecision, buildHold } from '../../../../testing/decisionFixtures';
 import { renderScreen } from '../../../../testing/renderScreen';
 import { invalidateChanges } from '../../../api/invalidation';
-import { Screen } from '../../../components';
 
-const HistoryScreen = () => {
-  const { list, controls } = useBotHistory({ botId: 'bot-1' });
-  return <Screen list={list}>{controls}</Screen>;
-};
+const BotHistory = () => <OwnerHistoryScreen botId="bot-1" />;
 
 /** `getPage(params)` returns the timeline's page. */
 const renderHistory = getPage =>
-  renderScreen(HistoryScreen, {
+  renderScreen(BotHistory, {
     replies: buildBotReplies(
       {},
       { 'GET /bots/bot-1/decisions': ({ params }) => [200, getPage(params)] }
@@ -76,6 +72,19 @@ test('a live update requests only the first page and keeps the older rows', asyn
   expect(api.history.get.map(({ params }) => params.cursor)).toEqual([
     undefined
   ]);
+});
+
+test('pulling down shows newer entries', async () => {
+  let entries = buildEntries('first');
+  renderHistory(() => buildPage(entries));
+  await screen.findByText('first');
+  entries = buildEntries('second', 'first');
+
+  await act(
+    screen.UNSAFE_getByType(FlatList).props.refreshControl.props.onRefresh
+  );
+
+  expect(await screen.findByText('second')).toBeOnTheScreen();
 });
 
 test('a long timeline mounts only its first rows', async () => {
