@@ -32,9 +32,9 @@ const interceptSockets = async page => {
   };
 };
 
-const cutOffApi = async page => {
-  await page.route(API_URLS, route => route.abort());
-  await page.routeWebSocket(/socket\.io/, socket => socket.close());
+const cutOffApi = async pageOrContext => {
+  await pageOrContext.route(API_URLS, route => route.abort());
+  await pageOrContext.routeWebSocket(/socket\.io/, socket => socket.close());
 };
 
 test.beforeEach(({ expectedConsoleErrors }) => {
@@ -133,6 +133,31 @@ test('a prompt typed offline is uploaded after its editor has closed', async ({
         (await connectedOwner.api.get(`/drafts/${bot.id}`)).values.prompt
     )
     .toBe('Typed without a network.');
+});
+
+test('two offline tabs keep each other’s edits to one draft', async ({
+  computer,
+  bot
+}) => {
+  const editorPath = `/bots/${bot.id}/edit`;
+  const getField = (page, name) => page.getByRole('textbox', { name });
+  await computer.goto(editorPath);
+  await expect(getField(computer, 'Prompt')).toBeVisible();
+  await cutOffApi(computer.context());
+  await computer.reload();
+  const secondTab = await computer.context().newPage();
+  await secondTab.goto(editorPath);
+  await expect(getText(secondTab, 'Waiting for network')).toBeVisible();
+
+  await getField(computer, 'Prompt').fill('Typed in the first tab.');
+  await expect(getField(secondTab, 'Prompt')).toHaveValue(/first tab/);
+  await getField(secondTab, 'Name').fill('Named in the second');
+  await secondTab.reload();
+
+  await expect(getField(secondTab, 'Name')).toHaveValue('Named in the second');
+  await expect(getField(secondTab, 'Prompt')).toHaveValue(
+    'Typed in the first tab.'
+  );
 });
 
 test(

@@ -2,28 +2,35 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createStore } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
+import { useNetwork } from './network';
+import { subscribeToOtherTabs } from '../platform/otherTabs';
+
 const KEY_PREFIX = 'tickwell.draft.';
 
 const storesByKey = new Map();
 
 const getStorageKey = (userId, botId) => `${KEY_PREFIX}${userId}.${botId}`;
 
+const openStore = async name => {
+  const store = createStore(
+    persist(() => ({}), {
+      name,
+      storage: createJSONStorage(() => AsyncStorage),
+      skipHydration: true
+    })
+  );
+  // Offline, the server cannot merge two tabs' edits, and each would overwrite the other's copy.
+  subscribeToOtherTabs(name, () => {
+    if (!useNetwork.getState().isReachable) store.persist.rehydrate();
+  });
+  await store.persist.rehydrate();
+  return store;
+};
+
 /** Resolves to one user's draft of one bot, read from this device. Its state starts as `{}`. */
 export const loadDraftStore = async (userId, botId) => {
   const name = getStorageKey(userId, botId);
-  if (!storesByKey.has(name)) {
-    const store = createStore(
-      persist(() => ({}), {
-        name,
-        storage: createJSONStorage(() => AsyncStorage),
-        skipHydration: true
-      })
-    );
-    storesByKey.set(
-      name,
-      store.persist.rehydrate().then(() => store)
-    );
-  }
+  if (!storesByKey.has(name)) storesByKey.set(name, openStore(name));
   return storesByKey.get(name);
 };
 
