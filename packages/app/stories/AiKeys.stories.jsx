@@ -1,12 +1,20 @@
 import { AddAiKeyScreen } from '../src/screens/aiKeys/AddAiKeyScreen';
 import { AiKeysScreen } from '../src/screens/aiKeys/AiKeysScreen';
-import { createStory, errorReply, pendingReply } from '../testing/createStory';
+import {
+  createStory,
+  pendingReply,
+  pressButton,
+  serverErrorReply
+} from '../testing/createStory';
 import {
   buildProviderKey,
   NO_CREDIT_FAILURE
 } from '../testing/credentialFixtures';
+import { LONG_NAME, LONG_URL, UNBROKEN_NAME } from '../testing/longContent';
 
 export default { title: 'AI keys' };
+
+const TEST_REQUEST = 'POST /provider-keys/key-1/test';
 
 const KEYS = [
   buildProviderKey(),
@@ -57,12 +65,12 @@ const createListStory = (reply, options) =>
     ...options
   });
 
-const createSubmitStory = testReply =>
+const createSubmitStory = replies =>
   createStory(AddAiKeyScreen, {
     replies: {
       'POST /provider-keys': buildProviderKey({ status: 'untested' }),
-      'POST /provider-keys/key-1/test': testReply,
-      'DELETE /provider-keys/key-1': {}
+      'DELETE /provider-keys/key-1': {},
+      ...replies
     },
     play: async ({ canvas, userEvent }) => {
       await userEvent.click(await canvas.findByLabelText('API key'));
@@ -78,20 +86,32 @@ export const FailedTests = createListStory({ items: FAILED_KEYS });
 export const Delete = createListStory(
   { items: KEYS },
   {
-    play: async ({ canvas, userEvent }) =>
-      userEvent.click(
-        await canvas.findByRole('button', { name: 'Delete Personal' })
-      )
+    play: pressButton('Delete Personal')
   }
 );
 export const Empty = createListStory({ items: [] });
 export const Loading = createListStory(pendingReply);
-export const Failed = createListStory(
-  errorReply(500, 'Something went wrong on our side. Try again.')
-);
+export const Failed = createListStory(serverErrorReply);
 export const Offline = createListStory({ items: KEYS }, { isOffline: true });
+export const LongContent = createListStory({
+  items: Array.from({ length: 12 }, (_, index) =>
+    buildProviderKey({
+      id: `key-${index}`,
+      provider: 'openrouter',
+      label: index % 2 ? LONG_NAME : UNBROKEN_NAME,
+      failure:
+        index === 0
+          ? { ...NO_CREDIT_FAILURE, nextStep: `See ${LONG_URL}.` }
+          : null
+    })
+  )
+});
 export const Add = createStory(AddAiKeyScreen);
-export const AddTesting = createSubmitStory(pendingReply);
-export const AddRejected = createSubmitStory(
-  buildProviderKey({ status: 'invalid' })
-);
+export const AddTesting = createSubmitStory({ [TEST_REQUEST]: pendingReply });
+export const AddRejected = createSubmitStory({
+  [TEST_REQUEST]: buildProviderKey({ status: 'invalid' })
+});
+export const AddFailed = createSubmitStory({
+  'POST /provider-keys': serverErrorReply
+});
+export const AddOffline = createStory(AddAiKeyScreen, { isOffline: true });

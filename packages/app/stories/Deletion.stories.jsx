@@ -6,22 +6,22 @@ import { DeletedBotsScreen } from '../src/screens/settings/deletion/DeletedBotsS
 import { buildBotReplies } from '../testing/botDetailFixtures';
 import {
   createStory,
-  errorReply,
   pendingReply,
-  pressButton
+  pressButton,
+  serverErrorReply
 } from '../testing/createStory';
+import { LONG_NAME, UNBROKEN_NAME } from '../testing/longContent';
 import { deletedBots, openTrades } from '../testing/notificationFixtures';
 
 export default { title: 'Deletion' };
 
-const SERVER_ERROR = errorReply(500, 'Something went wrong on our side.');
 const NOTE =
   'A long position of 0.0103 BTC is still open. Its stop stays at the exchange.';
 
-const createAccountStory = (reply, play) =>
+const createAccountStory = (reply, options) =>
   createStory(DeleteAccountScreen, {
     replies: { 'GET /open-trades': reply, 'DELETE /me': { notes: [NOTE] } },
-    play
+    ...options
   });
 
 const createListStory = (reply, options) =>
@@ -44,15 +44,17 @@ export const AccountLoading = createAccountStory(pendingReply);
 export const AccountWithPositions = createAccountStory({ items: openTrades });
 export const AccountConfirmation = createAccountStory(
   { items: openTrades },
-  pressButton('Delete account')
+  { play: pressButton('Delete account') }
 );
 export const AccountDeleted = createAccountStory(
   { items: openTrades },
-  async context => {
-    await pressButton('Delete account')(context);
-    await context.userEvent.click(
-      await screen.findByText('Delete and leave them open')
-    );
+  {
+    play: async context => {
+      await pressButton('Delete account')(context);
+      await context.userEvent.click(
+        await screen.findByText('Delete and leave them open')
+      );
+    }
   }
 );
 
@@ -62,9 +64,31 @@ export const BotsLoading = createListStory(pendingReply);
 export const BotHistory = createBotStory('bot-1');
 export const BotErased = createBotStory('bot-3');
 
-export const AccountFailed = createAccountStory(SERVER_ERROR);
-export const BotsFailed = createListStory(SERVER_ERROR);
+export const AccountFailed = createAccountStory(serverErrorReply);
+export const BotsFailed = createListStory(serverErrorReply);
 export const BotsOffline = createListStory(
   { items: deletedBots },
   { isOffline: true }
 );
+export const BotsLongContent = createListStory({
+  items: Array.from({ length: 30 }, (_, index) => ({
+    ...deletedBots[0],
+    id: `bot-${index}`,
+    name: index % 2 ? LONG_NAME : UNBROKEN_NAME
+  }))
+});
+export const AccountOffline = createAccountStory(
+  { items: openTrades },
+  { isOffline: true }
+);
+export const AccountLongContent = createAccountStory({
+  items: Array.from({ length: 10 }, (_, index) => ({
+    ...openTrades[0],
+    id: `trade-${index}`,
+    symbol: 'kPEPE',
+    size: 987654321,
+    entryPrice: 0.000012,
+    stopPrice: 0.000011,
+    unrealizedPnlUsd: -1234567.89
+  }))
+});

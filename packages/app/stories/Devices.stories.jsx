@@ -1,14 +1,21 @@
 import { screen } from 'storybook/test';
 
 import { DevicesScreen } from '../src/screens/devices/DevicesScreen';
-import { createStory, errorReply, pendingReply } from '../testing/createStory';
+import { buildListedBot } from '../testing/botDetailFixtures';
+import {
+  createStory,
+  pendingReply,
+  serverErrorReply
+} from '../testing/createStory';
 import {
   buildComputer,
   buildHostReplies,
   buildPhone,
+  COMPUTER_HOST,
   ON_ANDROID,
   ON_IPHONE
 } from '../testing/hostFixtures';
+import { LONG_NAME, UNBROKEN_NAME } from '../testing/longContent';
 import { getMinutesAgo } from '../testing/timeFixtures';
 
 export default { title: 'Devices' };
@@ -66,11 +73,26 @@ export const Failed = createDevicesStory(
   {},
   {
     replies: {
-      'GET /devices': errorReply(500, 'Something went wrong on our side.')
+      'GET /devices': serverErrorReply
     }
   }
 );
 export const Offline = createDevicesStory(BACKED_UP, {
   isOffline: true,
   hostStatus: { ...ON_ANDROID, state: 'waitingForNetwork' }
+});
+export const LongContent = createDevicesStory({
+  devices: [
+    buildComputer({ name: UNBROKEN_NAME, backupDeviceId: 'phone' }),
+    buildPhone({
+      name: 'The phone that stays on the kitchen shelf beside the charger'
+    })
+  ],
+  bots: Array.from({ length: 12 }, (_, index) =>
+    buildListedBot({
+      id: `bot-${index}`,
+      name: index % 2 ? LONG_NAME : UNBROKEN_NAME,
+      ...COMPUTER_HOST
+    })
+  )
 });

@@ -3,7 +3,8 @@ import {
   createStory,
   errorReply,
   pendingReply,
-  pressButton
+  pressButton,
+  serverErrorReply
 } from '../testing/createStory';
 import {
   addDetail,
@@ -18,6 +19,7 @@ import {
   HOLD_ANSWER,
   TRIMMED_ANSWER
 } from '../testing/dryRunFixtures';
+import { LONG_MODEL, LONG_URL, UNBROKEN_NAME } from '../testing/longContent';
 
 export default { title: 'Dry run' };
 
@@ -51,7 +53,7 @@ const REJECTED_ANSWER = buildAnswer(
   { latencyMs: 6800, costUsd: 0.001 }
 );
 
-export const Ready = createDryRunStory();
+export const Empty = createDryRunStory();
 
 export const Loading = createDryRunStory({
   replies: { 'GET /me': pendingReply }
@@ -76,8 +78,7 @@ export const FourModelsWithFailure = createDryRunStory({
     HOLD_ANSWER,
     {
       ...TRIMMED_ANSWER,
-      model:
-        'open-lab/an-unlisted-model-with-a-very-long-name-2027-01-09-preview'
+      model: LONG_MODEL
     }
   ]
 });
@@ -128,4 +129,22 @@ export const NotStarted = createDryRunStory({
 export const Offline = createDryRunStory({
   answers: [HOLD_ANSWER],
   isOffline: true
+});
+
+export const Failed = createDryRunStory({
+  replies: { 'GET /bots/bot-1': serverErrorReply }
+});
+
+export const LongContent = createDryRunStory({
+  bot: { name: UNBROKEN_NAME, model: LONG_MODEL },
+  answers: [
+    {
+      ...HOLD_ANSWER,
+      model: LONG_MODEL,
+      summary: `See ${LONG_URL}. ${'The range is still too narrow. '.repeat(20)}`,
+      latencyMs: 118000,
+      costUsd: 0.00002,
+      inputTokens: 1048576
+    }
+  ]
 });

@@ -5,7 +5,8 @@ import {
   createStory,
   errorReply,
   networkErrorReply,
-  pendingReply
+  pendingReply,
+  serverErrorReply
 } from '../testing/createStory';
 import {
   buildSavedBot,
@@ -13,6 +14,7 @@ import {
   MARKETS,
   TREND_PROMPT
 } from '../testing/editorFixtures';
+import { LONG_NAME } from '../testing/longContent';
 
 export default { title: 'Editor' };
 
@@ -42,6 +44,14 @@ const createEditorStory = ({
   });
 };
 
+const createPickerStory = reply =>
+  createEditorStory({
+    bot,
+    tab: 'context',
+    replies: { 'GET /markets': reply },
+    presses: ['Add a market']
+  });
+
 export const Prompt = createEditorStory({ bot, values: EDITS });
 export const NewBot = createEditorStory({});
 export const FailedSave = createEditorStory({
@@ -51,7 +61,7 @@ export const FailedSave = createEditorStory({
 export const LongContent = createEditorStory({
   bot: buildSavedBot({ state: 'running', version: 128 }),
   values: {
-    name: 'The patient weekend trend follower no. 2',
+    name: LONG_NAME,
     prompt: `Use 10x leverage on SOL. ${TREND_PROMPT.repeat(34)}`,
     stopLossPct: '3'
   }
@@ -71,6 +81,11 @@ export const TemplateDetail = createEditorStory({
 });
 export const Sections = createEditorStory({ bot, presses: ['Add section'] });
 export const Preview = createEditorStory({ bot, presses: ['Preview'] });
+export const PreviewLoading = createEditorStory({
+  bot,
+  replies: { 'POST /bots/preview': pendingReply },
+  presses: ['Preview']
+});
 export const PreviewFailed = createEditorStory({
   bot,
   replies: {
@@ -100,10 +115,29 @@ export const ContextWithDelistedMarket = createEditorStory({
   }),
   tab: 'context'
 });
-export const MarketPicker = createEditorStory({
-  bot,
-  tab: 'context',
-  presses: ['Add a market']
+export const MarketPicker = createPickerStory({ items: MARKETS });
+export const MarketPickerLoading = createPickerStory(pendingReply);
+export const MarketPickerFailed = createPickerStory(serverErrorReply);
+export const MarketPickerLongContent = createPickerStory({
+  items: [
+    {
+      ...MARKETS[0],
+      markPrice: 1234567,
+      change24hPct: 1250.5,
+      volume24hUsd: 9.9e11
+    },
+    {
+      ...MARKETS[1],
+      symbol: 'FARTCOIN',
+      markPrice: 0.000012,
+      change24hPct: -99.99,
+      volume24hUsd: 12
+    },
+    ...Array.from({ length: 200 }, (_, index) => ({
+      ...MARKETS[6],
+      symbol: `kCOIN${index}`
+    }))
+  ]
 });
 export const Periods = createEditorStory({
   bot,
@@ -136,6 +170,6 @@ export const Missing = createEditorStory({
 export const Failed = createEditorStory({
   bot,
   replies: {
-    'GET /bots/bot-1': errorReply(500, 'Something went wrong on our side.')
+    'GET /bots/bot-1': serverErrorReply
   }
 });

@@ -1,6 +1,12 @@
 import { ExchangeConnectionScreen } from '../src/screens/exchange/ExchangeConnectionScreen';
 import { ReplaceApiWalletScreen } from '../src/screens/exchange/ReplaceApiWalletScreen';
-import { createStory, errorReply, pendingReply } from '../testing/createStory';
+import {
+  createStory,
+  errorReply,
+  pendingReply,
+  pressButton,
+  serverErrorReply
+} from '../testing/createStory';
 import {
   ACCOUNT_ADDRESS,
   API_WALLET_KEY,
@@ -17,11 +23,6 @@ const BOTS = {
     { name: 'Night Scalper', state: 'running' }
   ]
 };
-
-const pressButton =
-  name =>
-  async ({ canvas, userEvent }) =>
-    userEvent.click(await canvas.findByRole('button', { name }));
 
 const submitKey = key => async context => {
   const { canvas, userEvent } = context;
@@ -80,9 +81,14 @@ export const Replace = createStory(ReplaceApiWalletScreen, {
   replies: { 'GET /exchange-connection': buildConnection() }
 });
 export const Loading = createConnectionStory(pendingReply);
-export const Failed = createConnectionStory(
-  errorReply(500, 'Something went wrong on our side. Try again.')
-);
+export const Failed = createConnectionStory(serverErrorReply);
 export const Offline = createConnectionStory(buildConnection(), {
   isOffline: true
 });
+export const LongContent = createConnectionStory(
+  buildConnection({
+    equityUsd: 987654321.09,
+    takerFeeRate: 0.000144,
+    makerFeeRate: -0.00003
+  })
+);

@@ -3,18 +3,25 @@ import {
   createStory,
   errorReply,
   pendingReply,
-  pressButton
+  pressButton,
+  serverErrorReply
 } from '../testing/createStory';
 import { NO_CREDIT_FAILURE } from '../testing/credentialFixtures';
-import { createLimitsOptions, OPENROUTER_KEY } from '../testing/modelFixtures';
+import { LONG_MODEL, UNBROKEN_NAME } from '../testing/longContent';
+import {
+  createLimitsOptions,
+  MODELS,
+  OPENROUTER_KEY
+} from '../testing/modelFixtures';
 
 export default { title: 'Model tab' };
 
 const MODELS_REQUEST = 'GET /provider-keys/key-1/models';
 
-const createModelStory = ({ play, ...options } = {}) =>
+const createModelStory = ({ play, isOffline, ...options } = {}) =>
   createStory(EditorScreen, {
     ...createLimitsOptions({ ...options, params: { tab: 'model' } }),
+    isOffline,
     play
   });
 
@@ -27,16 +34,16 @@ export const Saved = createModelStory();
 
 export const NewBot = createModelStory({ bot: null });
 
-export const NoKey = createModelStory({
+export const Empty = createModelStory({
   bot: null,
   replies: { 'GET /provider-keys': { items: [] } }
 });
 
-export const LoadingModels = createModelStory({
+export const ModelsLoading = createModelStory({
   replies: { [MODELS_REQUEST]: pendingReply }
 });
 
-export const ListFailed = createModelStory({
+export const ModelsFailed = createModelStory({
   replies: {
     'GET /provider-keys': {
       items: [
@@ -61,3 +68,38 @@ export const EstimateFailed = createModelStory({
 });
 
 export const AllModels = createModelStory({ play: pressButton(/Show all/) });
+
+export const Loading = createModelStory({
+  replies: { 'GET /provider-keys': pendingReply }
+});
+
+export const Failed = createModelStory({
+  replies: { 'GET /provider-keys': serverErrorReply }
+});
+
+export const Offline = createModelStory({ isOffline: true });
+
+export const LongContent = createModelStory({
+  bot: { name: UNBROKEN_NAME, model: LONG_MODEL, frequencyMin: 1 },
+  replies: {
+    'GET /provider-keys': {
+      items: [{ ...OPENROUTER_KEY, label: UNBROKEN_NAME }]
+    },
+    [MODELS_REQUEST]: {
+      items: [
+        {
+          ...MODELS[0],
+          id: LONG_MODEL,
+          name: LONG_MODEL,
+          latencyMs: 118000,
+          price: { inputUsdPerMillion: 600, outputUsdPerMillion: 2400 }
+        },
+        {
+          ...MODELS[1],
+          price: { inputUsdPerMillion: 0.001, outputUsdPerMillion: 0.001 }
+        },
+        ...MODELS.slice(2)
+      ]
+    }
+  }
+});

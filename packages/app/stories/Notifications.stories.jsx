@@ -2,19 +2,19 @@ import { NotificationSettingsScreen } from '../src/screens/notifications/Notific
 import { NotificationsScreen } from '../src/screens/notifications/NotificationsScreen';
 import {
   createStory,
-  errorReply,
   pendingReply,
-  pressButton
+  pressButton,
+  serverErrorReply
 } from '../testing/createStory';
+import { LONG_URL, UNBROKEN_NAME } from '../testing/longContent';
 import {
+  buildNotification,
   buildPreferences,
   linkCode,
   notifications
 } from '../testing/notificationFixtures';
 
 export default { title: 'Notifications' };
-
-const SERVER_ERROR = errorReply(500, 'Something went wrong on our side.');
 
 const createListStory = (reply, options) =>
   createStory(NotificationsScreen, {
@@ -50,11 +50,22 @@ const createSettingsStory = (
 export const List = createListStory({ items: notifications });
 export const ListEmpty = createListStory({ items: [] });
 export const ListLoading = createListStory(pendingReply);
-export const ListFailed = createListStory(SERVER_ERROR);
+export const ListFailed = createListStory(serverErrorReply);
 export const ListOffline = createListStory(
   { items: notifications },
   { isOffline: true }
 );
+export const ListLongContent = createListStory({
+  items: Array.from({ length: 50 }, (_, index) =>
+    buildNotification({
+      id: `notification-${index}`,
+      event: 'error',
+      title: 'Bot stopped after repeated errors',
+      body: `${UNBROKEN_NAME}: 3 decisions in a row failed. See ${LONG_URL}.`,
+      ageMinutes: index * 20000
+    })
+  )
+});
 
 export const SettingsNew = createSettingsStory('unlinked', {
   permission: 'default'
@@ -80,7 +91,7 @@ export const SettingsLoading = createSettingsStory('linked', {
   replies: { 'GET /messenger': pendingReply }
 });
 export const SettingsFailed = createSettingsStory('linked', {
-  replies: { 'GET /messenger': SERVER_ERROR }
+  replies: { 'GET /messenger': serverErrorReply }
 });
 
 export const SettingsOffline = createSettingsStory('linked', {

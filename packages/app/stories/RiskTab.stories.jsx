@@ -1,13 +1,21 @@
 import { EditorScreen } from '../src/screens/editor/EditorScreen';
-import { createStory, pendingReply, pressButton } from '../testing/createStory';
+import {
+  createStory,
+  pendingReply,
+  pressButton,
+  serverErrorReply
+} from '../testing/createStory';
+import { buildConnection } from '../testing/credentialFixtures';
 import { buildSavedBot } from '../testing/editorFixtures';
+import { LONG_NAME, UNBROKEN_NAME } from '../testing/longContent';
 import { createLimitsOptions } from '../testing/modelFixtures';
 
 export default { title: 'Risk tab' };
 
-const createRiskStory = ({ play, ...options } = {}) =>
+const createRiskStory = ({ play, isOffline, ...options } = {}) =>
   createStory(EditorScreen, {
     ...createLimitsOptions({ ...options, params: { tab: 'risk' } }),
+    isOffline,
     play
   });
 
@@ -18,7 +26,7 @@ export const NewBotOnExampleBalance = createRiskStory({
   replies: { 'GET /exchange-connection': null }
 });
 
-export const LoadingBalance = createRiskStory({
+export const Loading = createRiskStory({
   replies: {
     'GET /exchange-connection': pendingReply,
     'GET /markets': pendingReply
@@ -52,4 +60,32 @@ export const InvalidFields = createRiskStory({
     allowShort: false
   },
   play: pressButton('Save')
+});
+
+export const Failed = createRiskStory({
+  replies: {
+    'GET /exchange-connection': serverErrorReply,
+    'GET /markets': serverErrorReply
+  }
+});
+
+export const Offline = createRiskStory({ isOffline: true });
+
+export const LongContent = createRiskStory({
+  bot: {
+    name: LONG_NAME,
+    sizingValue: 99999999.99,
+    maxExposureUsd: 100000000,
+    maxLeverage: 50,
+    stopLossPct: 0.1,
+    takeProfitPct: 1000,
+    maxDailyLossPct: 100,
+    reentryCooldownMin: 10080
+  },
+  replies: {
+    'GET /exchange-connection': buildConnection({ equityUsd: 98765432.1 }),
+    'GET /bots': {
+      items: [buildSavedBot({ id: 'bot-2', name: UNBROKEN_NAME })]
+    }
+  }
 });

@@ -6,10 +6,11 @@ import {
 } from '../testing/accountFixtures';
 import {
   createStory,
-  errorReply,
   pendingReply,
-  pressButton
+  pressButton,
+  serverErrorReply
 } from '../testing/createStory';
+import { LONG_EMAIL } from '../testing/longContent';
 
 export default { title: 'Settings' };
 
@@ -26,7 +27,7 @@ export const Loading = createSettingsStory({
   replies: { 'GET /me': pendingReply }
 });
 export const Failed = createSettingsStory({
-  replies: { 'GET /me': errorReply(500, 'Something went wrong on our side.') }
+  replies: { 'GET /me': serverErrorReply }
 });
 export const Offline = createSettingsStory({ isOffline: true });
 export const LongContent = createSettingsStory({
@@ -34,7 +35,7 @@ export const LongContent = createSettingsStory({
     ...brokenAccountReplies,
     'GET /me': {
       ...user,
-      email: 'mira.kowalczyk.trading.account@a-rather-long-company.example'
+      email: LONG_EMAIL
     }
   }
 });

@@ -6,7 +6,12 @@ import {
   connectedAccountReplies,
   newAccountReplies
 } from '../testing/accountFixtures';
-import { createStory, errorReply, pendingReply } from '../testing/createStory';
+import {
+  createStory,
+  pendingReply,
+  serverErrorReply
+} from '../testing/createStory';
+import { LONG_URL } from '../testing/longContent';
 
 export default { title: 'Setup' };
 
@@ -26,7 +31,16 @@ export const Loading = createStory(SetupScreen, {
 export const Failed = createStory(SetupScreen, {
   replies: {
     ...newAccountReplies,
-    'GET /provider-keys': errorReply(500, 'Something went wrong on our side.')
+    'GET /provider-keys': serverErrorReply
+  }
+});
+export const LongContent = createStory(SetupScreen, {
+  replies: {
+    ...connectedAccountReplies,
+    'GET /exchange-connection': { status: 'ok', equityUsd: 987654321.09 },
+    'GET /provider-keys': {
+      items: [{ status: 'invalid', failure: { message: `See ${LONG_URL}.` } }]
+    }
   }
 });
 export const ProgressCard = createStory(

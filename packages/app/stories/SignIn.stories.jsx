@@ -4,8 +4,10 @@ import {
   errorReply,
   networkErrorReply,
   pendingReply,
-  pressButton
+  pressButton,
+  serverErrorReply
 } from '../testing/createStory';
+import { LONG_EMAIL } from '../testing/longContent';
 
 export default { title: 'Sign-in' };
 
@@ -21,10 +23,9 @@ export const Email = createStory(SignInScreen, { isSignedIn: false });
 export const InvalidEmail = createRequestStory({}, 'mira');
 export const Sending = createRequestStory(pendingReply);
 export const Offline = createRequestStory(networkErrorReply);
-export const Inbox = createRequestStory(
-  {},
-  'mira.kowalczyk.trading.account@a-rather-long-company.example'
-);
+export const Failed = createRequestStory(serverErrorReply);
+export const Inbox = createRequestStory({});
+export const LongContent = createRequestStory({}, LONG_EMAIL);
 export const Link = createStory(SignInScreen, {
   isSignedIn: false,
   params: { token: 'abc' }

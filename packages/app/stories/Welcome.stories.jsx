@@ -1,5 +1,9 @@
 import { WelcomeScreen } from '../src/screens/welcome/WelcomeScreen';
-import { createStory, pressButton } from '../testing/createStory';
+import {
+  createStory,
+  pressButton,
+  serverErrorReply
+} from '../testing/createStory';
 
 export default { title: 'Welcome' };
 
@@ -12,3 +16,8 @@ export const NotAccepted = createStory(WelcomeScreen, {
   play: pressButton('Sign in with e-mail')
 });
 export const SignedIn = createStory(WelcomeScreen);
+export const Failed = createStory(WelcomeScreen, {
+  preferences: { isRiskAccepted: true },
+  replies: { 'PATCH /me': serverErrorReply },
+  play: pressButton(/Continue/)
+});

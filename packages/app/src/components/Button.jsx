@@ -2,6 +2,7 @@ import { Icon } from './Icon';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useHasLargeText } from './useHasLargeText';
 import { mergeClasses } from '../theme/classes';
 
 const VARIANTS = {
@@ -38,6 +39,9 @@ export const Button = ({
 }) => {
   const { classes: variantClasses, tone } = VARIANTS[variant];
   const { classes: sizeClasses, textVariant, iconSize, hitSlop } = SIZES[size];
+  // A large label needs the whole width.
+  const hasLargeText = useHasLargeText();
+  const hasIcon = Boolean(icon) && !isLoading && !hasLargeText;
 
   return (
     <Touchable
@@ -47,6 +51,7 @@ export const Button = ({
       className={mergeClasses(
         'flex-row items-center justify-center rounded-control border py-1.5',
         sizeClasses,
+        hasLargeText && 'px-2',
         variantClasses,
         className
       )}
@@ -54,7 +59,7 @@ export const Button = ({
       {...props}
     >
       {isLoading && <Spinner aria-hidden tone={tone} />}
-      {icon && !isLoading && <Icon name={icon} size={iconSize} tone={tone} />}
+      {hasIcon && <Icon name={icon} size={iconSize} tone={tone} />}
       <Text
         variant={textVariant}
         weight="semibold"

@@ -15,7 +15,7 @@ export const Field = ({
 }) => (
   <View className={mergeClasses('gap-1.5', className)}>
     {Boolean(label) && (
-      <View className="flex-row items-baseline justify-between gap-3">
+      <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
         <Text
           className="shrink"
           {...(isCompact
@@ -25,11 +25,7 @@ export const Field = ({
           {label}
         </Text>
         {Boolean(hint) && (
-          <Text
-            variant="caption"
-            tone="secondary"
-            className="shrink text-right"
-          >
+          <Text variant="caption" tone="secondary" className="shrink">
             {hint}
           </Text>
         )}

@@ -3,9 +3,13 @@ import { View } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useHasLargeText } from './useHasLargeText';
 import { mergeClasses } from '../theme/classes';
 
-/** `left`, `badge` (beside the title) and `right` take elements; `value` is text before the chevron. */
+/**
+ * `left`, `badge` (beside the title), `detail` and `right` take elements; `value` is text before the
+ * chevron. `detail`, for a status or figures, precedes `right`, or with large text follows the subtitle.
+ */
 export const ListRow = ({
   title,
   subtitle,
@@ -16,6 +20,7 @@ export const ListRow = ({
   left,
   badge,
   value,
+  detail,
   right,
   onPress,
   hasChevron = Boolean(onPress),
@@ -23,6 +28,7 @@ export const ListRow = ({
   ...props
 }) => {
   const Container = onPress ? Touchable : View;
+  const hasLargeText = useHasLargeText();
   // Beside a lone title, a value that does not fit moves below it instead of squeezing both.
   const isValueInline = value != null && !subtitle && !badge;
   return (
@@ -67,6 +73,9 @@ export const ListRow = ({
             {subtitle}
           </Text>
         )}
+        {hasLargeText && Boolean(detail) && (
+          <View className="mt-1 items-start">{detail}</View>
+        )}
       </View>
       {value != null && !isValueInline && (
         <Text
@@ -78,6 +87,7 @@ export const ListRow = ({
           {value}
         </Text>
       )}
+      {!hasLargeText && detail}
       {right}
       {hasChevron && <Icon name="chevron-right" tone="secondary" />}
     </Container>

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import {
   FlatList,
   KeyboardAvoidingView,
+  Platform,
   RefreshControl,
   ScrollView,
   View
@@ -16,6 +17,8 @@ import { useTheme } from '../theme/useTheme';
 
 const MARGIN = 16;
 const GAP = 12;
+// Lets a browser's keyboard scroll content that has no control.
+const SCROLL_TAB_INDEX = Platform.select({ web: 0 });
 
 const useRefreshControl = onRefresh => {
   const { colors } = useTheme();
@@ -74,6 +77,7 @@ const ScreenBody = ({
   return (
     <ScrollView
       {...scrollProps}
+      tabIndex={SCROLL_TAB_INDEX}
       contentContainerStyle={[style, { flexGrow: 1, gap: GAP }]}
     >
       {children}

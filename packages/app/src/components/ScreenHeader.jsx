@@ -6,6 +6,9 @@ import { BackHandler, Platform, View } from 'react-native';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
+// The header does not scroll, so its text grows less than the content's.
+const MAX_FONT_SCALE = 1.3;
+
 /** Makes Android's back button call `onBack`, if given, as the header's own button does. */
 const useAndroidBack = onBack =>
   useFocusEffect(
@@ -62,12 +65,18 @@ export const ScreenHeader = ({
             aria-level={1}
             variant={isLarge ? 'title' : 'heading'}
             numberOfLines={1}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
           >
             {title}
           </Text>
         )}
         {Boolean(subtitle) && (
-          <Text variant="caption" tone="secondary" numberOfLines={1}>
+          <Text
+            variant="caption"
+            tone="secondary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
             {subtitle}
           </Text>
         )}

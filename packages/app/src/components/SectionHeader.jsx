@@ -6,7 +6,7 @@ import { mergeClasses } from '../theme/classes';
 export const SectionHeader = ({ title, hint, right, className }) => (
   <View
     className={mergeClasses(
-      'mt-1 flex-row items-center justify-between gap-3',
+      'mt-1 flex-row flex-wrap items-center justify-between gap-x-3',
       className
     )}
   >
@@ -14,7 +14,7 @@ export const SectionHeader = ({ title, hint, right, className }) => (
       {title}
     </Text>
     {Boolean(hint) && (
-      <Text variant="caption" tone="secondary" className="shrink text-right">
+      <Text variant="caption" tone="secondary" className="shrink">
         {hint}
       </Text>
     )}

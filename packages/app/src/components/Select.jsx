@@ -15,6 +15,8 @@ const ROW_STYLE = {
   gap: 8,
   paddingHorizontal: 12
 };
+// The dropdown opens upwards when this height does not fit below. Half a row shows that it scrolls.
+const MAX_VISIBLE_ROW_COUNT = 6.5;
 const FRAME_STYLE = { borderWidth: 1, borderTopWidth: 1, borderRadius: 8 };
 
 const OptionLabel = ({ option, tone }) => (
@@ -100,7 +102,10 @@ export const Select = ({
         statusBarTranslucent
         dropdownStyle={{
           ...frameStyle,
-          height: options.length * ROW_STYLE.minHeight + 2
+          height:
+            Math.min(options.length, MAX_VISIBLE_ROW_COUNT) *
+              ROW_STYLE.minHeight +
+            2
         }}
         dropdownOverlayColor="transparent"
         renderButton={renderButton}

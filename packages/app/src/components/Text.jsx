@@ -43,6 +43,8 @@ export const Text = ({
       variant === 'figure' || variant === 'title' ? 1.4 : 2
     }
     className={mergeClasses(
+      // Without it, a browser keeps a text in a row as wide as its longest word.
+      'min-w-0',
       VARIANT_CLASSES[variant],
       WEIGHT_CLASSES[weight],
       TONE_CLASSES[tone],

@@ -94,7 +94,7 @@ export const TextField = ({
           {...inputProps}
         />
         {Boolean(suffix) && (
-          <Text variant="small" tone="secondary">
+          <Text variant="small" tone="secondary" className="-ml-1">
             {suffix}
           </Text>
         )}

@@ -3,7 +3,8 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ComputerStatus } from './ComputerStatus';
-import { Icon, Logo, Text, Touchable } from '../components';
+import { TabButton } from './TabButton';
+import { Logo, Text } from '../components';
 import { useHostStatus } from '../platform/host/hostStore';
 import { mergeClasses } from '../theme/classes';
 
@@ -26,27 +27,18 @@ export const Sidebar = ({ tabs, activeName, onSelect }) => {
         <Text variant="heading">{t('common.appName')}</Text>
       </View>
       <View role="tablist" aria-orientation="vertical" className="gap-1">
-        {tabs.map(({ name, icon }) => {
-          const isActive = name === activeName;
-          const tone = isActive ? 'primary' : 'secondary';
-          return (
-            <Touchable
-              key={name}
-              role="tab"
-              aria-selected={isActive}
-              className={mergeClasses(
-                'min-h-11 flex-row items-center gap-2.5 rounded-control px-3',
-                isActive && 'bg-primary-tint'
-              )}
-              onPress={() => onSelect(name)}
-            >
-              <Icon name={icon} tone={tone} />
-              <Text weight="medium" tone={tone}>
-                {t(`common.tabs.${name}`)}
-              </Text>
-            </Touchable>
-          );
-        })}
+        {tabs.map(tab => (
+          <TabButton
+            key={tab.name}
+            tab={tab}
+            isActive={tab.name === activeName}
+            className={mergeClasses(
+              'min-h-11 flex-row items-center gap-2.5 rounded-control px-3',
+              tab.name === activeName && 'bg-primary-tint'
+            )}
+            onSelect={onSelect}
+          />
+        ))}
       </View>
       {isComputerHost && <ComputerStatus onPress={() => onSelect('Devices')} />}
     </View>

@@ -36,7 +36,7 @@ export const HostCard = ({
             </View>
           }
           title={bot.name}
-          right={<BotStateBadge bot={bot} />}
+          detail={<BotStateBadge bot={bot} />}
           className="py-2.5"
           onPress={() => openRoute('BotDetail', { botId: bot.id })}
         />

@@ -3,6 +3,7 @@ import { useRef } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { ApiWalletGuide } from './ApiWalletGuide';
 import { CheckList } from './CheckList';
@@ -26,6 +27,7 @@ export const ConnectionForm = ({ current, notice, closesOnSave = false }) => {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const stepLabel = useSetupStepLabel();
+  const isMotionReduced = useReducedMotion();
   const scrollRef = useRef(null);
   const save = useSaveExchangeConnection();
   const form = useForm({
@@ -131,7 +133,11 @@ export const ConnectionForm = ({ current, notice, closesOnSave = false }) => {
       <CheckList checks={failedChecks} />
       {Boolean(outcome) && (
         // On a small phone the outcome appears below the visible area.
-        <View onLayout={() => scrollRef.current?.scrollToEnd()}>
+        <View
+          onLayout={() =>
+            scrollRef.current?.scrollToEnd({ animated: !isMotionReduced })
+          }
+        >
           <Banner
             tone={errors.root ? 'warning' : 'secondary'}
             message={outcome}

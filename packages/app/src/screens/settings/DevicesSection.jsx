@@ -20,7 +20,7 @@ export const DevicesSection = () => {
         <ListRow
           icon="bell"
           title={t('settings.devices.notifications')}
-          right={
+          detail={
             permission === 'denied' && (
               <Badge
                 tone="loss"

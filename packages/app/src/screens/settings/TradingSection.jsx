@@ -41,13 +41,13 @@ export const TradingSection = () => {
         <ListRow
           icon="link"
           title={t('settings.trading.exchange')}
-          right={renderStatus('exchange')}
+          detail={renderStatus('exchange')}
           onPress={() => openRoute('ExchangeConnection')}
         />
         <ListRow
           icon="key"
           title={t('settings.trading.aiKeys')}
-          right={renderStatus('aiKey')}
+          detail={renderStatus('aiKey')}
           onPress={() => openRoute('AiKeys')}
         />
         <ListRow

@@ -39,7 +39,7 @@ export const MarketPicker = ({ query, symbols, onToggle, onClose }) => {
           volume: formatCompactUsd(market.volume24hUsd)
         })}
         market={market}
-        accessory={
+        right={
           <Icon
             name={isSelected ? 'check-circle' : 'plus-circle'}
             size={20}

@@ -34,7 +34,7 @@ export const MarketsField = () => {
         subtitle={
           query.data && !market ? t('editor.markets.delisted') : undefined
         }
-        accessory={
+        right={
           <IconButton
             icon="x"
             iconSize={17}

@@ -21,7 +21,7 @@ export const ModelRow = ({ model, usage, isSelected, onSelect }) => {
       subtitle={describeLatency(model)}
       isSelected={isSelected}
       className="py-2.5"
-      right={
+      detail={
         <View className="items-end">
           <Text
             weight="semibold"

@@ -10,11 +10,11 @@ import {
   Screen,
   SignedAmount,
   SkeletonRows,
-  Spinner,
   Text,
   Touchable
 } from '../../../components';
 import { formatDateTime, formatNumber } from '../../../format';
+import { loadNextPage, NextPageStatus } from '../../leaderboard/NextPageStatus';
 import { findChangedFields } from '../form/formValues';
 
 const VersionRow = ({
@@ -103,13 +103,8 @@ export const VersionList = ({ botId, onOpen }) => {
         data: versions,
         renderItem,
         keyExtractor: item => String(item.version),
-        onEndReached: () =>
-          query.hasNextPage && !query.isFetching && query.fetchNextPage(),
-        ListFooterComponent: query.isFetchingNextPage ? (
-          <View className="py-4">
-            <Spinner />
-          </View>
-        ) : null
+        onEndReached: () => loadNextPage(query),
+        ListFooterComponent: <NextPageStatus query={query} />
       }}
       onRefresh={() => Promise.all([query.refetch(), resultsQuery.refetch()])}
     >

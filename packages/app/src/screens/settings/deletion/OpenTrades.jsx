@@ -24,7 +24,7 @@ const TradeRow = ({ trade }) => {
         entryPrice: formatPrice(trade.entryPrice),
         stopPrice: formatPrice(trade.stopPrice)
       })}
-      right={isOpen && <SignedAmount value={trade.unrealizedPnlUsd} />}
+      detail={isOpen && <SignedAmount value={trade.unrealizedPnlUsd} />}
     />
   );
 };
