@@ -16,12 +16,13 @@ const useResultQuery = ({ botId, name, params, ...options }) =>
     ...options
   });
 
-export const useOverview = () =>
+export const useOverview = options =>
   useQuery({
     queryKey: ['overview'],
     queryFn: ({ signal }) => api.get('/overview', { signal }),
     refetchInterval: PRICE_POLL_INTERVAL_MS,
-    meta: { resources: [...RESULT_RESOURCES, 'exchangeConnection'] }
+    meta: { resources: [...RESULT_RESOURCES, 'exchangeConnection'] },
+    ...options
   });
 
 /** Without `ledgerId`, these hooks read the ledger of the current exchange account. */

@@ -12,8 +12,7 @@ import { LedgerSelect } from './results/LedgerSelect';
 import { ResultsSection } from './results/ResultsSection';
 import { useBotExposure } from '../../api/results';
 import { Avatar, DataAge, SectionHeader, useIsWide } from '../../components';
-import { useNow } from '../../format';
-import { isStartBlocked } from '../trade/controls/dailyLoss';
+import { useIsStartBlocked } from '../trade/controls/useIsStartBlocked';
 
 // Beside the sidebar and the bot list, a narrower window leaves room for one column only.
 const TWO_COLUMN_MIN_WINDOW_WIDTH = 1240;
@@ -23,12 +22,11 @@ export const BotDashboard = ({ botQuery }) => {
   const isWide = useIsWide();
   const hasTwoColumns =
     useWindowDimensions().width >= TWO_COLUMN_MIN_WINDOW_WIDTH;
-  const now = useNow();
   const [ledgerId, setLedgerId] = useState(null);
 
   const bot = botQuery.data;
   const exposureQuery = useBotExposure(bot.id);
-  const isBlocked = isStartBlocked(exposureQuery.data?.dailyLoss, now);
+  const isBlocked = useIsStartBlocked(exposureQuery.data?.dailyLoss);
   const controlProps = {
     bot,
     isBlocked,

@@ -4,7 +4,7 @@ import { Pressable, useWindowDimensions, View } from 'react-native';
 import { BotStateBadge } from './BotStateBadge';
 import { HostLabel } from './HostLabel';
 import { StartStopButton } from './controls/StartStopButton';
-import { isStartBlocked } from './controls/dailyLoss';
+import { useIsStartBlocked } from './controls/useIsStartBlocked';
 import {
   Avatar,
   Card,
@@ -20,7 +20,10 @@ import { SilentHostBanner } from '../hosts/SilentHostBanner';
 // On a narrower screen, or with large text, the name needs the sparkline's room.
 const SPARKLINE_MIN_WIDTH = 350;
 
-const describeActivity = ({ bot, summary, isBlocked, now, t }) => {
+// A component of its own, so that only this text renders as time passes.
+const Activity = ({ bot, summary, isBlocked }) => {
+  const { t } = useTranslation();
+  const now = useNow();
   if (bot.state === 'draft') return t('trade.draftHint');
   if (isBlocked) return t('trade.haltedHint');
   if (bot.state !== 'haltedByLimit' && bot.stateReason) return bot.stateReason;
@@ -37,8 +40,7 @@ const describeActivity = ({ bot, summary, isBlocked, now, t }) => {
 export const BotCard = ({ bot, summary, isSelected, onOpen }) => {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
-  const now = useNow();
-  const isBlocked = isStartBlocked(summary?.dailyLoss, now);
+  const isBlocked = useIsStartBlocked(summary?.dailyLoss);
   const hasSparkline =
     summary?.sparkline.length > 1 && width / fontScale >= SPARKLINE_MIN_WIDTH;
 
@@ -86,7 +88,7 @@ export const BotCard = ({ bot, summary, isSelected, onOpen }) => {
               <HostLabel bot={bot} />
             </View>
             <Text variant="caption" tone="secondary" numberOfLines={2}>
-              {describeActivity({ bot, summary, isBlocked, now, t })}
+              <Activity {...{ bot, summary, isBlocked }} />
             </Text>
           </View>
           <StartStopButton

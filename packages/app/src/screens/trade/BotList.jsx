@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -59,7 +60,8 @@ export const BotList = ({ selectedBotId }) => {
   const isWide = useIsWide();
   const openRoute = useOpenRoute();
   const botsQuery = useBots();
-  const overviewQuery = useOverview();
+  // The list stays mounted under other screens, where rendering its cards would interrupt scrolling.
+  const overviewQuery = useOverview({ subscribed: useIsFocused() });
   const summaries = overviewQuery.data?.bots ?? [];
   const newBotProps = {
     icon: 'plus',

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -6,12 +7,12 @@ import { Chip, Divider, Tabs } from '../../../components';
 const TABS = ['decisions', 'closedTrades'];
 const FILTERS = ['all', 'trades', 'holds', 'trimmed', 'rejected', 'errors'];
 
-export const HistoryControls = ({
+export const HistoryControls = memo(function HistoryControls({
   tab,
   onChangeTab,
   filter,
   onChangeFilter
-}) => {
+}) {
   const { t } = useTranslation();
   return (
     <View className="gap-2">
@@ -49,4 +50,4 @@ export const HistoryControls = ({
       )}
     </View>
   );
-};
+});

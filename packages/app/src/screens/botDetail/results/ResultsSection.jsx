@@ -6,7 +6,7 @@ import { StatsGrid } from './StatsGrid';
 import { useBotEquity, useBotStats } from '../../../api/results';
 import { QueryState, Skeleton } from '../../../components';
 
-// Memoized, because its parent renders again for each change of the clock and the positions.
+// Memoized, because its parent renders again for each change of the bot or its positions.
 export const ResultsSection = memo(function ResultsSection({
   botId,
   ledgerId,
