@@ -82,6 +82,16 @@ class Number(fields.Decimal):
         return None if value is None else float(value)
 
 
+class NumberList(fields.List):
+    """`fields.List(Number())` without a field call for each item."""
+
+    def __init__(self, **options: Any) -> None:
+        super().__init__(Number(), **options)
+
+    def _serialize(self, value: list[Decimal] | None, attr: Any, obj: Any, **kwargs: Any) -> Any:
+        return None if value is None else list(map(float, value))
+
+
 class WholeNumber(fields.Integer):
     """An integer. Unlike `fields.Integer`, it refuses 2.5 instead of truncating it."""
 

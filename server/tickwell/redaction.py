@@ -7,16 +7,20 @@ import re
 from typing import Any
 
 PLACEHOLDER = "[hidden]"
-SENSITIVE_TEXT = re.compile(
+ADDRESS_OR_KEY = re.compile(
     r"0[xX][0-9a-fA-F]{32,}"  # An address, client order id, transaction id or private key.
     r"|\b[0-9a-fA-F]{40,}"
     r"|\b(?:sk-|xai-|AIza)[\w-]{20,}"
-    r"|(?<![\w.+-])[\w.+-]{1,64}@[\w-]{1,63}(?:\.[\w-]{1,63}){0,8}\.[A-Za-z]{2,}"
+)
+SENSITIVE_TEXT = re.compile(
+    ADDRESS_OR_KEY.pattern
+    + r"|(?<![\w.+-])[\w.+-]{1,64}@[\w-]{1,63}(?:\.[\w-]{1,63}){0,8}\.[A-Za-z]{2,}"
 )
 
 
 def redact_text(text: str) -> str:
-    return SENSITIVE_TEXT.sub(PLACEHOLDER, text)
+    # The pattern of an e-mail address is the slowest, and few texts have an "@".
+    return (SENSITIVE_TEXT if "@" in text else ADDRESS_OR_KEY).sub(PLACEHOLDER, text)
 
 
 def redact_json(value: Any) -> Any:

@@ -1,6 +1,7 @@
 import pytest
 
 from tickwell.leaderboard import comparison
+from tickwell.ledger.queries import get_current_ledger
 from tickwell.market.shared_cache import Lookup
 
 
@@ -17,7 +18,7 @@ def test_lines_run_from_zero_to_each_bots_roi(create_public_bot, visitor_client)
 
 
 def test_benchmark_starts_with_the_oldest_bot(create_public_bot, visitor_client):
-    bots = create_public_bot("Young", age_days=12), create_public_bot("Old", age_days=40)
+    bots = create_public_bot("New", age_days=12), create_public_bot("Old", age_days=40)
     body = request_comparison(visitor_client, *bots).json
     assert body["benchmark"]["points"][0] == {"at": body["bots"][1]["points"][0]["at"], "roiPct": 0}
 
@@ -26,9 +27,7 @@ def test_benchmark_is_the_change_of_the_btc_price(create_public_bot, visitor_cli
     bot = create_public_bot("Bot")
     standins.exchange.set_prices({"BTC": "100000"})
     visitor_client.get("/markets")
-    ((_, base_price), *_) = comparison.list_benchmark_prices(
-        comparison.get_current_ledger(bot.id).started_at
-    )
+    ((_, base_price), *_) = comparison.list_benchmark_prices(get_current_ledger(bot.id).started_at)
     benchmark = request_comparison(visitor_client, bot).json["benchmark"]
     assert benchmark["roiPct"] == pytest.approx((100_000 / float(base_price) - 1) * 100)
 
@@ -46,6 +45,17 @@ def test_owner_compares_a_private_bot_that_never_ran(create_bot, client):
 
 def test_private_bot_of_another_owner_is_missing(create_bot, other_client):
     assert request_comparison(other_client, create_bot(), path="/comparison").status_code == 404
+
+
+def test_one_private_bot_among_public_ones_is_missing(create_bot, visitor_client):
+    bots = create_bot(is_public=True), create_bot()
+    assert request_comparison(visitor_client, *bots).status_code == 404
+
+
+def test_bots_are_listed_once_in_the_requested_order(create_public_bot, visitor_client):
+    first, second = create_public_bot("First"), create_public_bot("Second")
+    bots = request_comparison(visitor_client, second, first, second).json["bots"]
+    assert [bot["name"] for bot in bots] == ["Second", "First"]
 
 
 def test_fifth_bot_is_refused(create_bot, visitor_client):

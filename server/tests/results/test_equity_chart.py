@@ -7,7 +7,7 @@ import time_machine
 from tickwell.database import utc_now
 from tickwell.ledger.queries import get_current_ledger
 from tickwell.ledger.valuation import record_equity_point
-from tickwell.results.equity import MAX_POINT_COUNT, downsample, get_equity_chart
+from tickwell.results.equity import MAX_POINT_COUNT, downsample_series, get_equity_chart
 from tickwell.results.periods import Period
 
 
@@ -54,4 +54,4 @@ def test_long_history_is_drawn_from_coarse_points(ledger):
 
 
 def test_downsampling_keeps_both_ends():
-    assert downsample(list(range(101)), 3) == [0, 50, 100]
+    assert downsample_series(list(range(101)), 3) == [0, 50, 100]

@@ -44,6 +44,7 @@ class Bot(LiveResource, Model):
     __table_args__ = (
         UniqueConstraint("user_id", "idempotency_key"),
         Index(None, "state", "next_tick_at"),
+        Index(None, "is_public", "deleted_at"),
         TABLE_OPTIONS,
     )
     resource_name = "bot"

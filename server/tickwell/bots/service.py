@@ -4,6 +4,7 @@ from dataclasses import asdict, replace
 from typing import Any
 
 from sqlalchemy import func, select
+from sqlalchemy.orm.interfaces import ORMOption
 
 from tickwell.accounts.models import User
 from tickwell.bots import drafts
@@ -33,8 +34,8 @@ def get_draft_bot(user: User, draft_key: str) -> Bot | None:
     return None if draft_key == NEW_BOT_DRAFT_KEY else get_owned_bot(user, draft_key)
 
 
-def list_bots(user: User) -> list[Bot]:
-    query = select(Bot).where(Bot.user_id == user.id, Bot.deleted_at.is_(None))
+def list_bots(user: User, *options: ORMOption) -> list[Bot]:
+    query = select(Bot).where(Bot.user_id == user.id, Bot.deleted_at.is_(None)).options(*options)
     return sorted(db.session.scalars(query), key=lambda bot: bot.created_at, reverse=True)
 
 

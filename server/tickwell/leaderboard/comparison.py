@@ -7,14 +7,13 @@ from typing import Any
 from tickwell.bots.models import Bot
 from tickwell.database import utc_now
 from tickwell.extensions import db
-from tickwell.ledger.queries import get_current_ledger
 from tickwell.market.candles import CLOSE, HISTORY_CANDLE_COUNT, OPEN_TIME, get_candle_series
 from tickwell.market.prices import get_cached_mark_prices
 from tickwell.market.timeframes import TIMEFRAMES
-from tickwell.results.equity import downsample, get_equity_curve
+from tickwell.results.equity import EquityChart, downsample_series, get_equity_curve
 from tickwell.results.periods import Period
-from tickwell.results.stats import get_stats
-from tickwell.results.valuation import calculate_roi_pct
+from tickwell.results.stats import UsageTotals, build_stats, sum_model_usage
+from tickwell.results.valuation import Valuation, calculate_roi_pct, value_current_ledgers
 
 MAX_BOT_COUNT = 4
 MAX_POINT_COUNT = 180
@@ -22,7 +21,9 @@ BENCHMARK_SYMBOL = "BTC"
 
 
 def compare_bots(bots: list[Bot], period: Period) -> dict[str, Any]:
-    entries = [describe_entry(bot, period) for bot in bots]
+    bot_ids = [bot.id for bot in bots]
+    valuations, usages = value_current_ledgers(bot_ids), sum_model_usage(bot_ids)
+    entries = [describe_entry(bot, valuations.get(bot.id), usages[bot.id], period) for bot in bots]
     # The candles can need an exchange request, which must not hold a database connection.
     db.session.commit()
     start_times = [entry["points"][0]["at"] for entry in entries if entry["points"]]
@@ -30,18 +31,19 @@ def compare_bots(bots: list[Bot], period: Period) -> dict[str, Any]:
     return {"bots": entries, "benchmark": benchmark}
 
 
-def describe_entry(bot: Bot, period: Period) -> dict[str, Any]:
-    ledger = get_current_ledger(bot.id)
-    chart = get_equity_curve(ledger, period, MAX_POINT_COUNT)
+def describe_entry(
+    bot: Bot, valuation: Valuation | None, usage: UsageTotals, period: Period
+) -> dict[str, Any]:
+    chart = get_equity_curve(valuation, period, MAX_POINT_COUNT) if valuation else EquityChart()
     points = chart.points if chart.roi_pct is not None else []
     return {
         **vars(bot.settings),
         "id": bot.id,
-        "is_testnet": ledger is not None and ledger.network != "mainnet",
+        "is_testnet": valuation is not None and valuation.ledger.network != "mainnet",
         "roi_pct": chart.roi_pct,
         "pnl_usd": chart.pnl_usd,
         "transfers_usd": chart.transfers_usd,
-        "stats": get_stats(bot, ledger),
+        "stats": build_stats(usage, valuation),
         "points": [
             {"at": point.at, "roi_pct": calculate_roi_pct(point.pnl_usd, points[0].equity_usd)}
             for point in points
@@ -57,7 +59,7 @@ def describe_benchmark(start: datetime) -> dict[str, Any] | None:
     base_price = prices[0][1]
     points = [
         {"at": max(at, start), "roi_pct": calculate_roi_pct(price - base_price, base_price)}
-        for at, price in downsample(prices, MAX_POINT_COUNT)
+        for at, price in downsample_series(prices, MAX_POINT_COUNT)
     ]
     return {"symbol": BENCHMARK_SYMBOL, "roi_pct": points[-1]["roi_pct"], "points": points}
 

@@ -2,6 +2,7 @@
 
 import statistics
 import unicodedata
+from bisect import bisect_right
 from dataclasses import dataclass
 from decimal import Decimal
 from enum import StrEnum
@@ -40,6 +41,7 @@ SORT_COLUMNS = {
 @dataclass(frozen=True)
 class ModelRanking:
     model: str
+    # In ascending order.
     roi_pcts: list[float]
 
     @property
@@ -52,7 +54,7 @@ class ModelRanking:
 
     @property
     def profitable_bot_count(self) -> int:
-        return sum(roi_pct > 0 for roi_pct in self.roi_pcts)
+        return len(self.roi_pcts) - bisect_right(self.roi_pcts, 0)
 
 
 def normalize_search_text(text: str) -> str:
@@ -110,9 +112,11 @@ def list_model_rankings(period: Period) -> list[ModelRanking]:
         .where(Ranking.period == period)
         .group_by(Ranking.model)
         .prefix_with("STRAIGHT_JOIN")
+        # The index covers the join, which would otherwise read every bot's row with its prompt.
+        .with_hint(Bot, "FORCE INDEX (ix_bots_is_public_deleted_at)", "mysql")
     )
     models = [
-        ModelRanking(model, [roi_pct for roi_pct in values if roi_pct is not None])
+        ModelRanking(model, sorted(roi_pct for roi_pct in values if roi_pct is not None))
         for model, values in rows
         if model
     ]

@@ -10,12 +10,20 @@ from tickwell.extensions import db
 IS_PUBLIC_BOT = and_(Bot.is_public, Bot.deleted_at.is_(None))
 
 
-def get_visible_bot(bot_id: str, viewer: User | None = None) -> Bot:
-    """Return a public bot, or one of `viewer`. A private bot and a missing one answer alike."""
+def list_visible_bots(bot_ids: list[str], viewer: User | None = None) -> list[Bot]:
+    """Return public bots and those of `viewer`, each once, in the order of `bot_ids`.
+
+    A private bot and a missing one raise the same error.
+    """
     condition = IS_PUBLIC_BOT
     if viewer is not None:
         condition = or_(condition, and_(Bot.user_id == viewer.id, Bot.deleted_at.is_(None)))
-    bot = db.session.scalar(select(Bot).where(Bot.id == bot_id, condition))
-    if bot is None:
+    query = select(Bot).where(Bot.id.in_(bot_ids), condition)
+    bots = {bot.id: bot for bot in db.session.scalars(query)}
+    if bots.keys() != set(bot_ids):
         raise ApiError(404, "not_found", "This bot is private or no longer exists.")
-    return bot
+    return [bots[bot_id] for bot_id in dict.fromkeys(bot_ids)]
+
+
+def get_public_bot(bot_id: str) -> Bot:
+    return list_visible_bots([bot_id])[0]

@@ -13,8 +13,9 @@ from tickwell.extensions import db
 from tickwell.ledger.models import EquityPoint, Ledger, Trade, TradeStatus
 from tickwell.ledger.queries import CLOSED_TRADE_PNL
 from tickwell.ledger.valuation import POINT_SPANS_MINUTES
+from tickwell.results.history import History, load_pnl_histories
 from tickwell.results.periods import Opening, Period, get_opening
-from tickwell.results.valuation import calculate_roi_pct, value_ledger
+from tickwell.results.valuation import Valuation, calculate_roi_pct, value_ledger
 
 MAX_POINT_COUNT = 400
 MAX_MARKER_COUNT = 60
@@ -58,34 +59,28 @@ def get_point_spans(duration: timedelta, max_count: int) -> list[int]:
     return [span for span in POINT_SPANS_MINUTES if span >= min_span] or [max(POINT_SPANS_MINUTES)]
 
 
-def downsample(values: list[T], max_count: int) -> list[T]:
+def downsample_series(values: list[T], max_count: int) -> list[T]:
     """Return at most `max_count` evenly spaced values, the first and the last among them."""
     if len(values) <= max_count:
         return values
     return [values[index * (len(values) - 1) // (max_count - 1)] for index in range(max_count)]
 
 
-def list_pnl_history(
-    ledger: Ledger, opening: Opening, end: datetime, max_count: int
-) -> list[tuple[datetime, Decimal]]:
+def list_pnl_history(ledger: Ledger, opening: Opening, end: datetime, max_count: int) -> History:
     """Return the stored PnL since `opening`, oldest first. It starts at zero."""
-    rows = db.session.execute(
-        select(EquityPoint.at, EquityPoint.pnl_usd).where(
-            EquityPoint.ledger_id == ledger.id,
-            EquityPoint.span_minutes.in_(get_point_spans(end - opening.at, max_count)),
-            EquityPoint.at > opening.at,
-        )
-    )
-    return [(opening.at, ZERO), *((at, pnl - opening.pnl_usd) for at, pnl in sorted(rows))]
+    history = load_pnl_histories(
+        EquityPoint.ledger_id == ledger.id,
+        EquityPoint.span_minutes.in_(get_point_spans(end - opening.at, max_count)),
+        EquityPoint.at > opening.at,
+    ).get(ledger.id, [])
+    return [(opening.at, ZERO), *((at, pnl - opening.pnl_usd) for at, pnl in history)]
 
 
-def get_equity_curve(ledger: Ledger | None, period: Period, max_point_count: int) -> EquityChart:
+def get_equity_curve(valuation: Valuation, period: Period, max_point_count: int) -> EquityChart:
     """Return the chart without markers."""
-    if ledger is None:
-        return EquityChart()
+    ledger = valuation.ledger
     end = ledger.closed_at or utc_now()
     opening = get_opening(ledger, period)
-    valuation = value_ledger(ledger)
     period_pnl = valuation.pnl_usd - opening.pnl_usd
     history = [*list_pnl_history(ledger, opening, end, max_point_count), (end, period_pnl)]
     return EquityChart(
@@ -95,15 +90,15 @@ def get_equity_curve(ledger: Ledger | None, period: Period, max_point_count: int
         transfers_usd=ledger.transfers_usd - opening.transfers_usd,
         points=[
             ChartPoint(at, opening.equity_usd + pnl, pnl)
-            for at, pnl in downsample(history, max_point_count)
+            for at, pnl in downsample_series(history, max_point_count)
         ],
     )
 
 
 def get_equity_chart(ledger: Ledger | None, period: Period) -> EquityChart:
-    curve = get_equity_curve(ledger, period, MAX_POINT_COUNT)
     if ledger is None:
-        return curve
+        return EquityChart()
+    curve = get_equity_curve(value_ledger(ledger), period, MAX_POINT_COUNT)
     return replace(curve, markers=list_markers(ledger, curve.points[0].at, curve.points[-1].at))
 
 

@@ -6,7 +6,8 @@ from datetime import datetime, timedelta
 from decimal import Decimal
 from itertools import accumulate, pairwise
 
-from sqlalchemy import false, func, select
+from sqlalchemy import and_, false, func, select
+from sqlalchemy.orm import defer, load_only
 
 from tickwell.accounts.models import User
 from tickwell.bots.models import Bot
@@ -16,18 +17,17 @@ from tickwell.database import utc_now
 from tickwell.decisions.models import Decision
 from tickwell.extensions import db
 from tickwell.ledger.daily_loss import DailyLoss, get_daily_loss
-from tickwell.ledger.models import EquityPoint, Ledger, TradingAccount
-from tickwell.results.equity import downsample
-from tickwell.results.valuation import Valuation, value_ledgers
+from tickwell.ledger.models import EquityPoint, TradingAccount
+from tickwell.results.equity import downsample_series
+from tickwell.results.history import History, load_pnl_histories
+from tickwell.results.valuation import Valuation, value_current_ledgers
 
 HISTORY_DURATION = timedelta(days=7)
-# A bot younger than this has too few coarse points to draw, so all of its points are read.
+# A ledger newer than this has too few coarse points to draw, so all of its points are read.
 FINE_HISTORY_AGE = timedelta(hours=12)
 COARSE_SPANS_MINUTES = (360, 1440)
 SPARKLINE_POINT_COUNT = 32
 CHART_POINT_COUNT = 120
-
-History = list[tuple[datetime, Decimal]]
 
 
 @dataclass(frozen=True)
@@ -52,22 +52,15 @@ class Overview:
 
 
 def get_overview(user: User) -> Overview:
-    bots = list_bots(user)
-    ledgers = list(
-        db.session.scalars(
-            select(Ledger).where(
-                Ledger.bot_id.in_([bot.id for bot in bots]), Ledger.closed_at.is_(None)
-            )
-        )
-    )
-    valuations = {valuation.ledger.bot_id: valuation for valuation in value_ledgers(ledgers)}
+    bots = list_bots(user, load_only(Bot.created_at, Bot.max_daily_loss_pct))
+    valuations = value_current_ledgers([bot.id for bot in bots])
     histories = load_histories(list(valuations.values()))
     last_decisions = get_last_decisions(bots)
     summaries = [
         summarize_bot(bot, last_decisions.get(bot.id), valuations.get(bot.id), histories)
         for bot in bots
     ]
-    combined = downsample(combine_histories(list(histories.values())), CHART_POINT_COUNT)
+    combined = downsample_series(combine_histories(list(histories.values())), CHART_POINT_COUNT)
     return Overview(
         account_equity_usd=get_account_equity(user, list(valuations.values())),
         today_pnl_usd=sum((summary.today_pnl_usd for summary in summaries), Decimal(0)),
@@ -84,7 +77,7 @@ def summarize_bot(
 ) -> BotOverview:
     if valuation is None:
         return BotOverview(bot.id, last_decision)
-    history = downsample(histories[valuation.ledger.id], SPARKLINE_POINT_COUNT)
+    history = downsample_series(histories[valuation.ledger.id], SPARKLINE_POINT_COUNT)
     return BotOverview(
         bot.id,
         last_decision,
@@ -98,22 +91,18 @@ def load_histories(valuations: list[Valuation]) -> dict[str, History]:
     """Return each ledger's cumulative PnL over HISTORY_DURATION, ending with the current value."""
     now = utc_now()
     ledgers = [valuation.ledger for valuation in valuations]
-    young_ids = [ledger.id for ledger in ledgers if now - ledger.started_at < FINE_HISTORY_AGE]
-    is_coarse = EquityPoint.ledger_id.in_([ledger.id for ledger in ledgers]) & (
-        EquityPoint.span_minutes.in_(COARSE_SPANS_MINUTES)
+    new_ids = [ledger.id for ledger in ledgers if now - ledger.started_at < FINE_HISTORY_AGE]
+    is_coarse_point = and_(
+        EquityPoint.ledger_id.in_([ledger.id for ledger in ledgers]),
+        EquityPoint.span_minutes.in_(COARSE_SPANS_MINUTES),
+        EquityPoint.at > now - HISTORY_DURATION,
     )
-    columns = select(EquityPoint.ledger_id, EquityPoint.at, EquityPoint.pnl_usd)
-    rows = db.session.execute(
-        columns.where(is_coarse, EquityPoint.at > now - HISTORY_DURATION).union(
-            columns.where(EquityPoint.ledger_id.in_(young_ids))
-        )
-    )
-    histories: dict[str, History] = defaultdict(list)
-    for ledger_id, at, pnl_usd in sorted(rows):
-        histories[ledger_id].append((at, pnl_usd))
-    for valuation in valuations:
-        histories[valuation.ledger.id].append((now, valuation.pnl_usd))
-    return histories
+    stored = load_pnl_histories(is_coarse_point)
+    stored |= load_pnl_histories(EquityPoint.ledger_id.in_(new_ids))
+    return {
+        valuation.ledger.id: [*stored.get(valuation.ledger.id, []), (now, valuation.pnl_usd)]
+        for valuation in valuations
+    }
 
 
 def combine_histories(histories: list[History]) -> History:
@@ -141,7 +130,9 @@ def get_last_decisions(bots: list[Bot]) -> dict[str | None, Decision]:
         & (Decision.dry_run == latest.c.dry_run)
         & (Decision.at == latest.c.at),
     )
-    decisions = db.session.scalars(query.where(Decision.dry_run == false()))
+    decisions = db.session.scalars(
+        query.where(Decision.dry_run == false()).options(defer(Decision.checks))
+    )
     return {decision.bot_id: decision for decision in decisions}
 
 

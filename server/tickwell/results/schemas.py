@@ -1,6 +1,6 @@
 from marshmallow import fields, validate
 
-from tickwell.api import Number, Schema, Token
+from tickwell.api import Number, NumberList, Schema, Token
 from tickwell.decisions.schemas import DecisionSchema
 from tickwell.ledger.schemas import TradeSchema
 from tickwell.paging import PageQuerySchema
@@ -120,7 +120,7 @@ class BotOverviewSchema(Schema):
     today_pnl_usd = Number(required=True)
     daily_loss = fields.Nested(DailyLossSchema, required=True, allow_none=True)
     open_position_count = fields.Integer(required=True)
-    sparkline = fields.List(Number(), required=True)
+    sparkline = NumberList(required=True)
     last_decision = fields.Nested(LastDecisionSchema, required=True, allow_none=True)
 
 

@@ -12,16 +12,20 @@ from tickwell.errors import ApiError
 from tickwell.extensions import db
 from tickwell.ledger.models import Ledger, Trade, TradeStatus
 from tickwell.ledger.queries import CLOSED_TRADE_PNL, get_current_ledger
-from tickwell.results.valuation import calculate_roi_pct, value_ledger
+from tickwell.results.valuation import Valuation, calculate_roi_pct, value_ledger
 
 ZERO = Decimal(0)
 
 
 @dataclass(frozen=True)
-class Stats:
-    model_cost_usd: Decimal
-    unpriced_decision_count: int
-    decision_count: int
+class UsageTotals:
+    model_cost_usd: Decimal = ZERO
+    unpriced_decision_count: int = 0
+    decision_count: int = 0
+
+
+@dataclass(frozen=True)
+class Stats(UsageTotals):
     started_at: datetime | None = None
     equity_usd: Decimal | None = None
     roi_pct: Decimal | None = None
@@ -62,20 +66,33 @@ def find_ledger(bot: Bot, ledger_id: str | None = None) -> Ledger | None:
 
 def get_stats(bot: Bot, ledger: Ledger | None) -> Stats:
     """Model figures cover the bot's whole life; the others cover `ledger`."""
-    cost_usd, unpriced_count, decision_count = db.session.execute(
+    return build_stats(sum_model_usage([bot.id])[bot.id], value_ledger(ledger) if ledger else None)
+
+
+def sum_model_usage(bot_ids: list[str]) -> dict[str, UsageTotals]:
+    rows = db.session.execute(
         select(
+            ModelUsage.bot_id,
             func.sum(ModelUsage.cost_usd),
             func.sum(ModelUsage.unpriced_count),
             func.sum(ModelUsage.decision_count),
-        ).where(ModelUsage.bot_id == bot.id)
-    ).one()
-    usage = (cost_usd or ZERO, int(unpriced_count or 0), int(decision_count or 0))
-    if ledger is None:
-        return Stats(*usage)
-    valuation = value_ledger(ledger)
+        )
+        .where(ModelUsage.bot_id.in_(bot_ids))
+        .group_by(ModelUsage.bot_id)
+    )
+    return dict.fromkeys(bot_ids, UsageTotals()) | {
+        bot_id: UsageTotals(cost_usd, int(unpriced_count), int(decision_count))
+        for bot_id, cost_usd, unpriced_count, decision_count in rows
+    }
+
+
+def build_stats(usage: UsageTotals, valuation: Valuation | None) -> Stats:
+    if valuation is None:
+        return Stats(**vars(usage))
+    ledger = valuation.ledger
     trade_count = ledger.trade_count
     return Stats(
-        *usage,
+        **vars(usage),
         started_at=ledger.started_at,
         equity_usd=valuation.equity_usd,
         roi_pct=calculate_roi_pct(valuation.pnl_usd, ledger.starting_equity_usd),

@@ -60,5 +60,12 @@ def value_ledger(ledger: Ledger) -> Valuation:
     return value_ledgers([ledger])[0]
 
 
+def value_current_ledgers(bot_ids: list[str]) -> dict[str, Valuation]:
+    """Return the valuations by bot id. A bot that never ran has none."""
+    query = select(Ledger).where(Ledger.bot_id.in_(bot_ids), Ledger.closed_at.is_(None))
+    valuations = value_ledgers(list(db.session.scalars(query)))
+    return {valuation.ledger.bot_id: valuation for valuation in valuations}
+
+
 def calculate_roi_pct(pnl_usd: Decimal, base_usd: Decimal) -> Decimal | None:
     return pnl_usd / base_usd * 100 if base_usd > 0 else None
