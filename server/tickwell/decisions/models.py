@@ -134,5 +134,9 @@ class DecisionSnapshot(Model):
     decision_id: Mapped[Identifier] = mapped_column(
         ForeignKey("decisions.id", ondelete="CASCADE"), primary_key=True
     )
+    # The snapshot whose input is the dictionary of `compressed_input`. None for one stored whole.
+    base_decision_id: Mapped[Identifier | None] = mapped_column(
+        ForeignKey("decision_snapshots.decision_id", ondelete="CASCADE")
+    )
     compressed_input: Mapped[bytes] = mapped_column(MEDIUMBLOB)
     compressed_output: Mapped[bytes | None] = mapped_column(MEDIUMBLOB)

@@ -4,7 +4,7 @@ from datetime import datetime
 from enum import StrEnum
 from typing import Any
 
-from sqlalchemy import Select, select
+from sqlalchemy import BindParameter, Select, bindparam, select
 from sqlalchemy.orm import load_only
 
 from tickwell.decisions.models import Decision, DecisionKind
@@ -43,7 +43,9 @@ CONTEXT_COLUMNS = (
 )
 
 
-def select_timeline(bot_id: str, dry_run: bool = False, **values: Any) -> Select[Decision]:
+def select_timeline(
+    bot_id: str | BindParameter[str], dry_run: bool = False, **values: Any
+) -> Select[Decision]:
     """Select by equal `values`, through the index that has those columns before `at`.
 
     Without the hint, MariaDB reaches a deep cursor by reading every newer row.
@@ -80,16 +82,18 @@ def list_decisions(
     return fetch_page(query, Decision.at, cursor, limit)
 
 
+SELECT_RECENT_ENTRIES = (
+    select_timeline(bindparam("bot_id"), is_collapsed=False)
+    .where(Decision.kind != DecisionKind.PENDING, Decision.kind != DecisionKind.NOTICE)
+    .order_by(Decision.at.desc())
+    .limit(bindparam("limit"))
+    .options(load_only(*CONTEXT_COLUMNS))
+)
+
+
 def list_recent_decisions(bot_id: str, limit: int) -> list[Decision]:
     """Return the newest finished entries, with each run of holds as one, for a model's context."""
-    query = (
-        select_timeline(bot_id, is_collapsed=False)
-        .where(Decision.kind.not_in([DecisionKind.PENDING, DecisionKind.NOTICE]))
-        .order_by(Decision.at.desc())
-        .limit(limit)
-        .options(load_only(*CONTEXT_COLUMNS))
-    )
-    return list(db.session.scalars(query))
+    return list(db.session.scalars(SELECT_RECENT_ENTRIES, {"bot_id": bot_id, "limit": limit}))
 
 
 def get_owned_decision(user_id: str, decision_id: str) -> Decision:

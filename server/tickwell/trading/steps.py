@@ -1,6 +1,7 @@
 """The steps that a cycle and a dry run share: ask the model, parse, and check the limits."""
 
 from dataclasses import asdict, fields
+from datetime import timedelta
 from decimal import Decimal
 from typing import Any
 
@@ -38,7 +39,8 @@ def ask_model(decision: Decision, settings: BotSettings, snapshot: dict[str, Any
 
     model_input = render_model_input(snapshot, settings)
     decision.provider, decision.model = provider_key.provider, settings.model
-    store_model_input(decision.id, snapshot, join_model_input(model_input))
+    interval = timedelta(minutes=settings.frequency_min)
+    store_model_input(decision, snapshot, join_model_input(model_input), interval)
     advance_stage(decision, DecisionStage.ASKING_MODEL)
 
     request = GenerationRequest(
