@@ -1,13 +1,10 @@
 """The application factory."""
 
-from datetime import datetime
 from pathlib import Path
 from urllib.parse import urlsplit
 
 from flask import Flask, Response
 from flask_cors import CORS
-from pymysql.constants import FIELD_TYPE
-from pymysql.converters import conversions
 from redis import BlockingConnectionPool, Redis
 from sqlalchemy import make_url
 from werkzeug.middleware.proxy_fix import ProxyFix
@@ -18,6 +15,7 @@ from tickwell.accounts.sockets import register_socket_handlers
 from tickwell.api import Api
 from tickwell.bots import routes as bot_routes
 from tickwell.config import Settings
+from tickwell.connection_pool import build_engine_options, ping_idle_connections
 from tickwell.credentials import routes as credential_routes
 from tickwell.decisions import routes as decision_routes
 from tickwell.errors import register_error_handlers
@@ -56,8 +54,6 @@ BLUEPRINTS = [
 
 MAX_BODY_BYTES = 512 * 1024
 REDIS_POOL_SIZE = 50
-# The pool serves waiters in no order. In a burst, 30 s would fail cycles whose claims still hold.
-DATABASE_POOL_TIMEOUT_SECONDS = 120
 # The second is how WebView2, on Windows, presents the first.
 DESKTOP_ORIGINS = ["app://localhost", "http://app.localhost"]
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
@@ -78,18 +74,10 @@ def create_app(settings: Settings) -> Flask:
 
 def configure_storage(app: Flask, settings: Settings) -> None:
     app.config["SQLALCHEMY_DATABASE_URI"] = settings.database_url
-    app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
-        # Each statement sees the latest commit, which claims and locks rely on.
-        "isolation_level": "READ COMMITTED",
-        "pool_size": settings.database_pool_size,
-        "pool_timeout": DATABASE_POOL_TIMEOUT_SECONDS,
-        "pool_pre_ping": True,
-        # Keeps ciphertexts and e-mail addresses out of exception messages.
-        "hide_parameters": True,
-        # PyMySQL's own parser, a regular expression, is the largest cost of reading a row.
-        "connect_args": {"conv": {**conversions, FIELD_TYPE.DATETIME: datetime.fromisoformat}},
-    }
+    app.config["SQLALCHEMY_ENGINE_OPTIONS"] = build_engine_options(settings.database_pool_size)
     db.init_app(app)
+    with app.app_context():
+        ping_idle_connections(db.engine)
     migrate.init_app(app, db, directory=str(MIGRATIONS_DIRECTORY))
     pool = BlockingConnectionPool.from_url(
         settings.redis_url, max_connections=REDIS_POOL_SIZE, socket_timeout=5

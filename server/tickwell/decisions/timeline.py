@@ -2,6 +2,7 @@
 
 from datetime import datetime
 
+from sqlalchemy import bindparam
 from sqlalchemy.orm import load_only
 
 from tickwell.bots.models import Bot
@@ -26,6 +27,15 @@ HOLD_RUN_COLUMNS = (
     Decision.kind,
     Decision.hold_count,
     Decision.holding_since,
+)
+SELECT_PREVIOUS_ENTRY = (
+    select_timeline(bindparam("bot_id"))
+    .where(Decision.at < bindparam("at"))
+    .order_by(Decision.at.desc())
+    .limit(1)
+    .options(load_only(*HOLD_RUN_COLUMNS))
+    # The hold is then written once, with its count.
+    .execution_options(autoflush=False)
 )
 
 
@@ -91,15 +101,7 @@ def extend_hold_run(hold: Decision) -> None:
     hold.hold_count, hold.holding_since = 1, hold.at
     if hold.dry_run or hold.bot_id is None:
         return
-    previous = db.session.scalar(
-        select_timeline(hold.bot_id)
-        .where(Decision.at < hold.at)
-        .order_by(Decision.at.desc())
-        .limit(1)
-        .options(load_only(*HOLD_RUN_COLUMNS))
-        # The hold is then written once, with its count.
-        .execution_options(autoflush=False)
-    )
+    previous = db.session.scalar(SELECT_PREVIOUS_ENTRY, {"bot_id": hold.bot_id, "at": hold.at})
     if previous is not None and previous.kind == DecisionKind.HOLD:
         previous.is_collapsed = True
         hold.hold_count, hold.holding_since = previous.hold_count + 1, previous.holding_since

@@ -21,17 +21,20 @@ class ModelUsage(Model):
     unpriced_count: Mapped[int]
 
 
+COUNTER_NAMES = ("decision_count", "cost_usd", "unpriced_count")
+_insert = insert(ModelUsage)
+ADD_USAGE = _insert.on_duplicate_key_update(
+    {name: getattr(ModelUsage, name) + _insert.inserted[name] for name in COUNTER_NAMES}
+)
+
+
 def record_model_usage(decision: Decision) -> None:
     """Add a finished cycle to its version's totals, in the caller's transaction."""
-    increments = {
+    usage = {
+        "bot_id": decision.bot_id,
+        "bot_version": decision.bot_version,
         "decision_count": 1,
         "cost_usd": decision.cost_usd or Decimal(0),
         "unpriced_count": int(decision.cost_usd is None and decision.input_tokens is not None),
     }
-    db.session.execute(
-        insert(ModelUsage)
-        .values(bot_id=decision.bot_id, bot_version=decision.bot_version, **increments)
-        .on_duplicate_key_update(
-            {name: getattr(ModelUsage, name) + value for name, value in increments.items()}
-        )
-    )
+    db.session.connection().execute(ADD_USAGE, usage)

@@ -5,7 +5,7 @@ Tasks are acknowledged early and never redelivered: a cycle that died is recorde
 
 from datetime import timedelta
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from tickwell.bots.models import Bot, BotState
 from tickwell.database import utc_now
@@ -13,7 +13,7 @@ from tickwell.decisions import failures
 from tickwell.decisions.models import Decision, DecisionStage, DecisionStatus
 from tickwell.decisions.timeline import fail_decision
 from tickwell.extensions import db
-from tickwell.hosts.leases import get_lease_token
+from tickwell.hosts.models import Lease
 
 MODEL_TIMEOUT = timedelta(seconds=120)
 STAGE_TIMEOUTS = {
@@ -23,6 +23,26 @@ STAGE_TIMEOUTS = {
     DecisionStage.CHECKING_LIMITS: timedelta(seconds=60),
     DecisionStage.PLACING_ORDERS: timedelta(seconds=120),
 }
+
+LOCK_STATUS = (
+    select(Decision.status)
+    .where(Decision.id == bindparam("decision_id"))
+    .with_for_update()
+    # Without autoflush, the decision's changes are written once, by the commit.
+    .execution_options(autoflush=False)
+)
+SELECT_ENTRY_PERMISSION = (
+    select(Decision.id)
+    .join(Bot, Bot.id == Decision.bot_id)
+    .outerjoin(Lease, Lease.bot_id == Bot.id)
+    .where(
+        Decision.id == bindparam("decision_id"),
+        Decision.claim_expires_at > bindparam("now"),
+        Bot.run_id == Decision.run_id,
+        Bot.state == BotState.RUNNING,
+        Lease.token.is_not_distinct_from(Decision.lease_token),
+    )
+)
 
 
 class ClaimLostError(Exception):
@@ -47,9 +67,7 @@ def take_queued_decision(decision_id: str) -> Decision | None:
 
 def lock_claim(decision: Decision) -> None:
     """Lock the decision's row until the commit. Raises ClaimLostError unless it is pending."""
-    query = select(Decision.status).where(Decision.id == decision.id).with_for_update()
-    # Without autoflush, the decision's changes are written once, by the commit.
-    if db.session.scalar(query.execution_options(autoflush=False)) != DecisionStatus.PENDING:
+    if db.session.scalar(LOCK_STATUS, {"decision_id": decision.id}) != DecisionStatus.PENDING:
         raise ClaimLostError(f"decision_id={decision.id} is no longer pending")
 
 
@@ -60,20 +78,10 @@ def advance_stage(decision: Decision, stage: DecisionStage) -> None:
     db.session.commit()
 
 
-def has_current_lease(decision: Decision) -> bool:
-    return get_lease_token(decision.bot_id) == decision.lease_token
-
-
 def may_send_entry(decision: Decision) -> bool:
     """Read whether the decision still has its claim, its bot's run and its lease."""
-    query = select(Decision.id).where(
-        Decision.id == decision.id,
-        Decision.claim_expires_at > utc_now(),
-        Bot.id == Decision.bot_id,
-        Bot.run_id == Decision.run_id,
-        Bot.state == BotState.RUNNING,
-    )
-    is_permitted = db.session.scalar(query) is not None and has_current_lease(decision)
+    parameters = {"decision_id": decision.id, "now": utc_now()}
+    is_permitted = db.session.scalar(SELECT_ENTRY_PERMISSION, parameters) is not None
     db.session.commit()
     return is_permitted
 

@@ -9,9 +9,7 @@ from tickwell.trading import execution
 from tickwell.trading.acting import execute_answer
 from tickwell.trading.bot_view import build_bot_view
 from tickwell.trading.budget import wait_for_budget
-from tickwell.trading.claims import (
-    take_queued_decision,
-)
+from tickwell.trading.claims import take_queued_decision
 from tickwell.trading.context.snapshot import build_snapshot
 from tickwell.trading.outcomes import record_outcome
 from tickwell.trading.run_checks import require_same_run

@@ -4,7 +4,7 @@ import logging
 from collections.abc import Iterator
 from contextlib import contextmanager, suppress
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import load_only
 
 from tickwell.bots.models import Bot, BotState
@@ -25,6 +25,15 @@ logger = logging.getLogger(__name__)
 EXCHANGE_BUSY_NOTE = "Skipped: the exchange connection was busy."
 # Only the model's and the exchange's failures lead to `error`, not the server's own.
 UNCOUNTED_FAILURES = {failures.SERVER_ERROR, failures.INTERRUPTED}
+LOCK_BOT = (
+    select(Bot)
+    .where(Bot.id == bindparam("bot_id"))
+    # Other columns load on access. Each selected column costs CPU in the pure-Python driver.
+    .options(load_only(Bot.user_id, Bot.state, Bot.run_id, Bot.consecutive_failure_count))
+    .with_for_update()
+    # Without autoflush, the decision's changes are written once, by the commit.
+    .execution_options(populate_existing=True, autoflush=False)
+)
 
 
 class CycleFailedError(Exception):
@@ -72,7 +81,7 @@ def record_outcome(decision: Decision) -> Iterator[None]:
 def end_decision(decision: Decision, problem: Failure | str | None) -> None:
     """Record `problem` (see `classify_error`). The commit publishes the result."""
     with suppress(ClaimLostError):
-        bot = None if decision.dry_run else lock_bot_of(decision)
+        bot = None if decision.dry_run else db.session.scalar(LOCK_BOT, {"bot_id": decision.bot_id})
         lock_claim(decision)
         if problem is None:
             complete_decision(decision)
@@ -90,11 +99,3 @@ def end_decision(decision: Decision, problem: Failure | str | None) -> None:
                 count_failed_cycle(bot, decision.id, problem)
     db.session.commit()
     record_cycle_end(decision)
-
-
-def lock_bot_of(decision: Decision) -> Bot | None:
-    """Other columns load on access. Each selected column costs CPU in the pure-Python driver."""
-    columns = load_only(Bot.user_id, Bot.state, Bot.run_id, Bot.consecutive_failure_count)
-    query = select(Bot).filter_by(id=decision.bot_id).options(columns).with_for_update()
-    # Without autoflush, the decision's changes are written once, by the commit.
-    return db.session.scalar(query.execution_options(populate_existing=True, autoflush=False))

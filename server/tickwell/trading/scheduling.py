@@ -1,6 +1,7 @@
 """Claims due ticks and hands them to the workers, with no overlap and no catch-up."""
 
 import logging
+from collections.abc import Sequence
 
 from kombu.exceptions import OperationalError
 from sqlalchemy import exists, false, select
@@ -8,10 +9,10 @@ from sqlalchemy import exists, false, select
 from tickwell.bots.models import Bot, BotState
 from tickwell.database import utc_now
 from tickwell.decisions.models import Decision, DecisionStage, TimelineEvent
-from tickwell.decisions.progress import has_cycle_in_progress
+from tickwell.decisions.progress import has_cycle_in_progress, list_busy_bot_ids
 from tickwell.decisions.timeline import record_timeline_event
 from tickwell.extensions import db
-from tickwell.hosts.leases import find_lease, require_lease
+from tickwell.hosts.leases import require_lease
 from tickwell.hosts.models import Device, Lease
 from tickwell.trading.claims import set_stage
 from tickwell.trading.cycle import run_cycle
@@ -20,59 +21,75 @@ from tickwell.trading.ticks import compute_latest_tick, compute_next_tick, get_i
 
 logger = logging.getLogger(__name__)
 
+# Bounds how long Stop waits for a row, and how many ticks a killed dispatcher interrupts.
+DISPATCH_BATCH_SIZE = 20
 OVERLAP_NOTE = "Skipped: the previous decision was still running."
 MISSED_NOTE = "Decisions were missed while the bot could not run. They are not made up for."
 
 
 def dispatch_server_bots() -> None:
-    """Take one due bot at a time, so that overlapping calls share a backlog and never repeat it."""
+    """Claim in small batches, so that overlapping calls share a backlog and never repeat it."""
+    while True:
+        bots = lock_due_server_bots()
+        enqueue_cycles(claim_server_ticks(bots) if bots else [])
+        if len(bots) < DISPATCH_BATCH_SIZE:
+            return
+
+
+def lock_due_server_bots() -> Sequence[Bot]:
     is_on_device = exists().where(Lease.bot_id == Bot.id, Lease.is_on_server == false())
-    query = select(Bot.id).where(
-        Bot.state == BotState.RUNNING, Bot.next_tick_at <= utc_now(), ~is_on_device
-    )
-    oldest_due = query.order_by(Bot.next_tick_at).limit(1).with_for_update(skip_locked=True)
-    while bot_id := db.session.scalar(oldest_due):
-        dispatch_due_tick(bot_id)
-    db.session.commit()
-
-
-def dispatch_due_tick(bot_id: str) -> str | None:
-    """Start the due cycle of a bot that the server runs. Return the decision's id, if any."""
-    bot = db.session.scalar(
+    query = (
         select(Bot)
-        .where(Bot.id == bot_id)
+        .where(Bot.state == BotState.RUNNING, Bot.next_tick_at <= utc_now(), ~is_on_device)
+        .order_by(Bot.next_tick_at)
+        .limit(DISPATCH_BATCH_SIZE)
         .with_for_update(skip_locked=True)
-        .execution_options(populate_existing=True)
     )
-    lease = find_lease(bot_id)
-    if bot is None or (lease is not None and not lease.is_on_server):
-        db.session.commit()
-        return None
-    return enqueue_cycle(claim_due_tick(bot, lease.token if lease else None))
+    return db.session.scalars(query.execution_options(populate_existing=True)).all()
+
+
+def claim_server_ticks(bots: Sequence[Bot]) -> list[Decision]:
+    """A lease can move until its bot's row is locked, so the leases are read again here."""
+    query = select(Lease.bot_id, Lease.token, Lease.is_on_server).where(
+        Lease.bot_id.in_([bot.id for bot in bots])
+    )
+    leases = db.session.execute(query).all()
+    lease_tokens = {lease.bot_id: lease.token for lease in leases}
+    moved_bot_ids = {lease.bot_id for lease in leases if not lease.is_on_server}
+    busy_bot_ids = list_busy_bot_ids(bots)
+    decisions = [
+        claim_due_tick(bot, lease_tokens.get(bot.id), is_busy=bot.id in busy_bot_ids)
+        for bot in bots
+        if bot.id not in moved_bot_ids
+    ]
+    return [decision for decision in decisions if decision is not None]
 
 
 def dispatch_for_device(bot: Bot, device: Device, lease_token: int) -> str | None:
     """Start the due cycle for the lease's holder. Return the decision's id, if any."""
     lock_bot_row(bot)
     require_lease(bot, device, lease_token)
-    return enqueue_cycle(claim_due_tick(bot, lease_token))
+    decision = claim_due_tick(bot, lease_token, is_busy=has_cycle_in_progress(bot))
+    enqueue_cycles([decision] if decision else [])
+    return decision.id if decision else None
 
 
-def enqueue_cycle(decision: Decision | None) -> str | None:
-    """Commit what `claim_due_tick` did, and hand its decision to a worker."""
+def enqueue_cycles(decisions: Sequence[Decision]) -> None:
+    """Commit what `claim_due_tick` did, and hand its decisions to the workers."""
     db.session.commit()
-    if decision is None:
-        return None
-    try:
-        run_cycle.delay(decision.id)
-    except OperationalError:
-        # The claim expires and is recorded as interrupted; the bot stays running.
-        logger.exception("Could not enqueue the cycle of decision_id=%s", decision.id)
-    return decision.id
+    for decision in decisions:
+        try:
+            run_cycle.delay(decision.id)
+        except OperationalError:
+            # The claim expires and is recorded as interrupted; the bot stays running.
+            logger.exception("Could not enqueue the cycle of decision_id=%s", decision.id)
 
 
-def claim_due_tick(bot: Bot, lease_token: int | None) -> Decision | None:
-    """The caller has locked the bot's row, so only one caller finds a tick due."""
+def claim_due_tick(bot: Bot, lease_token: int | None, *, is_busy: bool) -> Decision | None:
+    """The caller has locked the bot's row, so only one caller finds a tick due.
+
+    `is_busy` says whether the bot's run has a cycle in progress, as read under that lock.
+    """
     now = utc_now()
     if bot.state != BotState.RUNNING or bot.next_tick_at is None or bot.next_tick_at > now:
         return None
@@ -86,7 +103,7 @@ def claim_due_tick(bot: Bot, lease_token: int | None) -> Decision | None:
         record_timeline_event(bot, TimelineEvent.SKIPPED_TICK, MISSED_NOTE, at=now)
     if is_too_late:
         return None
-    if has_cycle_in_progress(bot):
+    if is_busy:
         record_timeline_event(bot, TimelineEvent.SKIPPED_TICK, OVERLAP_NOTE)
         return None
 

@@ -12,7 +12,7 @@ from tickwell.hosts.leases import SERVER, Host, assign_host, get_lease_token
 from tickwell.ledger.daily_loss import get_daily_loss
 from tickwell.ledger.models import Ledger
 from tickwell.trading import execution
-from tickwell.trading.scheduling import claim_due_tick, enqueue_cycle
+from tickwell.trading.scheduling import claim_due_tick, enqueue_cycles
 from tickwell.trading.states import lock_bot_row
 
 
@@ -32,8 +32,8 @@ def start_bot(user: User, bot: Bot, host: Host = SERVER) -> Bot:
             raise ApiError(409, "exchange_changed", "Your exchange account changed. Start again.")
         check_daily_loss(bot, ledger)
         begin_run(bot, host)
-        first_decision = claim_due_tick(bot, get_lease_token(bot.id))
-    enqueue_cycle(first_decision)
+        first_decision = claim_due_tick(bot, get_lease_token(bot.id), is_busy=False)
+    enqueue_cycles([first_decision] if first_decision else [])
     db.session.refresh(bot)
     return bot
 
