@@ -17,7 +17,7 @@ def server():
 
 @pytest.fixture
 def create_provider_client(server):
-    def create(provider="openai", api_key=API_KEY):
+    def create_client(provider="openai", api_key=API_KEY):
         return ProviderClient(Provider(provider), api_key, server.url)
 
-    return create
+    return create_client

@@ -8,7 +8,7 @@ from dataclasses import dataclass
 from http.server import BaseHTTPRequestHandler, ThreadingHTTPServer
 
 API_KEY = "sk-secret-0123456789abcdef"
-TRICKLE_INTERVAL_SECONDS = 0.02
+SLOW_BYTE_INTERVAL_SECONDS = 0.02
 
 
 @dataclass(frozen=True)
@@ -38,12 +38,12 @@ class ScriptedServer(ThreadingHTTPServer):
 
         self.responders.append(respond)
 
-    def queue_trickle(self, prefix):
+    def queue_slow_response(self, prefix):
         """Send `prefix`, then one space at a time until the test ends."""
 
         def respond(handler):
             handler.wfile.write(prefix)
-            while not self.finished.wait(TRICKLE_INTERVAL_SECONDS):
+            while not self.finished.wait(SLOW_BYTE_INTERVAL_SECONDS):
                 handler.wfile.write(b" ")
 
         self.responders.append(respond)

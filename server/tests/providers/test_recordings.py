@@ -8,10 +8,10 @@ from tickwell.providers import ProviderError
 
 @pytest.fixture
 def queue_recording(server, recordings_directory):
-    def queue(file_name, status=200):
+    def queue_recorded_response(file_name, status=200):
         server.queue_response((recordings_directory / "providers" / file_name).read_bytes(), status)
 
-    return queue
+    return queue_recorded_response
 
 
 def classify_call(client, endpoint):

@@ -8,12 +8,12 @@ SCHEMA = {"type": "object", "properties": {}, "additionalProperties": False}
 
 @pytest.fixture
 def record_request(server, create_provider_client):
-    def record(provider, **overrides):
+    def send_and_record_request(provider, **overrides):
         server.queue_response(BODY_BUILDERS[provider]())
         create_provider_client(provider).generate_text(build_request(**overrides))
         return server.requests[-1]
 
-    return record
+    return send_and_record_request
 
 
 @pytest.mark.parametrize(

@@ -32,7 +32,7 @@ def create_self_signed_pem(ip_address):
 
 @pytest.fixture
 def serve_tls(server, tmp_path, monkeypatch):
-    def serve(certificate_address, is_trusted):
+    def serve_certificate(certificate_address, is_trusted):
         pem_path = tmp_path / "server.pem"
         pem_path.write_bytes(create_self_signed_pem(certificate_address))
         context = ssl.SSLContext(ssl.PROTOCOL_TLS_SERVER)
@@ -43,7 +43,7 @@ def serve_tls(server, tmp_path, monkeypatch):
         if is_trusted:
             monkeypatch.setenv("REQUESTS_CA_BUNDLE", str(pem_path))
 
-    return serve
+    return serve_certificate
 
 
 def test_accepts_a_trusted_certificate(serve_tls, create_provider_client):

@@ -12,8 +12,8 @@ from tickwell.providers.client import MAX_GENERATION_BYTES
     [b"HTTP/1.0 200 OK\r\n\r\n", b"HTTP/1.0 200 OK\r\nX-Padding:"],
     ids=["body", "headers"],
 )
-def test_a_trickling_response_cannot_extend_the_deadline(server, create_provider_client, prefix):
-    server.queue_trickle(prefix)
+def test_a_slow_response_cannot_extend_the_deadline(server, create_provider_client, prefix):
+    server.queue_slow_response(prefix)
     started_at = time.monotonic()
 
     error = capture_failure(create_provider_client(), timeout_seconds=0.3)

@@ -19,11 +19,11 @@ USAGE = {"input_tokens": 1000, "output_tokens": 100}
 
 @pytest.fixture
 def generate_from(server, create_provider_client):
-    def generate(provider, body):
+    def generate_from_body(provider, body):
         server.queue_response(body)
         return create_provider_client(provider).generate_text(build_request(model="gpt-6.3-astra"))
 
-    return generate
+    return generate_from_body
 
 
 def test_cost_uses_the_price_of_the_served_model(generate_from):

@@ -7,9 +7,9 @@ import requests
 import urllib3
 
 from tickwell.market.shared_cache import FeedError
+from tickwell.response_body import BodyTooLargeError, read_body
 
 MAX_FEED_BYTES = 2 * 1024 * 1024
-CHUNK_BYTES = 64 * 1024
 TIMEOUT_SECONDS = 5
 _CONDITION_BY_VALIDATOR = {"ETag": "If-None-Match", "Last-Modified": "If-Modified-Since"}
 
@@ -37,18 +37,12 @@ def download_feed(url: str, conditions: dict[str, str], contact_email: str) -> D
                 for validator, condition in _CONDITION_BY_VALIDATOR.items()
                 if validator in response.headers
             }
-            return Download(_read_document(response, deadline), next_conditions)
+            document = read_body(response, deadline=deadline, max_bytes=MAX_FEED_BYTES)
+            return Download(document, next_conditions)
+    except BodyTooLargeError:
+        raise FeedError(f"The feed exceeds {MAX_FEED_BYTES} bytes") from None
+    except TimeoutError:
+        raise FeedError(f"The download exceeded {TIMEOUT_SECONDS} s") from None
     except (requests.RequestException, urllib3.exceptions.HTTPError) as error:
         # The error's text contains the URL, which can hold an access key.
         raise FeedError(f"The download failed with {type(error).__name__}") from None
-
-
-def _read_document(response: requests.Response, deadline: float) -> bytes:
-    document = bytearray()
-    while chunk := response.raw.read1(CHUNK_BYTES, decode_content=True):
-        document += chunk
-        if len(document) > MAX_FEED_BYTES:
-            raise FeedError(f"The feed exceeds {MAX_FEED_BYTES} bytes")
-        if time.monotonic() > deadline:
-            raise FeedError(f"The download exceeded {TIMEOUT_SECONDS} s")
-    return bytes(document)

@@ -4,6 +4,7 @@ import ssl
 import time
 from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
+from functools import lru_cache
 from http.cookiejar import DefaultCookiePolicy
 from typing import Any
 
@@ -14,8 +15,8 @@ from requests.adapters import HTTPAdapter
 
 from tickwell.providers.errors import FailureReason
 from tickwell.providers.types import JsonObject
+from tickwell.response_body import BodyTooLargeError, read_body
 
-CHUNK_BYTES = 64 * 1024
 CONNECTIONS_PER_HOST = 100
 
 
@@ -55,6 +56,15 @@ _session.mount("https://", _SharedTlsContextAdapter(pool_maxsize=CONNECTIONS_PER
 _session.mount("http://", HTTPAdapter(pool_maxsize=CONNECTIONS_PER_HOST))
 # All owners share the session, so it must not store cookies.
 _session.cookies.set_policy(DefaultCookiePolicy(allowed_domains=[]))
+# Otherwise each request scans the environment, and a .netrc entry would replace the owner's key.
+_session.trust_env = False
+
+
+@lru_cache(maxsize=64)
+def _read_environment_options(url: str) -> dict[str, Any]:
+    """Return the request options that HTTPS_PROXY, NO_PROXY and REQUESTS_CA_BUNDLE give `url`."""
+    options = requests.Session().merge_environment_settings(url, {}, None, None, None)
+    return {"proxies": options["proxies"], "verify": options["verify"]}
 
 
 def send_request(
@@ -73,8 +83,9 @@ def send_request(
             json=body,
             timeout=timeout_seconds,
             stream=True,
+            **_read_environment_options(url),
         ) as response:
-            content = _read_content(response, deadline, max_bytes)
+            content = read_body(response, deadline=deadline, max_bytes=max_bytes)
             return HttpResponse(response.status_code, "Retry-After" in response.headers, content)
 
     # The timeout of requests applies to each socket read, so keep-alive bytes reset it. Waiting on
@@ -82,21 +93,11 @@ def send_request(
     executor = ThreadPoolExecutor(max_workers=1)
     try:
         return executor.submit(fetch_response).result(timeout_seconds)
+    except BodyTooLargeError:
+        raise TransportError(FailureReason.RESPONSE_TOO_LARGE) from None
     except (TimeoutError, requests.Timeout, urllib3.exceptions.ReadTimeoutError):
         raise TransportError(FailureReason.TIMEOUT) from None
     except (requests.RequestException, urllib3.exceptions.HTTPError):
         raise TransportError(FailureReason.UNREACHABLE) from None
     finally:
         executor.shutdown(wait=False)
-
-
-def _read_content(response: requests.Response, deadline: float, max_bytes: int) -> bytes:
-    content = bytearray()
-    # read1 returns as soon as any byte arrives; iter_content would block for a full chunk.
-    while chunk := response.raw.read1(CHUNK_BYTES, decode_content=True):
-        content += chunk
-        if len(content) > max_bytes:
-            raise TransportError(FailureReason.RESPONSE_TOO_LARGE)
-        if time.monotonic() > deadline:
-            raise TransportError(FailureReason.TIMEOUT)
-    return bytes(content)

@@ -5,7 +5,7 @@ from typing import Any
 from celery import shared_task
 
 from tickwell.bots.models import Bot
-from tickwell.bots.schemas import BotSettingsSchema
+from tickwell.bots.service import settings_schema
 from tickwell.bots.settings import BotSettings
 from tickwell.decisions.models import Decision
 from tickwell.decisions.snapshots import load_snapshot
@@ -17,8 +17,6 @@ from tickwell.trading.outcomes import classify_error, end_decision, record_outco
 from tickwell.trading.planned_orders import list_planned_orders
 from tickwell.trading.snapshot_state import restore_account_state, restore_market_state
 from tickwell.trading.steps import ask_model, check_limits, parse_answer
-
-settings_schema = BotSettingsSchema()
 
 
 @shared_task

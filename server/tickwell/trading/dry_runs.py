@@ -6,7 +6,7 @@ from typing import Any
 from marshmallow import ValidationError
 
 from tickwell.bots.models import Bot
-from tickwell.bots.service import get_version
+from tickwell.bots.service import get_version, settings_schema
 from tickwell.bots.settings import BotSettings
 from tickwell.bots.validation import resolve_symbols, validate_settings
 from tickwell.decisions.models import Decision, DecisionStage
@@ -15,7 +15,7 @@ from tickwell.decisions.snapshots import load_snapshot
 from tickwell.errors import ApiError, convert_validation_messages
 from tickwell.extensions import db
 from tickwell.trading.claims import set_stage
-from tickwell.trading.dry_run_tasks import load_settings, prepare_dry_run, settings_schema
+from tickwell.trading.dry_run_tasks import load_settings, prepare_dry_run
 
 # A dry run needs no name, so that a new bot can be tried before it has one.
 DRY_RUN_NAME = "Dry run"

@@ -4,17 +4,16 @@ from decimal import Decimal
 
 from tickwell.providers.errors import FailureReason
 from tickwell.providers.formats.reply import Reply, read_cost, read_token_count
+from tickwell.providers.formats.responses import build_headers
 from tickwell.providers.types import GenerationRequest, JsonObject, Usage
+
+__all__ = ["build_headers", "build_request", "parse_reply"]
 
 _FAILURES_BY_FINISH_REASON = {
     "stop": None,
     "length": FailureReason.TRUNCATED,
     "content_filter": FailureReason.REFUSED,
 }
-
-
-def build_headers(api_key: str) -> dict[str, str]:
-    return {"Authorization": f"Bearer {api_key}"}
 
 
 def build_request(request: GenerationRequest) -> tuple[str, JsonObject]:
