@@ -17,7 +17,7 @@ def bot(create_bot):
 def add_entries(bot):
     """Add one entry for each name, oldest first. The name becomes its summary."""
 
-    def add(*names, dry_run=False):
+    def add_named_entries(*names, dry_run=False):
         for name in names:
             if name == "stopHit":
                 record_timeline_event(bot, TimelineEvent.STOP_HIT, name, "BTC")
@@ -33,7 +33,7 @@ def add_entries(bot):
             else:
                 complete_decision(decision)
 
-    return add
+    return add_named_entries
 
 
 @pytest.fixture

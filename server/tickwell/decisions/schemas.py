@@ -27,7 +27,7 @@ TIME_RANGE = validate.Range(EPOCH, datetime(9000, 1, 1, tzinfo=UTC))
 NULLABLE: dict[str, Any] = {"required": True, "allow_none": True, "dump_default": None}
 
 
-def describe(text: str) -> dict[str, Any]:
+def build_description(text: str) -> dict[str, Any]:
     return {"metadata": {"description": text}}
 
 
@@ -77,9 +77,11 @@ class ActionSchema(Schema):
     close_pct = Number(**NULLABLE)
     reason = fields.String(**NULLABLE)
     validation = create_choice(Validation, required=True)
-    plan = fields.Nested(ActionPlanSchema, **NULLABLE, **describe("Null if rejected."))
+    plan = fields.Nested(ActionPlanSchema, **NULLABLE, **build_description("Null if rejected."))
     outcome = create_choice(
-        ACTION_OUTCOMES, **NULLABLE, **describe("At the exchange. Null if nothing was attempted.")
+        ACTION_OUTCOMES,
+        **NULLABLE,
+        **build_description("At the exchange. Null if nothing was attempted."),
     )
 
 
@@ -103,12 +105,14 @@ class DecisionSchema(Schema):
         TimelineEvent,
         by_value=True,
         **NULLABLE,
-        **describe("Set if this is not a model's decision; `summary` then describes it."),
+        **build_description("Set if this is not a model's decision; `summary` then describes it."),
     )
-    symbol = fields.String(**NULLABLE, **describe("The market of an event."))
+    symbol = fields.String(**NULLABLE, **build_description("The market of an event."))
     kind = fields.Enum(DecisionKind, by_value=True, required=True)
     status = fields.Enum(DecisionStatus, by_value=True, required=True)
-    stage = fields.Enum(DecisionStage, by_value=True, **NULLABLE, **describe("While pending."))
+    stage = fields.Enum(
+        DecisionStage, by_value=True, **NULLABLE, **build_description("While pending.")
+    )
     failure_reason = create_choice([*FailureReason, *CycleFailureReason], **NULLABLE)
     failure_message = fields.String(**NULLABLE)
     next_step = fields.String(**NULLABLE)
@@ -118,14 +122,15 @@ class DecisionSchema(Schema):
     action = fields.List(
         fields.Nested(ActionSchema),
         required=True,
-        **describe("Empty unless the model asked for any."),
+        **build_description("Empty unless the model asked for any."),
     )
     checks = fields.List(fields.Nested(CheckSchema), required=True)
     notes = fields.List(fields.String(), required=True)
     orders = fields.List(fields.Nested(DecisionOrderSchema), required=True)
-    fees_usd = Number(required=True, **describe("The trading fees of the orders' fills."))
+    fees_usd = Number(required=True, **build_description("The trading fees of the orders' fills."))
     hold_count = fields.Integer(
-        required=True, **describe("The holds in a row that end with this one; otherwise 0.")
+        required=True,
+        **build_description("The holds in a row that end with this one; otherwise 0."),
     )
     holding_since = fields.DateTime(**NULLABLE)
 
@@ -135,11 +140,13 @@ class DecisionSchema(Schema):
     served_model = fields.String(**NULLABLE)
     input_tokens = fields.Integer(**NULLABLE)
     output_tokens = fields.Integer(**NULLABLE)
-    cost_usd = Number(**NULLABLE, **describe("The model's cost. Null if the price is unknown."))
+    cost_usd = Number(
+        **NULLABLE, **build_description("The model's cost. Null if the price is unknown.")
+    )
     latency_ms = fields.Integer(**NULLABLE)
 
     example_balance_usd = Number(
-        **NULLABLE, **describe("Set if a dry run had no exchange account to read.")
+        **NULLABLE, **build_description("Set if a dry run had no exchange account to read.")
     )
     replayed_decision_id = fields.String(**NULLABLE)
 
@@ -156,12 +163,14 @@ class DecisionQuerySchema(PageQuerySchema):
     )
     collapse_holds = fields.Boolean(
         load_default=False,
-        **describe("List only the newest hold of each run. Ignored together with `filter`."),
+        **build_description(
+            "List only the newest hold of each run. Ignored together with `filter`."
+        ),
     )
-    dry_run = fields.Boolean(load_default=False, **describe("List the dry runs instead."))
+    dry_run = fields.Boolean(load_default=False, **build_description("List the dry runs instead."))
     since = fields.AwareDateTime(
-        load_default=None, validate=TIME_RANGE, **describe("The earliest `at`, inclusive.")
+        load_default=None, validate=TIME_RANGE, **build_description("The earliest `at`, inclusive.")
     )
     until = fields.AwareDateTime(
-        load_default=None, validate=TIME_RANGE, **describe("The latest `at`, inclusive.")
+        load_default=None, validate=TIME_RANGE, **build_description("The latest `at`, inclusive.")
     )

@@ -7,7 +7,7 @@ from marshmallow import fields, validate
 from tickwell.api import Schema, Token, WholeNumber
 from tickwell.bots.models import HostType
 from tickwell.bots.schemas import Name
-from tickwell.decisions.schemas import NULLABLE, describe
+from tickwell.decisions.schemas import NULLABLE, build_description
 from tickwell.hosts.models import MAX_DEVICE_NAME_LENGTH, MAX_PUSH_TOKEN_LENGTH, DeviceKind
 from tickwell.notifications.schemas import NotificationBatchSchema, NotificationCursor
 
@@ -34,7 +34,9 @@ class DeviceCreateSchema(Schema):
 class DeviceUpdateSchema(Schema):
     name = Name(validate=NAME_LENGTH)
     push_token = Token(allow_none=True, validate=PUSH_TOKEN_LENGTH)
-    backup_device_id = Token(allow_none=True, **describe("The phone that backs up this computer."))
+    backup_device_id = Token(
+        allow_none=True, **build_description("The phone that backs up this computer.")
+    )
 
 
 class DeviceSchema(Schema):
@@ -52,28 +54,36 @@ class DeviceSchema(Schema):
 
 class DeviceRemovalSchema(Schema):
     move_bots_to_server = fields.Boolean(
-        load_default=False, **describe("Otherwise the bots that it hosts are stopped.")
+        load_default=False, **build_description("Otherwise the bots that it hosts are stopped.")
     )
 
 
 class HeartbeatSchema(Schema):
-    kind = fields.Enum(DeviceKind, by_value=True, **describe("Ignored: fixed at registration."))
-    name = Name(**describe("Ignored, so that a heartbeat does not undo a rename."))
+    kind = fields.Enum(
+        DeviceKind, by_value=True, **build_description("Ignored: fixed at registration.")
+    )
+    name = Name(**build_description("Ignored, so that a heartbeat does not undo a rename."))
     notification_cursor = NotificationCursor()
 
 
 class AssignmentSchema(Schema):
     bot_id = fields.String(required=True)
-    lease_token = fields.Integer(**NULLABLE, **describe("Null until the device claims the lease."))
+    lease_token = fields.Integer(
+        **NULLABLE, **build_description("Null until the device claims the lease.")
+    )
     due_in = Milliseconds(data_key="dueInMs", required=True)
 
 
 class HeartbeatReplySchema(Schema):
     next_heartbeat_in = Milliseconds(data_key="nextHeartbeatInMs", required=True)
     bots = fields.List(
-        fields.Nested(AssignmentSchema), required=True, **describe("What the device should run.")
+        fields.Nested(AssignmentSchema),
+        required=True,
+        **build_description("What the device should run."),
     )
-    is_backup = fields.Boolean(required=True, **describe("Whether it backs up a computer."))
+    is_backup = fields.Boolean(
+        required=True, **build_description("Whether it backs up a computer.")
+    )
     notifications = fields.Nested(NotificationBatchSchema, required=True)
 
 
@@ -81,7 +91,7 @@ class HostSchema(Schema):
     host_type = fields.Enum(HostType, by_value=True, load_default=None)
     host_device_id = Token(load_default=None)
     has_server_cover = fields.Boolean(
-        load_default=False, **describe("The server runs the bot while the device is away.")
+        load_default=False, **build_description("The server runs the bot while the device is away.")
     )
 
 
@@ -90,7 +100,9 @@ class LeaseClaimSchema(Schema):
 
 
 class LeaseReleaseSchema(LeaseClaimSchema):
-    lease_token = WholeNumber(load_default=None, **describe("If stale, nothing is released."))
+    lease_token = WholeNumber(
+        load_default=None, **build_description("If stale, nothing is released.")
+    )
 
 
 class LeaseGrantSchema(Schema):
@@ -100,9 +112,11 @@ class LeaseGrantSchema(Schema):
 class LeaseSchema(Schema):
     bot_id = fields.String(required=True)
     is_on_server = fields.Boolean(required=True)
-    device_id = fields.String(**NULLABLE, **describe("Null on the server and after a release."))
+    device_id = fields.String(
+        **NULLABLE, **build_description("Null on the server and after a release.")
+    )
     has_server_cover = fields.Boolean(required=True)
-    silent_since = fields.DateTime(**NULLABLE, **describe("Set while the bot is paused."))
+    silent_since = fields.DateTime(**NULLABLE, **build_description("Set while the bot is paused."))
 
 
 class CycleRequestSchema(LeaseClaimSchema):
@@ -110,5 +124,7 @@ class CycleRequestSchema(LeaseClaimSchema):
 
 
 class CycleReplySchema(Schema):
-    decision_id = fields.String(**NULLABLE, **describe("Null if no cycle was started."))
-    due_in = Milliseconds(data_key="dueInMs", required=True, **describe("Until the next tick."))
+    decision_id = fields.String(**NULLABLE, **build_description("Null if no cycle was started."))
+    due_in = Milliseconds(
+        data_key="dueInMs", required=True, **build_description("Until the next tick.")
+    )

@@ -4,7 +4,7 @@ from marshmallow import fields, validate
 
 from tickwell.api import Number, Schema, Text, Token, WholeNumber
 from tickwell.bots.schemas import MAX_PROMPT_LENGTH, MAX_SYMBOL_COUNT, BotSettingsSchema, ChoiceList
-from tickwell.decisions.schemas import NULLABLE, describe
+from tickwell.decisions.schemas import NULLABLE, build_description
 from tickwell.ledger.schemas import TradeSchema
 from tickwell.market.context_schema import ContextSnapshotSchema
 from tickwell.market.timeframes import TIMEFRAMES
@@ -14,7 +14,7 @@ MAX_VARIANT_COUNT = 4
 
 class StopSchema(Schema):
     close_positions = fields.Boolean(
-        load_default=False, **describe("Otherwise positions stay open, with their stops.")
+        load_default=False, **build_description("Otherwise positions stay open, with their stops.")
     )
 
 
@@ -22,13 +22,17 @@ class RemainingTradesSchema(Schema):
     open_trades = fields.List(
         fields.Nested(TradeSchema),
         required=True,
-        **describe("Positions and resting entries that remain. A requested close is retried."),
+        **build_description(
+            "Positions and resting entries that remain. A requested close is retried."
+        ),
     )
 
 
 class DisconnectionSchema(Schema):
     notes = fields.List(
-        fields.String(), required=True, **describe("One for each position or order that remains.")
+        fields.String(),
+        required=True,
+        **build_description("One for each position or order that remains."),
     )
 
 
@@ -63,29 +67,39 @@ class DryRunSchema(Schema):
         fields.Nested(DryRunVariantSchema),
         load_default=list,
         validate=validate.Length(max=MAX_VARIANT_COUNT, error="Compare at most {max} at a time"),
-        **describe("One decision each, on one snapshot. `{}` stands for the settings as they are."),
+        **build_description(
+            "One decision each, on one snapshot. `{}` stands for the settings as they are."
+        ),
     )
     replay_decision_id = Token(
-        load_default=None, **describe("Use the snapshot of this decision instead of a new one.")
+        load_default=None,
+        **build_description("Use the snapshot of this decision instead of a new one."),
     )
 
 
 class DryRunStartedSchema(Schema):
-    decision_ids = fields.List(fields.String(), required=True, **describe("In variant order."))
+    decision_ids = fields.List(
+        fields.String(), required=True, **build_description("In variant order.")
+    )
 
 
 class PreviewInputSchema(Schema):
     bot_id = Token(
-        load_default=None, **describe("Adds this bot's saved settings, positions and history.")
+        load_default=None,
+        **build_description("Adds this bot's saved settings, positions and history."),
     )
     changes = fields.Nested(UnsavedSettingsSchema, data_key="settings", load_default=dict)
 
 
-COST_OPTIONS: dict[str, Any] = NULLABLE | describe("Null without a model or a known price.")
+COST_OPTIONS: dict[str, Any] = NULLABLE | build_description(
+    "Null without a model or a known price."
+)
 
 
 class PreviewSchema(Schema):
-    model_input = fields.String(required=True, **describe("The exact text that the model gets."))
+    model_input = fields.String(
+        required=True, **build_description("The exact text that the model gets.")
+    )
     context_snapshot = fields.Nested(ContextSnapshotSchema, required=True)
     estimated_input_tokens = fields.Integer(required=True)
     estimated_output_tokens = fields.Integer(required=True)

@@ -6,7 +6,7 @@ from tickwell.bots.settings import BotSettings
 from tickwell.market.indicator_catalog import INDICATORS
 from tickwell.trading.context.view import BotView, DecisionView, OrderView, PositionView
 
-EVERYTHING = {
+ALL_INPUT_SETTINGS = {
     "indicators": list(INDICATORS),
     "use_news": True,
     "use_calendar": True,

@@ -5,7 +5,7 @@ import zstandard
 
 from tests.support.market_source import BASE_PRICES
 from tests.trading.context.builders import (
-    EVERYTHING,
+    ALL_INPUT_SETTINGS,
     build_busy_view,
     build_position,
     build_settings,
@@ -43,7 +43,10 @@ def test_usual_input_fits_8800_characters_in_full_detail():
 )
 def test_input_with_every_option_fits_8800_characters(symbols, expected_candle_count):
     settings = build_settings(
-        symbols=symbols, timeframes=["5m", "1h"], indicator_periods=MOST_PERIODS, **EVERYTHING
+        symbols=symbols,
+        timeframes=["5m", "1h"],
+        indicator_periods=MOST_PERIODS,
+        **ALL_INPUT_SETTINGS,
     )
 
     model_input = render_model_input(build_snapshot(settings, build_busy_view(symbols)), settings)
@@ -55,7 +58,10 @@ def test_input_with_every_option_fits_8800_characters(symbols, expected_candle_c
 def test_largest_input_is_bounded():
     symbols = list(BASE_PRICES)[:10]
     settings = build_settings(
-        symbols=symbols, timeframes=list(TIMEFRAMES), indicator_periods=MOST_PERIODS, **EVERYTHING
+        symbols=symbols,
+        timeframes=list(TIMEFRAMES),
+        indicator_periods=MOST_PERIODS,
+        **ALL_INPUT_SETTINGS,
     )
 
     model_input = render_model_input(build_snapshot(settings, build_busy_view(symbols)), settings)

@@ -5,7 +5,7 @@ import pytest
 
 from tests.support.market_source import DELISTED_SYMBOL
 from tests.trading.context.builders import (
-    EVERYTHING,
+    ALL_INPUT_SETTINGS,
     build_busy_view,
     build_position,
     build_settings,
@@ -20,7 +20,7 @@ pytestmark = pytest.mark.usefixtures("set_feeds")
 
 @pytest.fixture
 def full_snapshot():
-    settings = build_settings(symbols=["BTC", DELISTED_SYMBOL, "UNLISTED"], **EVERYTHING)
+    settings = build_settings(symbols=["BTC", DELISTED_SYMBOL, "UNLISTED"], **ALL_INPUT_SETTINGS)
     return build_snapshot(settings, build_busy_view(["BTC"]))
 
 

@@ -36,7 +36,7 @@ def _render_account(account: Json, settings: BotSettings) -> str:
 
 
 def _render_position(position: Json, detail: Detail) -> str:
-    facts = [
+    parts = [
         f"{position['symbol']} {position['side']} {format_number(position['size'])} "
         f"at {format_number(position['entryPrice'])}",
         f"{position['leverage']}x",
@@ -45,12 +45,12 @@ def _render_position(position: Json, detail: Detail) -> str:
         f"stop {format_number(position['stopPrice'])}",
     ]
     if position["takeProfitPrice"]:
-        facts.append(f"take-profit {format_number(position['takeProfitPrice'])}")
+        parts.append(f"take-profit {format_number(position['takeProfitPrice'])}")
     if position["liquidationPrice"]:
-        facts.append(f"liquidation {format_number(position['liquidationPrice'])}")
+        parts.append(f"liquidation {format_number(position['liquidationPrice'])}")
     if position["entryReason"]:
-        facts.append(f"reason {quote_text(position['entryReason'], detail.reason_length)}")
-    return ", ".join(facts)
+        parts.append(f"reason {quote_text(position['entryReason'], detail.reason_length)}")
+    return ", ".join(parts)
 
 
 def _render_order(order: Json) -> str:

@@ -37,18 +37,18 @@ def render_markets(snapshot: Json, settings: BotSettings, detail: Detail) -> lis
 
 
 def _render_quote(market: Json, snapshot: Json, settings: BotSettings) -> list[str]:
-    facts = [
+    parts = [
         f"Mark {format_number(market['markPrice'])}",
         f"24h change {_append_unit(format_number(market['change24hPct']), '%')}",
     ]
     if market["maxLeverage"] < settings.max_leverage:
-        facts.append(f"max leverage {market['maxLeverage']}")
+        parts.append(f"max leverage {market['maxLeverage']}")
     if settings.use_funding:
-        facts.append(f"funding {_append_unit(format_number(market['hourlyFundingPct']), '%/h')}")
+        parts.append(f"funding {_append_unit(format_number(market['hourlyFundingPct']), '%/h')}")
     if settings.use_open_interest:
         open_interest = format_magnitude(market["openInterestUsd"])
-        facts.append(f"open interest {_append_unit(open_interest, ' USD')}")
-    lines = [", ".join(facts)]
+        parts.append(f"open interest {_append_unit(open_interest, ' USD')}")
+    lines = [", ".join(parts)]
 
     if market["status"] == "stale":
         lines.append(f"STALE: these figures are from {format_time(snapshot['pricesAt'])}.")
