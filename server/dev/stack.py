@@ -19,9 +19,11 @@ from dev.prerequisites import check_mysql, check_ports_free, check_redis
 from dev.processes import SERVER_DIRECTORY, ManagedProcess, StackError, find_free_port, is_port_open
 from dev.settings import read_environment
 from dev.standins.environment import build_environment
+from tickwell.worker import DEFAULT_QUEUE, PROTECTION_QUEUE
 
 LOOPBACK = "127.0.0.1"
 WORKER_CONCURRENCY = 500
+PROTECTION_CONCURRENCY = 100
 EXCHANGE_STATE_DIRECTORY = SERVER_DIRECTORY / ".exchange-state"
 
 
@@ -42,6 +44,8 @@ class StackOptions:
     # Keeps the exchange stand-in's accounts for the next stack that uses the same database.
     keeps_exchange_state: bool = False
     worker_count: int = 1
+    # As in production. Without it, the other workers also consume the protection queue.
+    has_protection_worker: bool = False
     # Environment variables that take precedence over all others.
     overrides: Mapping[str, str] = field(default_factory=dict)
 
@@ -49,8 +53,8 @@ class StackOptions:
 class DevelopmentStack:
     """A context manager that migrates the database, starts every process and stops them on exit.
 
-    `processes` maps "standins", "api", "beat", "worker" ("worker2", ...) and, with a private
-    Redis, "redis" to processes that can be stopped, killed and started singly.
+    `processes` maps "standins", "api", "beat", "worker" ("worker2", ...) and, if the options ask
+    for them, "protection" and "redis" to processes that can be stopped, killed and started singly.
     """
 
     entry_module = "tickwell.wsgi"
@@ -147,8 +151,6 @@ class DevelopmentStack:
         api = [*python, "gunicorn", "--log-level=warning"]
         api += [f"--bind={bind_host}:{options.api_port}", "--graceful-timeout=1"]
         api += [f"{self.entry_module}:app"]
-        worker = [*celery, "worker", "--pool=gevent", f"--concurrency={WORKER_CONCURRENCY}"]
-        worker += ["--without-gossip", "--without-mingle", "--without-heartbeat"]
         beat = [*celery, "beat", f"--schedule={state_directory}/beat"]
 
         processes = []
@@ -166,9 +168,23 @@ class DevelopmentStack:
             ),
             ManagedProcess("api", api, environment, self._is_api_healthy),
         ]
-        for name in ["worker", *(f"worker{n}" for n in range(2, options.worker_count + 1))]:
-            processes.append(ManagedProcess(name, [*worker, f"--hostname={name}@%h"], environment))
+        processes += self._define_workers(celery)
         return [*processes, ManagedProcess("beat", beat, environment)]
+
+    def _define_workers(self, celery: list[str]) -> list[ManagedProcess]:
+        def define_worker(name: str, concurrency: int, *arguments: str) -> ManagedProcess:
+            command = [*celery, "worker", "--pool=gevent", f"--concurrency={concurrency}"]
+            command += ["--without-gossip", "--without-mingle", "--without-heartbeat"]
+            command += [f"--hostname={name}@%h", *arguments]
+            return ManagedProcess(name, command, self.environment)
+
+        names = ["worker", *(f"worker{n}" for n in range(2, self.options.worker_count + 1))]
+        if not self.options.has_protection_worker:
+            return [define_worker(name, WORKER_CONCURRENCY) for name in names]
+        return [
+            *(define_worker(n, WORKER_CONCURRENCY, f"--queues={DEFAULT_QUEUE}") for n in names),
+            define_worker("protection", PROTECTION_CONCURRENCY, f"--queues={PROTECTION_QUEUE}"),
+        ]
 
     def _is_api_healthy(self) -> bool:
         try:

@@ -1,13 +1,18 @@
-"""The Celery application: task modules and the beat schedule."""
+"""The Celery application: task modules, queues and the beat schedule."""
 
 from typing import Any
 
 from celery import Celery, Task
 from celery.schedules import crontab
 from flask import Flask
+from kombu import Queue
 
 from tickwell.config import Settings
 from tickwell.observability.logs import bind_log_fields
+
+DEFAULT_QUEUE = "celery"
+# Reconciliation restores missing stops. A worker for this queue alone keeps it ahead of cycles.
+PROTECTION_QUEUE = "protection"
 
 TASK_MODULES = [
     "tickwell.trading.reconciliation.tasks",
@@ -38,7 +43,7 @@ BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
     },
     "dispatch-due-checks": {
         "task": "tickwell.trading.reconciliation.tasks.dispatch_due_checks",
-        "schedule": 2,
+        "schedule": 1,
         "options": {"expires": 2},
     },
     "watch-mark-prices": {
@@ -112,6 +117,10 @@ def create_celery(app: Flask, settings: Settings) -> Celery:
         broker_connection_retry_on_startup=True,
         broker_connection_max_retries=None,
         broker_pool_limit=10,
+        # A worker without `--queues` consumes both.
+        task_queues=[Queue(name, routing_key=name) for name in (DEFAULT_QUEUE, PROTECTION_QUEUE)],
+        task_default_queue=DEFAULT_QUEUE,
+        task_routes={"tickwell.trading.reconciliation.tasks.*": {"queue": PROTECTION_QUEUE}},
         task_ignore_result=True,
         # Without it, each gevent task rescans the installed packages' entry points.
         result_backend_thread_safe=True,

@@ -8,7 +8,7 @@ from contextlib import suppress
 from dataclasses import dataclass
 
 from dev.faults.plan import Kind, PlannedFault, Step
-from dev.faults.stack import WORKER_NAMES, FaultStack
+from dev.faults.stack import CYCLE_WORKER_NAMES, FaultStack
 from dev.processes import wait_until
 from dev.standins.exchange.faults import Fault
 from dev.standins.exchange.simulator import Exchange
@@ -93,7 +93,7 @@ class Injector:
         if kind != Kind.KILL_WORKER:
             return [PROCESS_BY_KIND[kind]] if kind in PROCESS_BY_KIND else []
         # Any worker can hold the task of a queued decision.
-        names = [name for name in WORKER_NAMES if name in self._stack.processes]
+        names = [name for name in CYCLE_WORKER_NAMES if name in self._stack.processes]
         return [event.sender] if event.sender else names
 
     def _apply_fault(self, fault: PlannedFault, event: Event) -> Fault | None:

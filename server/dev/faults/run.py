@@ -55,8 +55,6 @@ class RunOptions:
     timeout_seconds: float = 600
     # Advances ticks and claims also while the run waits for every bot to decide again.
     advances_final_schedule: bool = False
-    # Leaves the worker's wait for a CPU out of the stop deadline, for a machine that others share.
-    excludes_cpu_wait: bool = False
 
 
 @contextmanager
@@ -172,22 +170,18 @@ class FaultRun:
     def _check_recovery(self) -> None:
         report = self._report
         wait_until(self._injector.is_recovered, START_TIMEOUT_SECONDS)
-        recovered_at = self._read_clock()
+        recovered_at = time.monotonic()
         deadline = recovered_at + STOP_DEADLINE_SECONDS
-        while (unprotected := self._list_stop_violations()) and self._read_clock() < deadline:
+        while (unprotected := self._list_stop_violations()) and time.monotonic() < deadline:
             time.sleep(POLL_INTERVAL_SECONDS)
         report.stop_violations += unprotected
-        report.protection_delays.append(self._read_clock() - recovered_at)
+        report.protection_delays.append(time.monotonic() - recovered_at)
 
         for process in self._stack.processes.values():
             if process.has_crashed:
                 report.liveness_violations.append(f"Process {process.name} exited by itself")
                 process.restart()
         wait_for_live_update(self._bots[0])
-
-    def _read_clock(self) -> float:
-        wait_seconds = self._stack.get_cpu_wait_seconds() if self._options.excludes_cpu_wait else 0
-        return time.monotonic() - wait_seconds
 
     def _list_stop_violations(self) -> list[str]:
         return [

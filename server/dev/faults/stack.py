@@ -14,7 +14,8 @@ from dev.stack import DevelopmentStack, StackOptions
 from dev.standins import Standins
 from dev.standins.environment import build_environment
 
-WORKER_NAMES = ("worker", "worker2")
+CYCLE_WORKER_NAMES = ("worker", "worker2")
+WORKER_NAMES = (*CYCLE_WORKER_NAMES, "protection")
 SENDER_NAMES = ("api", *WORKER_NAMES)
 
 
@@ -37,6 +38,7 @@ class FaultStack(DevelopmentStack):
             smtp_port=standins.smtp_port,
             has_private_redis=True,
             worker_count=worker_count,
+            has_protection_worker=True,
             overrides=overrides,
         )
         super().__init__(options)
@@ -58,11 +60,6 @@ class FaultStack(DevelopmentStack):
         process = self.processes[name]
         process.kill()
         self._restarts[name] = self._executor.submit(process.start)
-
-    def get_cpu_wait_seconds(self) -> float:
-        """Return how long the first worker was runnable without a CPU. Only Linux reports it."""
-        path = Path(f"/proc/{self.processes['worker'].pid}/schedstat")
-        return int(path.read_text().split()[1]) / 1e9 if path.exists() else 0
 
     def flush_redis(self) -> None:
         with Redis.from_url(self.environment["REDIS_URL"]) as redis:

@@ -31,6 +31,12 @@ def test_market_snapshot(replay):
     assert round(btc.change_24h_pct, 2) == Decimal("-4.62")
 
 
+def test_mid_prices(replay):
+    mid_prices = replay("allMids").fetch_mid_prices()
+
+    assert (mid_prices["0G"], mid_prices["@1"]) == (Decimal("0.898545"), Decimal("21.522"))
+
+
 def test_delisted_asset_keeps_its_index(load_recording):
     assets = parsing.parse_assets(load_recording("responses/meta.json"))
 

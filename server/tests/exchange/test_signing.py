@@ -13,7 +13,7 @@ PRIVATE_KEY = "0x" + "00" * 31 + "01"
 LEVERAGE_ACTION = actions.build_leverage_action(0, 5)
 
 
-def sign(action=LEVERAGE_ACTION, **changes):
+def build_signed_body(action=LEVERAGE_ACTION, **changes):
     defaults = {
         "private_key": PRIVATE_KEY,
         "network": "mainnet",
@@ -57,7 +57,7 @@ def test_invalid_private_key_is_refused(private_key):
 @pytest.mark.parametrize("action_type", ["vaultTransfer", "agentSetAbstraction", "modify"])
 def test_only_order_cancel_and_leverage_actions_are_signed(action_type):
     with pytest.raises(ValueError, match="SIGNABLE_ACTION_TYPES"):
-        sign({"type": action_type})
+        build_signed_body({"type": action_type})
 
 
 @pytest.mark.parametrize(
@@ -65,11 +65,14 @@ def test_only_order_cancel_and_leverage_actions_are_signed(action_type):
     [{"network": "testnet"}, {"nonce": 2}, {"expires_at": datetime(2027, 1, 2, tzinfo=UTC)}],
 )
 def test_signature_covers_network_nonce_and_expiry(change):
-    assert json.loads(sign(**change))["signature"] != json.loads(sign())["signature"]
+    assert (
+        json.loads(build_signed_body(**change))["signature"]
+        != json.loads(build_signed_body())["signature"]
+    )
 
 
 def test_body_carries_the_expiry_in_milliseconds():
-    assert json.loads(sign())["expiresAfter"] == 1_798_761_600_000
+    assert json.loads(build_signed_body())["expiresAfter"] == 1_798_761_600_000
 
 
 @pytest.mark.parametrize("network", ["mainnet", "testnet"])
@@ -87,7 +90,7 @@ def test_every_vector_is_reproduced(vectors, network):
 def test_signed_body_carries_the_signature_of_its_vector(vectors):
     vector = vectors["entry_with_stop_and_take_profit"]
 
-    body = sign(
+    body = build_signed_body(
         vector["action"],
         private_key=vector["private_key"],
         nonce=vector["nonce"],

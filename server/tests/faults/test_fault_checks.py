@@ -35,7 +35,7 @@ def build_exit(size, **fields):
     return Order("BTC", False, Decimal(90_000), Decimal(size), reduce_only=True, **fields)
 
 
-def place(exchange, account, *orders):
+def place_ungrouped_orders(exchange, account, *orders):
     place_orders(exchange.state, account, list(orders), "na")
 
 
@@ -70,7 +70,7 @@ def test_an_entry_over_a_limit_is_reported(exchange, account, positions, size, l
 @pytest.mark.parametrize(("stop_size", "expected_count"), [("0.001", 1), ("0.002", 0)])
 def test_only_a_stop_for_the_whole_position_protects(exchange, account, stop_size, expected_count):
     stop = build_exit(stop_size, tpsl="sl", trigger_price=Decimal(99_000), is_market=True)
-    place(exchange, account, build_entry("0.002"), stop)
+    place_ungrouped_orders(exchange, account, build_entry("0.002"), stop)
 
     assert len(list_unprotected_positions(exchange)) == expected_count
 
@@ -84,14 +84,16 @@ def test_only_a_stop_for_the_whole_position_protects(exchange, account, stop_siz
     ],
 )
 def test_a_duplicate_order_is_reported(exchange, account, placed_cloids, expected):
-    place(exchange, account, *(build_entry(cloid=cloid) for cloid in placed_cloids))
+    place_ungrouped_orders(
+        exchange, account, *(build_entry(cloid=cloid) for cloid in placed_cloids)
+    )
 
     assert expected in check_orders(account, build_stored_orders("0x01", "0x02"), [])[0]
 
 
 def test_a_repeated_partial_close_is_reported(exchange, account):
     exits = [build_exit("0.001", tif="Ioc", cloid=cloid) for cloid in ("0x02", "0x03")]
-    place(exchange, account, build_entry("0.002"), *exits)
+    place_ungrouped_orders(exchange, account, build_entry("0.002"), *exits)
     close = {"action": "close", "symbol": "BTC", "plan": {"size": 0.001, "is_full_close": False}}
     cycles = [SimpleNamespace(id="first", action=[close])]
 
@@ -102,7 +104,7 @@ def test_a_repeated_partial_close_is_reported(exchange, account):
 
 @pytest.mark.parametrize(("booked_count", "expected"), [(0, "is lost"), (2, "is doubled")])
 def test_a_fill_that_is_not_booked_once_is_reported(exchange, account, booked_count, expected):
-    place(exchange, account, build_entry())
+    place_ungrouped_orders(exchange, account, build_entry())
     (fill,) = account.fills
     fills = [SimpleNamespace(exchange_trade_id=fill["tid"], size=Decimal("0.001"))] * booked_count
     ledger = SimpleNamespace(fees_usd=Decimal(fill["fee"]), realized_pnl_usd=0)

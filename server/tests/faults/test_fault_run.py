@@ -20,7 +20,6 @@ def report(tmp_path_factory):
         spread_seconds=5,
         round_seconds=120,
         advances_final_schedule=True,
-        excludes_cpu_wait=True,
     )
     report = run_faults(options)
     print(f"Logs are in {options.log_directory}\n{format_report(report)}")

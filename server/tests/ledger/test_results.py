@@ -7,10 +7,16 @@ from sqlalchemy import select, update
 
 from tests.support.execution import START_TIME, build_action, open_long, open_short, rest_long
 from tickwell.errors import ApiError
+from tickwell.exchange.client import ExchangeClient
 from tickwell.extensions import db
 from tickwell.ledger.models import EquityPoint, Ledger, TradingAccount
+from tickwell.results.valuation import calculate_roi_pct
 
 CLOSE = build_action("close")
+
+
+def get_roi_pct(ledger):
+    return calculate_roi_pct(ledger.pnl_usd, ledger.starting_equity_usd)
 
 
 def transfer_funds(account_driver, amount_usd):
@@ -31,7 +37,7 @@ def test_deposit_is_not_profit(create_account_driver, start_bot_driver):
     account_driver.run_sweep()
 
     ledger = bot_driver.get_ledger()
-    assert (ledger.equity_usd, ledger.roi_pct) == (1_500, 0)
+    assert (ledger.equity_usd, get_roi_pct(ledger)) == (1_500, 0)
 
 
 def test_deposit_before_a_bots_start_is_only_in_its_starting_equity(
@@ -55,7 +61,7 @@ def test_locked_margin_is_not_a_withdrawal(create_account_driver, start_bot_driv
     account_driver.run_sweep()
 
     ledger = bot_driver.get_ledger()
-    assert (ledger.equity_usd, ledger.roi_pct) == (194, -3)
+    assert (ledger.equity_usd, get_roi_pct(ledger)) == (194, -3)
 
 
 def test_gain_smaller_than_its_fees_is_a_loss(account_driver, bot_driver):
@@ -240,3 +246,27 @@ def test_start_on_another_account_is_refused_while_a_position_is_open(
 
     with pytest.raises(ApiError, match="position_open"):
         bot_driver.start()
+
+
+def test_deposit_that_the_exchange_lists_late_is_imported(account_driver, bot_driver):
+    account_driver.advance_clock(3_600)
+    transfer_funds(account_driver, 500)
+    with pytest.MonkeyPatch.context() as patch:
+        patch.setattr(ExchangeClient, "fetch_transfers", lambda *_: [])
+        account_driver.run_beat(2)
+
+    account_driver.run_sweep()
+
+    assert bot_driver.get_ledger().transfers_usd == 500
+
+
+def test_deposit_that_equals_the_loss_of_a_bot_is_imported(account_driver, bot_driver):
+    initial_equity = account_driver.get_equity()
+    bot_driver.decide(open_long())
+    account_driver.set_price(1_950)
+    loss = initial_equity - account_driver.get_equity()
+    transfer_funds(account_driver, loss)
+
+    account_driver.run_sweep()
+
+    assert bot_driver.get_ledger().transfers_usd == loss

@@ -95,3 +95,48 @@ def test_failure_without_a_copy_is_shared_by_all_readers(market_source, error, e
             get_market_snapshot()
 
     assert len(market_source.requests) == 1
+
+
+def fetch_btc_price_after(market_source, seconds):
+    """Return the current price of BTC and the types of the requests that it took."""
+    get_market_snapshot()
+    market_source.clock.shift(seconds)
+    price = prices.fetch_current_prices({"BTC"}).markets["BTC"].mark_price
+    return price, [request["type"] for request in market_source.requests[1:]]
+
+
+def test_mid_price_near_the_mark_is_the_current_price(market_source):
+    market_source.mid_prices["BTC"] = "97097"
+
+    assert fetch_btc_price_after(market_source, 5) == (97_097, ["allMids"])
+
+
+@pytest.mark.parametrize("mid_prices", [{"BTC": "97098"}, {"BTC": "96902"}, {}])
+def test_marks_are_read_if_the_mid_price_is_distant_or_missing(market_source, mid_prices):
+    market_source.mid_prices = mid_prices
+
+    assert fetch_btc_price_after(market_source, 5) == (97_000, ["allMids", "metaAndAssetCtxs"])
+
+
+def test_marks_are_read_if_mid_prices_fail(market_source):
+    market_source.errors_by_type["allMids"] = OutcomeUnknownError()
+
+    assert fetch_btc_price_after(market_source, 5) == (97_000, ["allMids", "metaAndAssetCtxs"])
+
+
+def test_stale_marks_confirm_no_mid_price(market_source):
+    assert fetch_btc_price_after(market_source, 31) == (97_000, ["metaAndAssetCtxs"])
+
+
+def test_move_of_another_symbol_needs_no_marks(market_source):
+    market_source.mid_prices["ETH"] = "4000"
+
+    assert fetch_btc_price_after(market_source, 5) == (97_000, ["allMids"])
+
+
+def test_mid_price_never_enters_the_shared_marks(market_source):
+    market_source.mid_prices["BTC"] = "97097"
+
+    fetch_btc_price_after(market_source, 5)
+
+    assert get_market_snapshot().markets["BTC"].mark_price == 97_000

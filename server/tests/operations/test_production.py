@@ -7,6 +7,7 @@ from dataclasses import replace
 
 import pytest
 import requests
+from celery import Celery
 
 from dev.databases import create_temporary_database
 from dev.live_client import LiveSocket
@@ -15,6 +16,7 @@ from dev.settings import DEFAULTS, read_environment
 from dev.stack import DevelopmentStack, StackOptions
 from dev.stack_client import Owner
 from tests.support.trading import OPEN_BTC, build_reply
+from tickwell.worker import DEFAULT_QUEUE, PROTECTION_QUEUE
 
 MANUAL = (SERVER_DIRECTORY.parent / "docs/deployment.md").read_text()
 COMMANDS = dict(re.findall(r"(?m)^# (\w+)\b.*\n(\.venv/bin/.+)$", MANUAL))
@@ -48,7 +50,8 @@ class ProductionStack(DevelopmentStack):
         (self.directory / "web/index.html").write_text("<title>Tickwell</title>")
         web_environment = {"API_URL": self.api_url}
         web_port = self.options.web_port
-        commands = {name.lower(): self.build_command(name) for name in ("API", "Worker", "Beat")}
+        names = ("API", "Worker", "Protection", "Beat")
+        commands = {name.lower(): self.build_command(name) for name in names}
         return [
             ManagedProcess(
                 "web", self.build_command("Web"), web_environment, lambda: is_port_open(web_port)
@@ -67,7 +70,10 @@ def stack(tmp_path_factory):
         overrides = dict.fromkeys(DEFAULTS.keys() - {"REDIS_URL"}, "")
         overrides |= {"DATABASE_URL": database_url, "METRICS_TOKEN": METRICS_TOKEN}
         options = StackOptions(
-            has_private_redis=True, web_port=find_free_port(), overrides=overrides
+            has_private_redis=True,
+            has_protection_worker=True,
+            web_port=find_free_port(),
+            overrides=overrides,
         )
         with ProductionStack(options, tmp_path_factory.mktemp("production")) as stack:
             yield stack
@@ -91,6 +97,16 @@ def decision(owner):
 def test_a_bot_opens_a_position(owner, decision):
     assert decision["status"] == "completed"
     assert len(owner.get_exchange_account()["positions"]) == 1
+
+
+def test_each_queue_has_a_worker_of_its_own(stack):
+    celery = Celery(broker=stack.environment["REDIS_URL"], set_as_current=False)
+    wait_until(lambda: len(celery.control.ping(limit=2)) == 2)
+
+    workers = celery.control.inspect(limit=2, timeout=30).active_queues()
+
+    queue_names = sorted([queue["name"] for queue in queues] for queues in workers.values())
+    assert queue_names == [[DEFAULT_QUEUE], [PROTECTION_QUEUE]]
 
 
 def test_a_socket_receives_changes(stack, owner):

@@ -39,7 +39,7 @@ def build_action(action, symbol="BTC", **fields):
     return Action(ActionType(action), symbol, **fields)
 
 
-def validate(*actions, limits=None, account=None, market=None):
+def validate_decision(*actions, limits=None, account=None, market=None):
     """Validates with the given fields of the default limits, account and market replaced."""
     return validate_actions(
         actions,

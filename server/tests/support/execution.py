@@ -147,6 +147,9 @@ class AccountDriver:
         self.advance_clock(1)
         self.exchange.fill_order(self.address, entry["oid"], fraction)
 
+    def count_requests(self, request_type):
+        return self.exchange.get_usage()["requestCountByType"].get(request_type, 0)
+
     def get_weight(self):
         """Return the request weight spent on accounts, without the shared prices."""
         usage = self.exchange.get_usage()
@@ -188,7 +191,7 @@ class BotDriver:
             limits = RiskLimits(**{f.name: getattr(bot, f.name) for f in fields(RiskLimits)})
             plans = validate_actions(actions, limits, view.state, market).plans
             may_enter = may_enter or (lambda: self.get_bot().state == BotState.RUNNING)
-            return execution.execute_plans(account, bot, decision.id, plans, may_enter)
+            return execution.execute_plans(account, bot, decision.id, plans, market, may_enter)
 
     def get_bot(self):
         return db.session.get_one(Bot, self.bot_id, populate_existing=True)

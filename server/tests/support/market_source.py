@@ -55,6 +55,7 @@ class MarketSource:
         self.clock = clock
         self.requests = []
         self.errors_by_type = {}
+        self.mid_prices = {symbol: format_price(price) for symbol, price in BASE_PRICES.items()}
         self.is_candle_available = lambda open_time: True
 
     def list_requests(self, info_type):
@@ -67,6 +68,8 @@ class MarketSource:
             raise self.errors_by_type[request["type"]]
         if request["type"] == "candleSnapshot":
             return self.build_candles(request["req"])
+        if request["type"] == "allMids":
+            return self.mid_prices
         return self.build_markets()
 
     def build_candles(self, request):

@@ -2,15 +2,21 @@
 
 from decimal import Decimal
 
+import pytest
+
 from tests.support.trading import OPEN_BTC
+from tickwell.extensions import db
 from tickwell.market.exchange_client import get_exchange_client
 
 SHORT_BTC = {"action": "open_short", "symbol": "BTC"}
 CLOSE_BTC = {"action": "close", "symbol": "BTC"}
 
 
-def test_short_stays_within_its_size_limit_after_a_price_rise(trader, during_model_call):
-    during_model_call(lambda: trader.standins.exchange.set_prices({"BTC": "101500"}))
+@pytest.mark.parametrize("price", ["100090", "101500"])
+def test_short_stays_within_its_size_limit_after_a_price_rise(trader, during_model_call, price):
+    trader.bot.max_slippage_pct = Decimal("0.01")
+    db.session.commit()
+    during_model_call(lambda: trader.standins.exchange.set_prices({"BTC": price}))
 
     trader.start(SHORT_BTC)
 
@@ -18,10 +24,30 @@ def test_short_stays_within_its_size_limit_after_a_price_rise(trader, during_mod
     assert Decimal(row["position"]["positionValue"]) <= trader.bot.sizing_value
 
 
+def test_entry_costs_50_after_the_answer(frozen_clock, trader, during_model_call):
+    trader.start(OPEN_BTC)
+    frozen_clock.shift(1)
+    trader.run_tick(CLOSE_BTC)
+    frozen_clock.shift(1)
+    exchange, initial_weights = trader.standins.exchange, []
+
+    def record_weight_after_5_seconds():
+        frozen_clock.shift(5)
+        initial_weights.append(exchange.get_usage()["exchangeWeight"])
+
+    during_model_call(record_weight_after_5_seconds)
+
+    trader.run_tick({"action": "open_long", "symbol": "ETH"})
+
+    assert exchange.get_usage()["exchangeWeight"] - initial_weights[0] == 50
+
+
 def test_entry_is_refused_if_only_prices_from_before_the_answer_exist(trader, during_model_call):
-    during_model_call(
-        lambda: trader.standins.exchange.add_fault("serverError", request_type="metaAndAssetCtxs")
-    )
+    def fail_price_requests():
+        for request_type in ("allMids", "metaAndAssetCtxs"):
+            trader.standins.exchange.add_fault("serverError", request_type=request_type)
+
+    during_model_call(fail_price_requests)
 
     decision = trader.start(OPEN_BTC)
 

@@ -1,13 +1,18 @@
 """What gives way while the exchange's request budget is nearly spent."""
 
+from datetime import timedelta
 from types import SimpleNamespace
 
 import pytest
+from sqlalchemy import select
 
 from tests.support.trading import OPEN_BTC
 from tickwell.database import utc_now
 from tickwell.exchange import rate_limiter
+from tickwell.extensions import db
+from tickwell.ledger.models import TradingAccount
 from tickwell.market.exchange_client import get_exchange_client
+from tickwell.trading.execution.sweep import CURSOR_OVERLAP
 
 CLOSE_BTC = {"action": "close", "symbol": "BTC"}
 PEAK_SECONDS = 5
@@ -38,10 +43,9 @@ def start_peak(frozen_clock, use_budget, monkeypatch):
     return start
 
 
-def count_sweeps(account_driver):
-    return account_driver.exchange.get_usage()["requestCountByType"].get(
-        "userNonFundingLedgerUpdates", 0
-    )
+def is_swept_within_a_minute():
+    swept_until = db.session.scalar(select(TradingAccount.funding_cursor)) + CURSOR_OVERLAP
+    return utc_now() - swept_until < timedelta(minutes=1)
 
 
 def test_tick_waits_for_the_end_of_a_peak(start_peak, trader):
@@ -76,18 +80,18 @@ def test_sweep_is_postponed_while_cycles_need_the_budget(account_driver, bot_dri
 
     account_driver.run_beat(2)
 
-    assert count_sweeps(account_driver) == 0
+    assert not is_swept_within_a_minute()
 
 
-def test_postponed_sweep_runs_three_minutes_later(account_driver, bot_driver, use_budget):
+def test_postponed_sweep_runs_after_the_peak(account_driver, bot_driver, use_budget):
     account_driver.advance_clock(3_600)
     use_budget(800)
     account_driver.run_beat(2)
 
-    account_driver.advance_clock(180)
+    account_driver.advance_clock(60)
     account_driver.run_beat(2)
 
-    assert count_sweeps(account_driver) == 1
+    assert is_swept_within_a_minute()
 
 
 def test_sweep_is_not_postponed_after_two_hours(account_driver, bot_driver, use_budget):
@@ -96,4 +100,4 @@ def test_sweep_is_not_postponed_after_two_hours(account_driver, bot_driver, use_
 
     account_driver.run_beat(2)
 
-    assert count_sweeps(account_driver) == 1
+    assert is_swept_within_a_minute()

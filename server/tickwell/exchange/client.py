@@ -38,6 +38,7 @@ T = TypeVar("T")
 
 DEFAULT_INFO_WEIGHT = 20
 INFO_WEIGHTS = {
+    "allMids": 2,
     "clearinghouseState": 2,
     "spotClearinghouseState": 2,
     "orderStatus": 2,
@@ -70,6 +71,10 @@ class ExchangeClient:
         return self._query(
             "metaAndAssetCtxs", lambda body: parsing.parse_market_snapshot(body, requested_at)
         )
+
+    def fetch_mid_prices(self) -> dict[str, Decimal]:
+        """Return the middle of each order book by symbol, spot pairs included."""
+        return self._query("allMids", parsing.parse_mid_prices)
 
     def fetch_candles(
         self, symbol: str, timeframe: str, start: datetime, end: datetime

@@ -74,6 +74,10 @@ def parse_market_snapshot(body: Any, fetched_at: datetime) -> MarketSnapshot:
     return MarketSnapshot(markets, fetched_at)
 
 
+def parse_mid_prices(body: Any) -> dict[str, Decimal]:
+    return {symbol: Decimal(price) for symbol, price in body.items()}
+
+
 def parse_candles(body: Any) -> list[Candle]:
     return [
         Candle(from_milliseconds(row["t"]), *(Decimal(row[k]) for k in "ohlcv")) for row in body

@@ -1,14 +1,15 @@
-"""Mark prices and the asset list: one exchange request every 10 s, and one before an entry."""
+"""Mark prices and the asset list: one exchange request every 10 s, and a check before an entry."""
 
-from collections.abc import Callable
-from datetime import datetime, timedelta
+from collections.abc import Callable, Collection
+from dataclasses import replace
+from datetime import timedelta
 from decimal import Decimal
 from typing import Any
 
 from redis import RedisError
 
 from tickwell.database import utc_now
-from tickwell.exchange.errors import NotSentError, RateLimitedError
+from tickwell.exchange.errors import ExchangeError, NotSentError, RateLimitedError
 from tickwell.exchange.transport import DEFAULT_TIMEOUT_SECONDS
 from tickwell.exchange.types import Asset, MarginTier, Market, MarketSnapshot
 from tickwell.market.exchange_client import get_exchange_client
@@ -16,6 +17,8 @@ from tickwell.market.shared_cache import MAX_WAIT_WITH_COPY_SECONDS, SharedCache
 
 REFRESH_INTERVAL = timedelta(seconds=10)
 STALE_AGE = timedelta(seconds=30)
+# A mid price this close to the last mark price, as a fraction of it, stands for the current one.
+MID_PRICE_TOLERANCE = Decimal("0.001")
 
 
 class PricesUnavailableError(NotSentError):
@@ -32,9 +35,36 @@ def get_market_snapshot(max_age: timedelta = REFRESH_INTERVAL) -> MarketSnapshot
     )
 
 
-def get_market_snapshot_since(since: datetime) -> MarketSnapshot:
-    """Like get_market_snapshot, for prices that were requested at or after `since`."""
-    return _get_snapshot(lambda snapshot: snapshot.fetched_at >= since, DEFAULT_TIMEOUT_SECONDS)
+def fetch_current_prices(symbols: Collection[str]) -> MarketSnapshot:
+    """Like get_market_snapshot, with the prices of `symbols` requested after this call began.
+
+    Mid prices cost a tenth of mark prices, so those are read only if the two disagree.
+    """
+    requested_at = utc_now()
+    if markets := _fetch_markets_at_mid_prices(symbols):
+        return MarketSnapshot(markets, requested_at)
+    return _get_snapshot(
+        lambda snapshot: snapshot.fetched_at >= requested_at, DEFAULT_TIMEOUT_SECONDS
+    )
+
+
+def _fetch_markets_at_mid_prices(symbols: Collection[str]) -> dict[str, Market] | None:
+    """Return None unless the shared copy confirms the mid price of each listed one of `symbols`."""
+    client = get_exchange_client()
+    snapshot = _cache.read_value(client.network)
+    if snapshot is None or is_snapshot_stale(snapshot):
+        return None
+    try:
+        mid_prices = client.fetch_mid_prices()
+    except ExchangeError:
+        return None
+    markets = dict(snapshot.markets)
+    for symbol in markets.keys() & symbols:
+        mark_price, mid_price = markets[symbol].mark_price, mid_prices.get(symbol)
+        if mid_price is None or abs(mid_price - mark_price) > mark_price * MID_PRICE_TOLERANCE:
+            return None
+        markets[symbol] = replace(markets[symbol], mark_price=mid_price)
+    return markets
 
 
 def _get_snapshot(
@@ -95,4 +125,11 @@ def _decode_snapshot(payload: Any) -> MarketSnapshot:
     return MarketSnapshot({m.asset.symbol: m for m in map(_decode_market, rows)}, fetched_at)
 
 
-_cache = SharedCache("prices", _encode_snapshot, _decode_snapshot, timedelta(seconds=2))
+_cache = SharedCache(
+    "prices",
+    _encode_snapshot,
+    _decode_snapshot,
+    retry_delay=timedelta(seconds=2),
+    # A killed holder suspends the price watch for this long.
+    lock_timeout=timedelta(seconds=DEFAULT_TIMEOUT_SECONDS + 1),
+)

@@ -18,8 +18,7 @@ logger = logging.getLogger(__name__)
 
 T = TypeVar("T")
 
-# Longer than any fetch. It bounds the wait when the lock's holder is killed.
-LOCK_TIMEOUT = timedelta(seconds=12)
+DEFAULT_LOCK_TIMEOUT = timedelta(seconds=12)
 LOCK_POLL_SECONDS = 0.02
 # A slow or killed holder must not delay a stop that can be priced from the previous copy.
 MAX_WAIT_WITH_COPY_SECONDS = 1.0
@@ -44,6 +43,8 @@ class SharedCache(Generic[T]):
     encode: Callable[[T], Any]  # To values that msgpack accepts, aware datetimes included.
     decode: Callable[[Any], T]
     retry_delay: timedelta  # After a failed fetch, no worker tries again for this long.
+    # Longer than a fetch. It bounds the wait when the lock's holder is killed.
+    lock_timeout: timedelta = DEFAULT_LOCK_TIMEOUT
     _decoded_by_key: dict[str, tuple[Any, T]] = field(default_factory=dict)
 
     def read_value(self, key: str) -> T | None:
@@ -76,7 +77,7 @@ class SharedCache(Generic[T]):
 
         redis, lock_key = get_redis(), f"{self._get_redis_key(key)}:lock"
         deadline = math.inf if value is None else time.monotonic() + max_wait_seconds
-        while not redis.set(lock_key, _FETCHING, nx=True, px=LOCK_TIMEOUT):
+        while not redis.set(lock_key, _FETCHING, nx=True, px=self.lock_timeout):
             while (lock_state := redis.get(lock_key)) == _FETCHING and time.monotonic() < deadline:
                 time.sleep(LOCK_POLL_SECONDS)
             value = self.read_value(key)

@@ -59,7 +59,7 @@ class CheckRecorder:
         self.action_index = action_index
         self.checks: list[Check] = []
 
-    def record(
+    def record_check(
         self,
         name: CheckName,
         result: CheckResult,
@@ -70,17 +70,17 @@ class CheckRecorder:
     ) -> None:
         self.checks.append(Check(self.action_index, name, result, requested, applied, limit, note))
 
-    def reject(
+    def reject_action(
         self,
         name: CheckName,
         note: str,
         requested: Number | None = None,
         limit: Number | None = None,
     ) -> NoReturn:
-        self.record(name, CheckResult.REJECTED, requested, None, limit, note)
+        self.record_check(name, CheckResult.REJECTED, requested, None, limit, note)
         raise ActionRejectedError(note)
 
-    def require(
+    def require_condition(
         self,
         name: CheckName,
         condition: bool,
@@ -89,8 +89,8 @@ class CheckRecorder:
         limit: Number | None = None,
     ) -> None:
         if not condition:
-            self.reject(name, rejection_note, requested, limit)
-        self.record(name, CheckResult.PASSED, requested, requested, limit)
+            self.reject_action(name, rejection_note, requested, limit)
+        self.record_check(name, CheckResult.PASSED, requested, requested, limit)
 
     def record_trim(
         self,
@@ -102,9 +102,9 @@ class CheckRecorder:
     ) -> None:
         """Records a pass if `applied` equals `requested`, and otherwise a trim."""
         if applied == requested:
-            self.record(name, CheckResult.PASSED, requested, applied, limit)
+            self.record_check(name, CheckResult.PASSED, requested, applied, limit)
         else:
-            self.record(name, CheckResult.TRIMMED, requested, applied, limit, trim_note)
+            self.record_check(name, CheckResult.TRIMMED, requested, applied, limit, trim_note)
 
 
 def format_usd(amount: Decimal) -> str:

@@ -29,7 +29,7 @@ def plan_entry(action: Action, state: ProjectedAccount, recorder: CheckRecorder)
     # A limit price beyond the mark fills near the mark.
     expected_price = (min if is_long else max)(limit_price, market.mark_price)
     stop_price = compute_stop_price(expected_price, is_long, limits.stop_loss_pct, size_decimals)
-    recorder.require(
+    recorder.require_condition(
         CheckName.STOP_PRICE,
         stop_price < expected_price if is_long else stop_price > expected_price,
         f"Your stop-loss is smaller than one price step of {action.symbol}.",
@@ -43,7 +43,7 @@ def plan_entry(action: Action, state: ProjectedAccount, recorder: CheckRecorder)
     sizing_price = state.get_sizing_price(action.symbol, limit_price)
     size = round_size_down(notional_usd / sizing_price, size_decimals)
     order_value_usd = size * min(limit_price, market.mark_price)
-    recorder.require(
+    recorder.require_condition(
         CheckName.MINIMUM_SIZE,
         order_value_usd >= MIN_ORDER_NOTIONAL_USD,
         f"The order would be {format_usd(order_value_usd)}, below the exchange's minimum of "
@@ -79,8 +79,8 @@ def choose_limit_price(
 
     price = round_price(action.price or Decimal(0), size_decimals)
     if price == 0:
-        recorder.reject(CheckName.LIMIT_PRICE, "The limit order has no price.")
-    recorder.require(
+        recorder.reject_action(CheckName.LIMIT_PRICE, "The limit order has no price.")
+    recorder.require_condition(
         CheckName.LIMIT_PRICE,
         side * price <= side * worst_price,
         f"The limit price of {format_price(price)} is more than {slippage_pct.normalize():f}% "
@@ -108,7 +108,7 @@ def get_asset_max_leverage(action: Action, leverage: int, state: ProjectedAccoun
 def trim_leverage(action: Action, state: ProjectedAccount, recorder: CheckRecorder) -> int:
     requested = 1 if action.leverage is None else action.leverage
     if requested < 1:
-        recorder.reject(CheckName.LEVERAGE, "Leverage must be at least 1x.", requested)
+        recorder.reject_action(CheckName.LEVERAGE, "Leverage must be at least 1x.", requested)
     bot_limit = state.limits.max_leverage
     limit = min(bot_limit, get_asset_max_leverage(action, min(requested, bot_limit), state))
     limit_name = "Your limit" if limit == bot_limit else f"The exchange's limit for {action.symbol}"
@@ -141,7 +141,7 @@ def trim_leverage_for_stop(
             )
             recorder.record_trim(CheckName.LIQUIDATION, requested, leverage, None, note)
             return leverage
-    recorder.reject(
+    recorder.reject_action(
         CheckName.LIQUIDATION, "Liquidation would come before the stop even at 1x.", requested
     )
 

@@ -13,22 +13,22 @@ def check_settings(
     """Checks symbol, side and order type against the bot's settings; returns the order type."""
     limits, symbol = state.limits, action.symbol
     if symbol not in limits.symbols:
-        recorder.reject(CheckName.SYMBOL, f"{symbol} is not one of this bot's markets.")
+        recorder.reject_action(CheckName.SYMBOL, f"{symbol} is not one of this bot's markets.")
     market = state.market.markets.get(symbol)
-    recorder.require(
+    recorder.require_condition(
         CheckName.SYMBOL,
         market is not None and not market.asset.is_delisted,
         f"The exchange no longer lists {symbol}.",
     )
-    recorder.require(
+    recorder.require_condition(
         CheckName.SIDE,
         limits.allow_long if is_long else limits.allow_short,
         f"This bot may not open {'long' if is_long else 'short'} positions.",
     )
     if action.order_type is None and action.price:
-        recorder.reject(CheckName.ORDER_TYPE, "The model gave a price but no order type.")
+        recorder.reject_action(CheckName.ORDER_TYPE, "The model gave a price but no order type.")
     order_type = action.order_type or "market"
-    recorder.require(
+    recorder.require_condition(
         CheckName.ORDER_TYPE,
         order_type in limits.allowed_order_types,
         f"This bot may not use {order_type} orders.",
@@ -37,31 +37,31 @@ def check_settings(
 
 
 def check_account(symbol: str, state: ProjectedAccount, recorder: CheckRecorder) -> None:
-    recorder.require(
+    recorder.require_condition(
         CheckName.DAILY_LOSS,
         not state.account.is_daily_loss_reached,
         "The daily loss limit is reached. No new positions until 00:00 UTC.",
     )
-    recorder.require(
+    recorder.require_condition(
         CheckName.MARKET_DATA,
         symbol not in state.market.stale_symbols and state.market.markets[symbol].mark_price > 0,
         f"Market data for {symbol} is out of date, so no position was opened.",
     )
     own_symbols = state.get_own_symbols()
     if symbol in own_symbols:
-        recorder.reject(
+        recorder.reject_action(
             CheckName.SYMBOL_AVAILABLE,
             f"This bot already has a {symbol} position or entry order and cannot add to it.",
         )
     # Notes can be public, so this one does not say what else the account holds.
-    recorder.require(
+    recorder.require_condition(
         CheckName.SYMBOL_AVAILABLE,
         symbol not in state.account.unavailable_symbols,
         f"{symbol} is unavailable to this bot right now.",
     )
     check_cooldown(symbol, state, recorder)
     max_count = state.limits.max_open_positions
-    recorder.require(
+    recorder.require_condition(
         CheckName.OPEN_POSITIONS,
         len(own_symbols) < max_count,
         f"This would be open position {len(own_symbols) + 1}. Your limit is {max_count}.",
@@ -76,7 +76,7 @@ def check_cooldown(symbol: str, state: ProjectedAccount, recorder: CheckRecorder
     if closed_at is None or cooldown_min == 0:
         return
     elapsed_min = max(0, math.floor((state.market.now - closed_at).total_seconds() / 60))
-    recorder.require(
+    recorder.require_condition(
         CheckName.COOLDOWN,
         elapsed_min >= cooldown_min,
         f"{symbol} was closed {elapsed_min} min ago. Your re-entry wait is {cooldown_min} min.",

@@ -22,11 +22,11 @@ FULL_CLOSE_PCT = Decimal(100)
 def require_position(
     symbol: str, state: ProjectedAccount, recorder: CheckRecorder
 ) -> tuple[OpenPosition, Market]:
-    recorder.require(
+    recorder.require_condition(
         CheckName.POSITION, symbol in state.positions, f"This bot has no {symbol} position."
     )
     if symbol not in state.market.markets:
-        recorder.reject(CheckName.SYMBOL, f"The exchange no longer lists {symbol}.")
+        recorder.reject_action(CheckName.SYMBOL, f"The exchange no longer lists {symbol}.")
     return state.positions[symbol], state.market.markets[symbol]
 
 
@@ -34,7 +34,7 @@ def plan_close(action: Action, state: ProjectedAccount, recorder: CheckRecorder)
     position, market = require_position(action.symbol, state, recorder)
     requested_pct = FULL_CLOSE_PCT if action.close_pct is None else action.close_pct
     if requested_pct == 0:
-        recorder.reject(CheckName.CLOSE_PCT, "The model asked to close 0%.", requested_pct)
+        recorder.reject_action(CheckName.CLOSE_PCT, "The model asked to close 0%.", requested_pct)
 
     close_pct = min(requested_pct, FULL_CLOSE_PCT)
     size = round_size_down(position.size * close_pct / 100, market.asset.size_decimals)
@@ -45,7 +45,7 @@ def plan_close(action: Action, state: ProjectedAccount, recorder: CheckRecorder)
             f"Closing all of {action.symbol}: the part closed or left would be below the "
             f"exchange's minimum of {format_usd(MIN_ORDER_NOTIONAL_USD)}."
         )
-        recorder.record(
+        recorder.record_check(
             CheckName.CLOSE_PCT, CheckResult.PASSED, requested_pct, FULL_CLOSE_PCT, note=note
         )
     else:
@@ -61,13 +61,13 @@ def plan_stop_move(
 ) -> MoveStopPlan:
     position, market = require_position(action.symbol, state, recorder)
     if not action.price:
-        recorder.reject(CheckName.STOP_PRICE, "The stop move has no price.")
+        recorder.reject_action(CheckName.STOP_PRICE, "The stop move has no price.")
 
     side = 1 if position.is_long else -1
     size_decimals = market.asset.size_decimals
     price = (round_price_up if position.is_long else round_price_down)(action.price, size_decimals)
     if side * price >= side * market.mark_price:
-        recorder.reject(
+        recorder.reject_action(
             CheckName.STOP_PRICE,
             f"A stop at {format_price(price)} is past the market price of "
             f"{format_price(market.mark_price)}.",
@@ -77,7 +77,7 @@ def plan_stop_move(
     current_price = position.stop_price or compute_stop_price(
         position.entry_price, position.is_long, state.limits.stop_loss_pct, size_decimals
     )
-    recorder.require(
+    recorder.require_condition(
         CheckName.STOP_PRICE,
         side * price > side * current_price,
         f"The stop at {format_price(current_price)} can only move toward less risk.",
@@ -90,7 +90,7 @@ def plan_stop_move(
 def plan_entry_cancel(
     action: Action, state: ProjectedAccount, recorder: CheckRecorder
 ) -> CancelEntryPlan:
-    recorder.require(
+    recorder.require_condition(
         CheckName.RESTING_ENTRY,
         action.symbol in state.resting_entries,
         f"This bot has no resting {action.symbol} entry order.",

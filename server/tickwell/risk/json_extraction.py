@@ -7,7 +7,7 @@ import unicodedata
 REASONING_TAG = r"(?:think|thinking|thought|reasoning)"
 # Matches where reasoning opens or closes, or where an object starts. Inside an object the
 # search does not run, so a tag that is quoted in a string stays text.
-LANDMARK = re.compile(
+TOKEN_PATTERN = re.compile(
     rf"(?P<reasoning><{REASONING_TAG}>.*?(?:</{REASONING_TAG}>|\Z))"
     rf"|(?P<reasoning_end></{REASONING_TAG}>)"
     r"|(?P<object>[{｛]\s*[\"＂“])",
@@ -31,13 +31,13 @@ def extract_json_objects(reply: str) -> list[str]:
     text = "".join(character for character in reply if unicodedata.category(character) != "Cf")
     objects: list[str] = []
     position = 0
-    while landmark := LANDMARK.search(text, position):
-        position = landmark.end()
-        if landmark.lastgroup == "reasoning_end":
+    while token := TOKEN_PATTERN.search(text, position):
+        position = token.end()
+        if token.lastgroup == "reasoning_end":
             # Some chat templates omit the opening tag: everything so far was reasoning.
             objects.clear()
-        elif landmark.lastgroup == "object":
-            object_text, position = read_object(text, landmark.start())
+        elif token.lastgroup == "object":
+            object_text, position = read_object(text, token.start())
             objects.append(object_text)
     return objects
 

@@ -7,7 +7,7 @@ from tickwell.credentials.exchange_connections import find_connection
 from tickwell.database import utc_now
 from tickwell.decisions import failures
 from tickwell.decisions.models import Decision, DecisionStage
-from tickwell.market.prices import get_market_snapshot, get_market_snapshot_since
+from tickwell.market.prices import fetch_current_prices, get_market_snapshot
 from tickwell.risk.decision_format import ActionType, ModelDecision
 from tickwell.risk.state import AccountState, MarketState
 from tickwell.trading import execution
@@ -18,7 +18,7 @@ from tickwell.trading.claims import (
 )
 from tickwell.trading.context.snapshot import Json, list_stale_symbols
 from tickwell.trading.outcomes import CycleFailedError
-from tickwell.trading.run_checks import require_current_lease, require_same_run
+from tickwell.trading.run_checks import require_same_run
 from tickwell.trading.steps import check_limits
 
 ENTRY_ACTIONS = {ActionType.OPEN_LONG, ActionType.OPEN_SHORT}
@@ -27,25 +27,28 @@ ENTRY_ACTIONS = {ActionType.OPEN_LONG, ActionType.OPEN_SHORT}
 def execute_answer(
     bot: Bot, decision: Decision, answer: ModelDecision, snapshot: Json, address: str
 ) -> None:
-    # The model can take minutes, so everything that the limits depend on is read again.
-    has_entry = any(action.action in ENTRY_ACTIONS for action in answer.actions)
-    if all(action.action in ENTRY_ACTIONS for action in answer.actions):
+    """Check the answer against the limits and send its orders. `snapshot` is what the model saw.
+
+    The model can take minutes, so everything that the limits depend on is read again.
+    """
+    entry_symbols = [action.symbol for action in answer.actions if action.action in ENTRY_ACTIONS]
+    if len(entry_symbols) == len(answer.actions):
         wait_for_budget()
     with execution.lock_account(address) as account:
+        account.is_urgent = any(action.action == ActionType.CLOSE for action in answer.actions)
+        view = execution.read_account_view(account, bot, include_open_orders=bool(entry_symbols))
+        state = apply_fee_rate(bot.user_id, view.state) if entry_symbols else view.state
+        account.commit()
+        market = read_market_state(snapshot, entry_symbols, state)
+
+        # After the last read, because a move to another host does not wait for the account lock.
         # A halt blocks only entries: an exit that the model has decided on still goes out.
         require_same_run(bot, decision, {BotState.RUNNING, BotState.HALTED_BY_LIMIT})
-        account.is_urgent = any(action.action == ActionType.CLOSE for action in answer.actions)
-        view = execution.read_account_view(account, bot, include_open_orders=has_entry)
-        state = apply_fee_rate(bot.user_id, view.state)
-        account.commit()
-        market = read_market_state(snapshot, has_entry)
-        # A move to another host does not wait for the account lock.
-        require_current_lease(decision)
         plans = check_limits(decision, answer, bot.settings, state, market).plans
         advance_stage(decision, DecisionStage.PLACING_ORDERS)
 
         results = execution.execute_plans(
-            account, bot, decision.id, plans, may_enter=lambda: may_send_entry(decision)
+            account, bot, decision.id, plans, market, may_enter=lambda: may_send_entry(decision)
         )
         record_results(decision, results)
     if any(result.is_exchange_failure for result in results):
@@ -57,11 +60,15 @@ def apply_fee_rate(user_id: str, state: AccountState) -> AccountState:
     return replace(state, taker_fee_rate=connection.taker_fee_rate) if connection else state
 
 
-def read_market_state(snapshot: Json, has_entry: bool) -> MarketState:
+def read_market_state(snapshot: Json, entry_symbols: list[str], state: AccountState) -> MarketState:
     """Return prices. A symbol is stale if they are not new, or if the model saw stale data."""
     requested_at = utc_now()
-    # A short fills at any higher price, so sizing it from the shared copy could exceed its limit.
-    prices = get_market_snapshot_since(requested_at) if has_entry else get_market_snapshot()
+    if entry_symbols:
+        # A short fills at any higher price, so sizing it from the shared copy could exceed its
+        # limit. The bot's other trades count toward its exposure.
+        prices = fetch_current_prices({*entry_symbols, *state.positions, *state.resting_entries})
+    else:
+        prices = get_market_snapshot()
     if prices.fetched_at < requested_at:
         return MarketState(prices.markets, utc_now(), frozenset(prices.markets))
     return MarketState(prices.markets, utc_now(), list_stale_symbols(snapshot))

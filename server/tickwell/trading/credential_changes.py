@@ -75,7 +75,7 @@ def remove_connection(user_id: str) -> list[str]:
         suppress(execution.AccountBusyError),
         execution.lock_account(connection.account_address) as account,
     ):
-        execution.secure_positions(account, user_id)
+        execution.cancel_entries_and_confirm_stops(account, user_id)
     exchange_connections.delete_connection(connection)
     # A bot can have been started on another device meanwhile.
     stop_running_bots(user_id, DISCONNECTED_REASON)

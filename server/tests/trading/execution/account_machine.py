@@ -61,20 +61,20 @@ class AccountMachine(RuleBasedStateMachine):
     @initialize(is_long=st.booleans(), limit_symbol=symbols, fault_list=faults)
     def open_trades(self, is_long, limit_symbol, fault_list):
         for index, symbol in enumerate(PRICES):
-            self.enter(index, symbol, is_long, symbol == limit_symbol, fault_list, None)
+            self.open_trade(index, symbol, is_long, symbol == limit_symbol, fault_list, None)
 
     @contextmanager
-    def inject(self, fault_list, kill_point):
+    def inject_faults(self, fault_list, kill_point):
         for fault in fault_list:
             self.exchange.add_fault(**fault)
-        killer = kill_point and kill_process(kill_point[0], after_response=kill_point[1])
-        with killer or nullcontext(), suppress(ExchangeError, AccountBusyError):
+        kill_context = kill_point and kill_process(kill_point[0], after_response=kill_point[1])
+        with kill_context or nullcontext(), suppress(ExchangeError, AccountBusyError):
             yield
         if kill_point:
             # The next operation would only wait for the dead process's lock.
             self.account.advance_clock(11)
 
-    def offset_price(self, symbol, change_pct):
+    def get_offset_price(self, symbol, change_pct):
         price = self.exchange.get_price(symbol) * (1 + Decimal(change_pct) / 100)
         return round_price_down(price, 4)
 
@@ -91,10 +91,13 @@ class AccountMachine(RuleBasedStateMachine):
         fault_list=faults,
         kill_point=kill_points,
     )
-    def enter(self, index, symbol, is_long, is_limit, fault_list, kill_point):
-        limit = {"order_type": "limit", "price": self.offset_price(symbol, -1 if is_long else 1)}
+    def open_trade(self, index, symbol, is_long, is_limit, fault_list, kill_point):
+        limit = {
+            "order_type": "limit",
+            "price": self.get_offset_price(symbol, -1 if is_long else 1),
+        }
         action = (open_long if is_long else open_short)(symbol, **limit if is_limit else {})
-        with self.inject(fault_list, kill_point):
+        with self.inject_faults(fault_list, kill_point):
             self.bots[index].decide(action)
 
     @rule(
@@ -107,7 +110,7 @@ class AccountMachine(RuleBasedStateMachine):
         for bot in self.bots:
             for trade in bot.list_trades():
                 if trade.is_active and trade.symbol == symbol:
-                    with self.inject(fault_list, kill_point):
+                    with self.inject_faults(fault_list, kill_point):
                         bot.decide(*self.build_change(trade, change))
 
     def build_change(self, trade, change):
@@ -120,7 +123,9 @@ class AccountMachine(RuleBasedStateMachine):
                 (open_short if trade.is_long else open_long)(symbol),
             ]
         if change == "move_stop":
-            return [build_action(change, symbol, price=self.offset_price(symbol, -trade.direction))]
+            return [
+                build_action(change, symbol, price=self.get_offset_price(symbol, -trade.direction))
+            ]
         return [build_action(change, symbol)]
 
     @rule(
@@ -131,8 +136,8 @@ class AccountMachine(RuleBasedStateMachine):
     def move_price(self, symbol, change_pct, fault_list):
         self.has_hidden_change |= self.has_moved_price
         self.has_moved_price = True
-        with self.inject(fault_list, None):
-            self.account.set_price(self.offset_price(symbol, change_pct), symbol)
+        with self.inject_faults(fault_list, None):
+            self.account.set_price(self.get_offset_price(symbol, change_pct), symbol)
 
     @rule(fraction=fractions)
     def fill_resting_entries(self, fraction):
@@ -150,7 +155,7 @@ class AccountMachine(RuleBasedStateMachine):
         if amount == "resting":
             # Refused if the account lacks the margin.
             with suppress(ValueError):
-                limit_price = self.offset_price(symbol, -3)
+                limit_price = self.get_offset_price(symbol, -3)
                 self.account.trade_manually(unit_size / 10, symbol, limit_price=limit_price)
         elif amount != "flat":
             self.account.trade_manually(unit_size * Decimal(amount), symbol)
@@ -182,7 +187,7 @@ class AccountMachine(RuleBasedStateMachine):
     )
     def stop_or_start(self, index, close_positions, fault_list, kill_point):
         bot = self.bots[index]
-        with self.inject(fault_list, kill_point):
+        with self.inject_faults(fault_list, kill_point):
             if self.entry_counts_at_stop.pop(index, None) is None:
                 bot.stop(close_positions)
                 self.entry_counts_at_stop[index] = self.count_entries(bot)
@@ -193,11 +198,11 @@ class AccountMachine(RuleBasedStateMachine):
 
     @rule(fault_list=faults, kill_point=kill_points)
     def reconcile_with_faults(self, fault_list, kill_point):
-        with self.inject(fault_list, kill_point):
+        with self.inject_faults(fault_list, kill_point):
             self.account.run_routine_check()
 
     @rule()
-    def recover(self):
+    def recover_account(self):
         """Once the faults end, 15 s must be enough to protect every position."""
         self.exchange.clear_faults()
         trades = [trade for bot in self.bots for trade in bot.list_trades()]
@@ -240,7 +245,7 @@ class AccountMachine(RuleBasedStateMachine):
             assert self.count_entries(self.bots[index]) == entry_count
 
     def teardown(self):
-        self.recover()
+        self.recover_account()
         self.account.run_sweep()
         book = ReferenceBook(self.account)
         for bot in self.bots:

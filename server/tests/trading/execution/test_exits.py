@@ -147,7 +147,7 @@ def test_securing_positions_cancels_entries_and_restores_stops(account_driver, b
     account_driver.exchange.cancel_order(account_driver.address, stop["oid"])
 
     with execution.lock_account(account_driver.address) as account:
-        remaining_trades = execution.secure_positions(account, user.id)
+        remaining_trades = execution.cancel_entries_and_confirm_stops(account, user.id)
 
     assert [trade.symbol for trade in remaining_trades] == ["SOL"]
     assert account_driver.list_triggers(symbol="SOL") == [(20, 95)]

@@ -1,10 +1,14 @@
 from concurrent.futures import ThreadPoolExecutor
+from contextlib import suppress
 
 import pytest
 
 from tests.support.execution import open_long
+from tickwell.extensions import db
 from tickwell.trading.execution import AccountBusyError, lock_account
-from tickwell.trading.execution.lock import LOCK_LIFETIME, acquire_lock
+from tickwell.trading.execution.lock import LOCK_LIFETIME, RENEWAL_INTERVAL, acquire_lock
+from tickwell.trading.execution.order_status import EXPIRY_MARGIN
+from tickwell.trading.execution.sending import ACTION_LIFETIME
 
 ADDRESS = "0x" + "1" * 40
 
@@ -41,12 +45,12 @@ def test_concurrent_holders_never_share_a_nonce(app, frozen_clock):
 def test_two_bots_that_enter_one_symbol_at_once_open_one_position(
     app, account_driver, bot_driver, start_bot_driver
 ):
-    def enter(driver):
+    def open_position(driver):
         with app.app_context():
             return driver.decide(open_long())
 
     with ThreadPoolExecutor(2) as pool:
-        list(pool.map(enter, [bot_driver, start_bot_driver(account_driver)]))
+        list(pool.map(open_position, [bot_driver, start_bot_driver(account_driver)]))
 
     assert account_driver.get_position() == 1
 
@@ -63,3 +67,34 @@ def test_process_that_lost_the_lock_sends_no_entry(app, account_driver, bot_driv
 
     assert account_driver.list_orders() == []
     assert bot_driver.list_trades() == []
+
+
+def test_actions_of_a_holder_expire_before_its_lock():
+    assert ACTION_LIFETIME + EXPIRY_MARGIN < LOCK_LIFETIME
+
+
+def test_reads_keep_the_lock_beyond_its_lifetime(app, frozen_clock):
+    with lock_account(ADDRESS) as account:
+        for _ in range(LOCK_LIFETIME // RENEWAL_INTERVAL + 1):
+            frozen_clock.shift(RENEWAL_INTERVAL)
+            account.prepare_read()
+
+        with app.app_context(), pytest.raises(AccountBusyError):
+            acquire_lock(ADDRESS, wait_seconds=0)
+
+
+def test_read_holds_no_database_connection(app):
+    with lock_account(ADDRESS) as account:
+        db.session.connection()
+
+        account.prepare_read()
+
+        assert not db.session().in_transaction()
+
+
+def test_error_discards_uncommitted_changes_of_the_account(app):
+    with suppress(ZeroDivisionError), lock_account(ADDRESS) as account:
+        account.row.equity_usd = 5
+        raise ZeroDivisionError
+
+    assert acquire_lock(ADDRESS, wait_seconds=0).row.equity_usd == 0

@@ -1,5 +1,6 @@
 """Request weight for one account. The exchange allows 1,200 a minute for all of them."""
 
+import pytest
 from sqlalchemy import delete, func, select
 
 from tests.support.execution import build_action, open_long, rest_long
@@ -8,6 +9,7 @@ from tickwell.extensions import db
 from tickwell.ledger.models import TradingAccount
 from tickwell.market.exchange_client import get_exchange_client
 from tickwell.trading.reconciliation import tasks
+from tickwell.trading.reconciliation.entry_polling import POLL_WEIGHT
 
 
 def measure_weight(account_driver, operation):
@@ -16,7 +18,7 @@ def measure_weight(account_driver, operation):
     return account_driver.get_weight() - initial_weight
 
 
-def test_quiet_cycle_with_a_position_costs_4(account_driver, bot_driver):
+def test_hold_with_a_position_costs_4(account_driver, bot_driver):
     bot_driver.decide(open_long())
 
     assert measure_weight(account_driver, bot_driver.read_view) == 4
@@ -35,14 +37,40 @@ def test_entry_costs_28_and_20_for_the_owners_open_orders(account_driver, bot_dr
     assert measure_weight(account_driver, lambda: bot_driver.decide(open_long())) == 48
 
 
-def test_sweep_with_a_position_costs_84(account_driver, bot_driver):
+def test_sweep_with_a_position_costs_64(account_driver, bot_driver):
     bot_driver.decide(open_long())
 
-    assert measure_weight(account_driver, account_driver.run_sweep) == 84
+    assert measure_weight(account_driver, account_driver.run_sweep) == 64
 
 
-def test_sweep_without_trades_costs_22(account_driver, bot_driver):
+def test_sweep_without_trades_costs_2(account_driver, bot_driver):
+    assert measure_weight(account_driver, account_driver.run_sweep) == 2
+
+
+def test_sweep_after_a_deposit_costs_22(account_driver, bot_driver):
+    account_driver.exchange.transfer_funds(account_driver.address, 500)
+
     assert measure_weight(account_driver, account_driver.run_sweep) == 22
+
+
+def test_transfers_are_not_read_for_the_results_of_a_bot(account_driver, bot_driver):
+    bot_driver.decide(open_long())
+    account_driver.set_price(2_050)
+    account_driver.exchange.charge_funding(account_driver.address)
+    bot_driver.decide(build_action("close", close_pct=50))
+
+    account_driver.run_sweep()
+
+    assert account_driver.count_requests("userNonFundingLedgerUpdates") == 0
+
+
+def test_transfers_are_read_twice_after_a_deposit_and_then_no_more(account_driver, bot_driver):
+    account_driver.exchange.transfer_funds(account_driver.address, 500)
+
+    for _ in range(4):
+        account_driver.run_sweep()
+
+    assert account_driver.count_requests("userNonFundingLedgerUpdates") == 2
 
 
 def test_five_minute_cycles_replace_the_routine_read(account_driver, bot_driver):
@@ -73,17 +101,17 @@ def test_close_uses_the_reserve_when_the_budget_is_spent(
     assert account_driver.get_position() == 0
 
 
-def test_distant_entry_is_not_polled_once_half_of_the_budget_is_used(
-    account_driver, bot_driver, override_settings
+@pytest.mark.parametrize(("used_weight", "expected_poll_count"), [(0, 5), (300, 2), (600, 0)])
+def test_distant_entry_is_polled_less_often_as_the_budget_is_used(
+    account_driver, bot_driver, override_settings, used_weight, expected_poll_count
 ):
     bot_driver.decide(rest_long())
     override_settings(exchange_weight_limit=1_200)
-    get_exchange_client().transport.rate_limiter.add_weight(600)
-    previous_weight = account_driver.get_weight()
+    get_exchange_client().transport.rate_limiter.add_weight(used_weight)
 
-    account_driver.run_beat(30)
+    weight = measure_weight(account_driver, lambda: account_driver.run_beat(20))
 
-    assert account_driver.get_weight() == previous_weight
+    assert weight == expected_poll_count * POLL_WEIGHT
 
 
 def test_account_is_purged_after_its_last_bot(account_driver, bot_driver):

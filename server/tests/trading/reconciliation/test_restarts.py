@@ -1,3 +1,4 @@
+from datetime import timedelta
 from decimal import Decimal
 
 import pytest
@@ -5,7 +6,12 @@ from celery.signals import worker_ready
 
 from tests.support.execution import build_action, kill_process, open_long, rest_long
 from tickwell.bots.models import BotState
+from tickwell.database import utc_now
 from tickwell.extensions import db, get_redis
+from tickwell.trading.cycle import run_cycle
+from tickwell.trading.execution.lock import LOCK_LIFETIME, lock_account
+from tickwell.trading.reconciliation import price_watch, schedule, tasks
+from tickwell.worker import DEFAULT_QUEUE, PROTECTION_QUEUE
 
 
 def list_kill_points(request_indexes):
@@ -68,3 +74,70 @@ def test_losing_redis_loses_no_check(account_driver, bot_driver):
     account_driver.run_beat()
 
     assert bot_driver.get_trade().size == 1
+
+
+def test_account_is_checked_as_soon_as_the_lock_of_a_crashed_process_expires(
+    account_driver, bot_driver
+):
+    bot_driver.decide(open_long())
+    account_driver.trade_manually(-1)
+    with kill_process(0, after_response=True):
+        bot_driver.read_view()
+
+    account_driver.run_beat(LOCK_LIFETIME.seconds + 1)
+
+    assert bot_driver.get_trade().size == 0
+
+
+def test_stop_that_was_lost_in_a_crash_is_replaced_by_the_first_check(account_driver, bot_driver):
+    bot_driver.decide(open_long())
+    account_driver.exchange.cancel_order(
+        account_driver.address, account_driver.list_orders("stop")[0]["oid"]
+    )
+    # The status of the stop and the state precede its replacement.
+    with kill_process(2, after_response=False):
+        bot_driver.read_view()
+
+    account_driver.run_beat(LOCK_LIFETIME.seconds + 1)
+
+    assert account_driver.list_triggers() == [(1, 1_900)]
+
+
+def test_worker_start_spreads_its_checks_and_begins_with_trades(account_driver, bot_driver):
+    bot_driver.decide(open_long())
+    flat_address = "0x" + "0" * 40
+    with lock_account(flat_address) as flat_account:
+        flat_account.row.next_check_at = utc_now() + timedelta(minutes=1)
+
+    schedule.schedule_accounts_in_use()
+
+    assert schedule.claim_due_addresses() == [account_driver.address]
+
+
+def test_prices_are_evaluated_again_after_a_failure(account_driver, bot_driver):
+    bot_driver.decide(open_long())
+    account_driver.set_price(1_890)
+    account_driver.advance_clock(10)
+    with pytest.MonkeyPatch.context() as patch:
+        patch.setattr(price_watch, "find_affected_addresses", lambda _: 1 / 0)
+        with pytest.raises(ZeroDivisionError):
+            tasks.watch_mark_prices.delay()
+
+    account_driver.run_beat(2)
+
+    assert bot_driver.get_trade().size == 0
+
+
+@pytest.mark.parametrize(
+    ("task", "expected_queue"),
+    [
+        (tasks.dispatch_due_checks, PROTECTION_QUEUE),
+        (tasks.watch_mark_prices, PROTECTION_QUEUE),
+        (tasks.reconcile_account, PROTECTION_QUEUE),
+        (run_cycle, DEFAULT_QUEUE),
+    ],
+)
+def test_checks_and_cycles_have_separate_queues(app, task, expected_queue):
+    router = app.extensions["celery"].amqp.router
+
+    assert router.route({}, task.name)["queue"].name == expected_queue

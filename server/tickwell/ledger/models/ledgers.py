@@ -21,7 +21,7 @@ class TradingAccount(Model):
     network: Mapped[str] = mapped_column(String(16))
 
     lock_token: Mapped[Identifier | None]
-    lock_expires_at: Mapped[datetime | None]
+    lock_expires_at: Mapped[datetime | None] = mapped_column(index=True)
     last_nonce: Mapped[int] = mapped_column(BigInteger, default=0)
 
     equity_usd: Mapped[Total]
@@ -31,6 +31,9 @@ class TradingAccount(Model):
     fills_cursor: Mapped[datetime | None]
     funding_cursor: Mapped[datetime | None]
     transfers_cursor: Mapped[datetime | None]
+    # Equity less the bots' PnL, which only transfers and manual trades change. Sweeps set both.
+    base_equity_usd: Mapped[Total]
+    base_equity_changed_at: Mapped[datetime | None]
 
     # An estimate: the last value read from the exchange, less the actions signed since.
     remaining_action_count: Mapped[int] = mapped_column(BigInteger, default=0)
@@ -92,12 +95,6 @@ class Ledger(LiveResource, Model):
     @property
     def equity_usd(self) -> Decimal:
         return self.starting_equity_usd + self.transfers_usd + self.pnl_usd
-
-    @property
-    def roi_pct(self) -> Decimal | None:
-        if self.starting_equity_usd <= 0:
-            return None
-        return self.pnl_usd / self.starting_equity_usd * 100
 
 
 class EquityPoint(Model):

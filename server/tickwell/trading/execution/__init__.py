@@ -4,10 +4,10 @@ Start with `synchronization`: everything else records a desired state or serves 
 """
 
 from tickwell.trading.execution.commands import (
+    cancel_entries_and_confirm_stops,
     cancel_resting_entries,
     close_positions,
     get_bot_address,
-    secure_positions,
 )
 from tickwell.trading.execution.lock import AccountBusyError, LockedAccount, lock_account
 from tickwell.trading.execution.plans import execute_plans
@@ -21,6 +21,7 @@ __all__ = [
     "LockedAccount",
     "Outcome",
     "PlanResult",
+    "cancel_entries_and_confirm_stops",
     "cancel_resting_entries",
     "close_positions",
     "execute_plans",
@@ -29,5 +30,4 @@ __all__ = [
     "open_ledger",
     "peek_account_view",
     "read_account_view",
-    "secure_positions",
 ]

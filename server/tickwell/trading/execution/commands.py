@@ -33,7 +33,7 @@ def close_positions(account: LockedAccount, bot: Bot, symbol: str | None = None)
     synchronize_trades(account, trades)
 
 
-def secure_positions(account: LockedAccount, user_id: str) -> list[Trade]:
+def cancel_entries_and_confirm_stops(account: LockedAccount, user_id: str) -> list[Trade]:
     """Try once to cancel the user's entries and confirm their stops. Returns what is active."""
     trades = [trade for trade in account.trades if trade.user_id == user_id]
     for trade in trades:

@@ -7,12 +7,11 @@ from tickwell.exchange.errors import ExchangeError
 from tickwell.exchange.types import Asset
 from tickwell.extensions import db
 from tickwell.ledger.models import Order, OrderRole, OrderStatus, OrderType, Trade, TradeSide
-from tickwell.market.prices import STALE_AGE, get_market_snapshot
 from tickwell.risk.plans import EntryPlan
 from tickwell.trading.execution import sending
 from tickwell.trading.execution.allowance import has_spare_actions
 from tickwell.trading.execution.lock import LockedAccount
-from tickwell.trading.execution.reports import format_number
+from tickwell.trading.execution.reports import format_grouped_number
 from tickwell.trading.execution.results import (
     ALLOWANCE_NOTE,
     Outcome,
@@ -33,6 +32,7 @@ def execute_entry(
     bot: Bot,
     decision_id: str,
     plan: EntryPlan,
+    asset: Asset,
     may_enter: Callable[[], bool],
 ) -> PlanResult:
     """Raises ExchangeError if it fails before the entry is stored."""
@@ -43,20 +43,19 @@ def execute_entry(
     if not has_spare_actions(account):
         return build_result(plan, Outcome.SKIPPED, ALLOWANCE_NOTE)
 
-    account.commit()
-    asset = get_market_snapshot(STALE_AGE).markets[plan.symbol].asset
+    # The owner can change it at the exchange, and reading it costs more than setting it.
     sending.set_leverage(account, bot.user_id, asset.index, plan.leverage)
     if not may_enter():
         return build_result(plan, Outcome.SKIPPED, "The bot stopped before the order was sent.")
 
     trade = build_trade(account, bot, decision_id, plan, asset)
     orders = build_entry_orders(trade, plan)
-    body = sending.store_orders(account, trade, orders)
+    signed_action = sending.store_orders(account, trade, orders)
     db.session.add(trade)
     account.trades.append(trade)
     schedule_retry(account)
     try:
-        sending.send_orders(account, trade, orders, body)
+        sending.send_orders(account, orders, signed_action)
     except ExchangeError as error:
         try_synchronize_account(account, [trade])
         return build_error_result(plan, error)
@@ -115,6 +114,6 @@ def build_entry_result(plan: EntryPlan, trade: Trade) -> PlanResult:
     if not entry.is_working and not entry.executed_size:
         return build_result(plan, Outcome.REJECTED, "The exchange did not fill the order.")
     if not entry.is_working and entry.remaining_size:
-        note = f"Filled {format_number(entry.executed_size)} of {format_number(entry.size)}."
-        return build_result(plan, Outcome.DONE, note)
+        filled, requested = map(format_grouped_number, (entry.executed_size, entry.size))
+        return build_result(plan, Outcome.DONE, f"Filled {filled} of {requested}.")
     return PlanResult(plan, Outcome.DONE)

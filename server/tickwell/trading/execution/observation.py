@@ -10,10 +10,10 @@ from tickwell.exchange.types import AccountState
 from tickwell.ledger import valuation
 from tickwell.ledger.daily_loss import get_day_start, start_day
 from tickwell.ledger.fills import apply_fills, finish_trade
-from tickwell.ledger.models import CloseCause, OrderRole, Trade, TradeStatus
+from tickwell.ledger.models import CloseCause, Order, OrderRole, Trade, TradeStatus
 from tickwell.trading.execution import positions
 from tickwell.trading.execution.lock import LockedAccount
-from tickwell.trading.execution.order_status import refresh_orders
+from tickwell.trading.execution.order_status import has_expired, refresh_orders
 from tickwell.trading.execution.reports import report_fills
 from tickwell.trading.execution.triggers import anchor_triggers
 
@@ -30,9 +30,10 @@ def observe_account(
     In this order, each answer is at least as new as the one that it has to explain.
     """
     account.is_observed = False
-    for trade in trades:
-        refresh_orders(account, trade, include_take_profit=include_take_profit)
-    read_state(account)
+    unknown_orders = read_orders_and_state(account, trades, include_take_profit)
+    if any(has_expired(account, order) for order in unknown_orders):
+        # The exchange's clock is past their expiry now, so their next status is final.
+        read_orders_and_state(account, trades, include_take_profit)
     if any(has_position_changed(trade, account.state) for trade in account.list_active_trades()):
         account.is_urgent = True
         try:
@@ -42,6 +43,17 @@ def observe_account(
             logger.warning("Importing fills of account_id=%s failed: %s", account.row.id, error)
     update_trades(account)
     account.is_observed = True
+
+
+def read_orders_and_state(
+    account: LockedAccount, trades: list[Trade], include_take_profit: bool
+) -> list[Order]:
+    """Return the orders that the exchange does not know but could still receive."""
+    unknown_orders = []
+    for trade in trades:
+        unknown_orders += refresh_orders(account, trade, include_take_profit=include_take_profit)
+    read_state(account)
+    return unknown_orders
 
 
 def read_state(account: LockedAccount) -> None:
@@ -104,7 +116,7 @@ def import_fills(account: LockedAccount) -> None:
 
 
 def discard_vanished_size(trade: Trade, state: AccountState) -> None:
-    """Give up on fills that never arrive, so that a position that is gone does not stay open."""
+    """Stop waiting for fills that never arrive, so that a vanished position does not stay open."""
     if trade.fills_missing_since is None or utc_now() - trade.fills_missing_since < MAX_FILL_DELAY:
         return
     own_size = positions.get_own_size(trade, state)

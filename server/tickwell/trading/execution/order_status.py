@@ -40,8 +40,14 @@ def record_result(order: Order, result: exchange.OrderResult) -> None:
         order.status = OrderStatus.OPEN
 
 
-def refresh_orders(account: LockedAccount, trade: Trade, *, include_take_profit: bool) -> None:
-    """Read the status of the trade's working orders, the entry before its triggers."""
+def refresh_orders(
+    account: LockedAccount, trade: Trade, *, include_take_profit: bool
+) -> list[Order]:
+    """Read the status of the trade's working orders, the entry before its triggers.
+
+    Returns those that the exchange does not know but could still receive.
+    """
+    unknown_orders = []
     for order in sorted(trade.list_working_orders(), key=lambda order: order.reduce_only):
         is_optional = order.role == OrderRole.TAKE_PROFIT and order.confirmed_at is not None
         if is_waiting_for_entry(trade, order) or (is_optional and not include_take_profit):
@@ -52,6 +58,9 @@ def refresh_orders(account: LockedAccount, trade: Trade, *, include_take_profit:
             record_status(trade, order, status)
         elif has_expired(account, order):
             finish_order(order, OrderStatus.CANCELLED, NOT_RECEIVED_REASON)
+        else:
+            unknown_orders.append(order)
+    return unknown_orders
 
 
 def has_expired(account: LockedAccount, order: Order) -> bool:
@@ -92,17 +101,23 @@ def read_open_orders(account: LockedAccount) -> list[exchange.OpenOrder]:
     """Return the open orders of the owner. One of ours that was taken for finished is reopened."""
     open_orders = account.prepare_read().fetch_open_orders(account.address)
     account.row.open_orders_read_at = utc_now()
-    client_order_ids = [order.client_order_id for order in open_orders if order.client_order_id]
-    own_orders = db.session.scalars(
+    own_ids = {order.client_order_id for t in account.trades for order in t.list_working_orders()}
+    other_ids = {order.client_order_id for order in open_orders if order.client_order_id} - own_ids
+    if other_ids:
+        own_ids |= reopen_orders(account, other_ids)
+    return [order for order in open_orders if order.client_order_id not in own_ids]
+
+
+def reopen_orders(account: LockedAccount, client_order_ids: set[str]) -> set[str]:
+    """Mark the stored orders among `client_order_ids` as working, and return their ids."""
+    orders = db.session.scalars(
         select(Order).where(
             Order.account_id == account.row.id, Order.client_order_id.in_(client_order_ids)
         )
     ).all()
-    for order in own_orders:
-        if not order.is_working:
-            order.status, order.reason, order.finished_at = OrderStatus.OPEN, None, None
-            trade = db.session.get_one(Trade, order.trade_id)
-            if trade not in account.trades:
-                account.trades.append(trade)
-    own_ids = {order.client_order_id for order in own_orders}
-    return [order for order in open_orders if order.client_order_id not in own_ids]
+    for order in orders:
+        order.status, order.reason, order.finished_at = OrderStatus.OPEN, None, None
+        trade = db.session.get_one(Trade, order.trade_id)
+        if trade not in account.trades:
+            account.trades.append(trade)
+    return {order.client_order_id for order in orders}

@@ -7,6 +7,7 @@ from tickwell.bots.models import Bot
 from tickwell.exchange.errors import ExchangeError
 from tickwell.ledger.models import CloseCause, OrderRole, Trade
 from tickwell.risk.plans import CancelEntryPlan, ClosePlan, EntryPlan, MoveStopPlan, Plan
+from tickwell.risk.state import MarketState
 from tickwell.trading.execution import positions
 from tickwell.trading.execution.allowance import has_spare_actions
 from tickwell.trading.execution.entries import execute_entry
@@ -29,9 +30,10 @@ def execute_plans(
     bot: Bot,
     decision_id: str,
     plans: Sequence[Plan],
+    market: MarketState,
     may_enter: Callable[[], bool],
 ) -> list[PlanResult]:
-    """Execute `plans`, which were validated against `read_account_view` under this same lock.
+    """Execute `plans`, validated against `market` and `read_account_view` under this same lock.
 
     `may_enter` is called immediately before each entry is signed. Exchange errors become results.
     """
@@ -44,7 +46,8 @@ def execute_plans(
                 # The entry was validated against the exposure that the reduction would leave.
                 result = build_result(plan, Outcome.SKIPPED, "An earlier exit did not complete.")
             else:
-                result = execute_entry(account, bot, decision_id, plan, may_enter)
+                asset = market.markets[plan.symbol].asset
+                result = execute_entry(account, bot, decision_id, plan, asset, may_enter)
         except ExchangeError as error:
             result = build_error_result(plan, error)
         results.append(result)

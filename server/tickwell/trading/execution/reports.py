@@ -38,7 +38,7 @@ REPORTS_BY_CLOSE_CAUSE = {
 }
 
 
-def format_number(value: Decimal | float) -> str:
+def format_grouped_number(value: Decimal | float) -> str:
     return f"{Decimal(str(value)).normalize():,f}"
 
 
@@ -81,7 +81,9 @@ def describe_fills(group: list[AppliedFill]) -> str:
     size = sum((fill.size for fill in fills), Decimal(0))
     price = round_price(sum(fill.price * fill.size for fill in fills) / size)
     verb = "Bought" if trade.is_long == is_entry else "Sold"
-    text = f"{verb} {format_number(size)} {trade.symbol} at ${format_number(price)}."
+    text = (
+        f"{verb} {format_grouped_number(size)} {trade.symbol} at ${format_grouped_number(price)}."
+    )
     if is_entry:
         return text
     pnl = sum(fill.realized_pnl_usd for fill in fills)

@@ -2,11 +2,11 @@
 
 from collections.abc import Iterator, Sequence
 from contextlib import contextmanager, suppress
+from dataclasses import dataclass
 from datetime import datetime, timedelta
 from decimal import Decimal
 
 from tickwell.credentials import exchange_connections
-from tickwell.credentials.models import ExchangeConnection
 from tickwell.database import generate_id, utc_now
 from tickwell.exchange import actions
 from tickwell.exchange.errors import (
@@ -32,6 +32,15 @@ ALREADY_FINISHED_ERROR = "never placed, already canceled, or filled"
 
 class SignerUnavailableError(NotSentError):
     """The owner has no API wallet for this account, or the exchange no longer accepts it."""
+
+
+@dataclass(frozen=True)
+class SignedAction:
+    body: str
+    expires_at: datetime
+    user_id: str
+    # The owner can replace the wallet while the request is in flight.
+    api_wallet_address: str
 
 
 def get_exit_price(trade: Trade, price: Decimal, slippage_pct: Decimal) -> Decimal:
@@ -66,31 +75,33 @@ def build_order(
     )
 
 
-def store_orders(account: LockedAccount, trade: Trade, orders: Sequence[Order]) -> str:
-    """Sign `orders` as one action, add them to `trade` and return the signed body."""
+def store_orders(account: LockedAccount, trade: Trade, orders: Sequence[Order]) -> SignedAction:
+    """Sign `orders` as one action and add them to `trade`."""
     grouping: actions.Grouping = "na"
     if len(orders) > 1:
         grouping = "normalTpsl"
     elif orders[0].is_position_trigger:
         grouping = "positionTpsl"
     action = actions.build_order_action([build_request(trade, o) for o in orders], grouping)
-    body, expires_at = sign_for_user(account, trade.user_id, action, len(orders))
+    signed_action = sign_for_user(account, trade.user_id, action, len(orders))
     for order in orders:
         # The offset keeps a trade's orders sorted by id within one tick of the clock.
         order.id = generate_id(utc_now() + timedelta(microseconds=len(trade.orders)))
-        order.signed_body, order.expires_at = body, expires_at
+        order.signed_body, order.expires_at = signed_action.body, signed_action.expires_at
         trade.orders.append(order)
-    return body
+    return signed_action
 
 
-def send_orders(account: LockedAccount, trade: Trade, orders: Sequence[Order], body: str) -> None:
+def send_orders(
+    account: LockedAccount, orders: Sequence[Order], signed_action: SignedAction
+) -> None:
     """Send stored orders and record the results. They stay pending if the outcome is unknown.
 
     Raises NotSentError or RejectedError, after marking the orders as rejected.
     """
     try:
-        with detect_revoked_signer(account, trade.user_id):
-            results = post_orders(account, orders[0], body)
+        with detect_revoked_signer(account, signed_action):
+            results = post_orders(account, orders[0], signed_action.body)
     except OutcomeUnknownError:
         return
     except ExchangeError as error:
@@ -115,9 +126,9 @@ def post_orders(account: LockedAccount, first_order: Order, body: str) -> list[O
 
 def place_reducing_order(account: LockedAccount, trade: Trade, order: Order) -> None:
     """Place an exit or trigger. One that was not sent leaves no row, as it is tried again."""
-    body = store_orders(account, trade, [order])
+    signed_action = store_orders(account, trade, [order])
     try:
-        send_orders(account, trade, [order], body)
+        send_orders(account, [order], signed_action)
     except NotSentError:
         trade.orders.remove(order)
         raise
@@ -126,9 +137,9 @@ def place_reducing_order(account: LockedAccount, trade: Trade, order: Order) -> 
 def cancel_orders(account: LockedAccount, trade: Trade, orders: Sequence[Order]) -> None:
     targets = [(trade.asset_index, order.client_order_id) for order in orders]
     action = actions.build_cancel_by_client_id_action(targets)
-    body, _ = sign_for_user(account, trade.user_id, action, len(orders))
-    with detect_revoked_signer(account, trade.user_id):
-        errors = account.prepare_action(is_priority=True).send_cancels(body)
+    signed_action = sign_for_user(account, trade.user_id, action, len(orders))
+    with detect_revoked_signer(account, signed_action):
+        errors = account.prepare_action(is_priority=True).send_cancels(signed_action.body)
     for order, error in zip(orders, errors, strict=True):
         if error and ALREADY_FINISHED_ERROR not in error:
             raise RejectedError(error)
@@ -140,9 +151,9 @@ def cancel_orders(account: LockedAccount, trade: Trade, orders: Sequence[Order])
 
 def set_leverage(account: LockedAccount, user_id: str, asset_index: int, leverage: int) -> None:
     action = actions.build_leverage_action(asset_index, leverage)
-    body, _ = sign_for_user(account, user_id, action, 1)
-    with detect_revoked_signer(account, user_id):
-        account.prepare_action(is_priority=False).send_leverage(body)
+    signed_action = sign_for_user(account, user_id, action, 1)
+    with detect_revoked_signer(account, signed_action):
+        account.prepare_action(is_priority=False).send_leverage(signed_action.body)
 
 
 def build_request(trade: Trade, order: Order) -> actions.OrderRequest:
@@ -163,18 +174,13 @@ def build_request(trade: Trade, order: Order) -> actions.OrderRequest:
     )
 
 
-def get_connection(account: LockedAccount, user_id: str) -> ExchangeConnection:
+def sign_for_user(
+    account: LockedAccount, user_id: str, action: actions.Action, item_count: int
+) -> SignedAction:
+    """From here on, the account has to be read again."""
     connection = exchange_connections.find_connection(user_id)
     if connection is None or connection.account_address != account.address:
         raise SignerUnavailableError("No API wallet is connected for this account.")
-    return connection
-
-
-def sign_for_user(
-    account: LockedAccount, user_id: str, action: actions.Action, item_count: int
-) -> tuple[str, datetime]:
-    """Return the signed body and its expiry. From here on, the account has to be read again."""
-    connection = get_connection(account, user_id)
     expires_at = utc_now() + ACTION_LIFETIME
     body = sign_action(
         action,
@@ -186,16 +192,16 @@ def sign_for_user(
     account.row.remaining_action_count -= item_count
     account.is_observed = False
     account.is_urgent = True
-    return body, expires_at
+    return SignedAction(body, expires_at, user_id, connection.api_wallet_address)
 
 
 @contextmanager
-def detect_revoked_signer(account: LockedAccount, user_id: str) -> Iterator[None]:
-    # Read first, because the owner can replace the wallet while the request is in flight.
-    api_wallet_address = get_connection(account, user_id).api_wallet_address
+def detect_revoked_signer(account: LockedAccount, signed_action: SignedAction) -> Iterator[None]:
     try:
         yield
     except SignerRejectedError as error:
         account.commit()
-        exchange_connections.record_revoked_api_wallet(user_id, api_wallet_address)
+        exchange_connections.record_revoked_api_wallet(
+            signed_action.user_id, signed_action.api_wallet_address
+        )
         raise SignerUnavailableError("The exchange no longer accepts the API wallet.") from error

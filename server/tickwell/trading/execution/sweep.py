@@ -1,6 +1,7 @@
 """The hourly read of everything that an account's state does not reveal."""
 
 from datetime import timedelta
+from decimal import Decimal
 
 from sqlalchemy import exists, or_, select
 
@@ -26,6 +27,8 @@ from tickwell.trading.execution.synchronization import (
 
 # Cursors stay this far behind, because the exchange can publish a row after its timestamp.
 CURSOR_OVERLAP = timedelta(minutes=2)
+# Covers the exchange's rounding. Smaller transfers add up until they exceed it.
+EQUITY_TOLERANCE_USD = Decimal("0.01")
 
 
 def sweep_account(account: LockedAccount) -> None:
@@ -38,25 +41,43 @@ def sweep_account(account: LockedAccount) -> None:
     account.is_urgent = False
     if account.trades:
         schedule_retry(account)
-    read_at = account.state.read_at
     import_fills(account)
     if has_traded_since_last_sweep(account):
-        since = row.funding_cursor or read_at
-        payments = account.prepare_read().fetch_funding(account.address, since)
-        # The bots' quantities are known up to `read_at`; the next sweep gets later payments.
-        apply_funding(row, [payment for payment in payments if payment.paid_at <= read_at])
+        import_funding(account)
         if not row.open_orders_read_at or utc_now() - row.open_orders_read_at >= SWEEP_INTERVAL:
             read_open_orders(account)
-    row.funding_cursor = read_at - CURSOR_OVERLAP
-    if row.transfers_cursor:
-        transfers = account.prepare_read().fetch_transfers(account.address, row.transfers_cursor)
-        apply_transfers(row, account.ledgers, transfers)
-    row.transfers_cursor = read_at - CURSOR_OVERLAP
+    row.funding_cursor = account.state.read_at - CURSOR_OVERLAP
+    import_transfers(account)
 
     # Synchronization schedules the next sweep if the account is still in use.
     row.next_sweep_at = None
     update_trades(account)
     synchronize_account(account)
+
+
+def import_funding(account: LockedAccount) -> None:
+    row, read_at = account.row, account.state.read_at
+    payments = account.prepare_read().fetch_funding(account.address, row.funding_cursor or read_at)
+    # The bots' quantities are known up to `read_at`; the next sweep gets later payments.
+    apply_funding(row, [payment for payment in payments if payment.paid_at <= read_at])
+
+
+def import_transfers(account: LockedAccount) -> None:
+    """Read transfers until their cursor is past the last change of equity that no bot caused.
+
+    Without such a change, the transfers since the cursor are none or add up to zero.
+    """
+    row, read_at = account.row, account.state.read_at
+    base_equity_usd = row.equity_usd - sum(ledger.pnl_usd for ledger in account.ledgers)
+    if row.transfers_cursor is None:
+        row.base_equity_usd, row.transfers_cursor = base_equity_usd, read_at - CURSOR_OVERLAP
+        return
+    if abs(base_equity_usd - row.base_equity_usd) >= EQUITY_TOLERANCE_USD:
+        row.base_equity_usd, row.base_equity_changed_at = base_equity_usd, read_at
+    if row.base_equity_changed_at and row.base_equity_changed_at >= row.transfers_cursor:
+        transfers = account.prepare_read().fetch_transfers(account.address, row.transfers_cursor)
+        apply_transfers(row, account.ledgers, transfers)
+        row.transfers_cursor = read_at - CURSOR_OVERLAP
 
 
 def has_traded_since_last_sweep(account: LockedAccount) -> bool:

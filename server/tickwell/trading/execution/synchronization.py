@@ -30,7 +30,8 @@ RETRY_DELAY = timedelta(seconds=2)
 SLOW_RETRY_DELAY = timedelta(minutes=1)
 # Just above five minutes, so that the cycles of a five-minute bot make these reads unnecessary.
 STATE_READ_INTERVAL = timedelta(minutes=5, seconds=5)
-SWEEP_INTERVAL = timedelta(hours=1)
+# A sweep that waits 10 minutes for spare request budget is still within the hour.
+SWEEP_INTERVAL = timedelta(minutes=50)
 
 SELECT_RUNNING_BOTS = select(Bot.id, Bot.max_daily_loss_pct).where(
     Bot.id.in_(bindparam("bot_ids")), Bot.state == BotState.RUNNING

@@ -21,8 +21,8 @@ LOCK_WAIT_SECONDS = 0.5
 MAX_STATE_AGE = STATE_READ_INTERVAL + timedelta(seconds=30)
 # A sweep costs up to 84, and must leave the 100 that a cycle waits for.
 SWEEP_SPARE_WEIGHT = 184
-# Not five minutes, or a sweep that met the close of the 5m candles would meet every later one.
-SWEEP_POSTPONEMENT = timedelta(minutes=3)
+# The weight of a peak counts for this long.
+SWEEP_POSTPONEMENT = timedelta(minutes=1)
 MAX_SWEEP_AGE = timedelta(hours=2)
 
 
@@ -47,7 +47,7 @@ def is_sweep_due(account: LockedAccount) -> bool:
 
 def should_postpone_sweep(account: LockedAccount) -> bool:
     """Cycles get a scarce budget first, until the last sweep is MAX_SWEEP_AGE old."""
-    swept_until = account.row.transfers_cursor
+    swept_until = account.row.funding_cursor
     if swept_until is None or utc_now() - swept_until >= MAX_SWEEP_AGE:
         return False
     return get_exchange_client().transport.rate_limiter.get_wait_seconds(SWEEP_SPARE_WEIGHT) > 0

@@ -9,10 +9,13 @@ from tickwell.config import get_settings
 from tickwell.database import generate_id, utc_now
 from tickwell.extensions import db
 from tickwell.ledger.models import Fill, Ledger, Trade, TradeStatus, TradingAccount, Transfer
+from tickwell.ledger.queries import IS_ACTIVE_TRADE
 from tickwell.trading.execution.lock import is_account_at
 
 # A check that has not started by then is enqueued again.
-CLAIM_LIFETIME = timedelta(seconds=6)
+CLAIM_LIFETIME = timedelta(seconds=4)
+# Checking every account at once would queue an urgent check behind all of them.
+START_CHECK_SPACING = timedelta(milliseconds=50)
 
 
 def is_on_current_network() -> ColumnElement[bool]:
@@ -38,18 +41,24 @@ def claim_addresses(addresses: Collection[str]) -> None:
         set_check_time(address, utc_now() + CLAIM_LIFETIME)
 
 
-def set_check_time(address: str, check_at: datetime) -> None:
-    statement = update(TradingAccount).where(is_account_at(address)).values(next_check_at=check_at)
-    db.session.connection().execute(statement)
+def set_check_time(address: str, check_at: datetime, *conditions: ColumnElement[bool]) -> None:
+    statement = update(TradingAccount).where(is_account_at(address), *conditions)
+    db.session.connection().execute(statement.values(next_check_at=check_at))
     db.session.commit()
 
 
-def list_addresses_in_use() -> list[str]:
-    """Return the accounts that have a running bot, a position or an order."""
-    is_in_use = TradingAccount.next_check_at.is_not(None)
-    return list(
-        db.session.scalars(select(TradingAccount.address).where(is_in_use, is_on_current_network()))
-    )
+def schedule_accounts_in_use() -> None:
+    """Bring forward the check of each account with a running bot or a trade, the latter first."""
+    has_trade = exists().where(Trade.account_id == TradingAccount.id, IS_ACTIVE_TRADE)
+    addresses = db.session.scalars(
+        select(TradingAccount.address)
+        .where(TradingAccount.next_check_at.is_not(None), is_on_current_network())
+        .order_by(has_trade.desc())
+    ).all()
+    now = utc_now()
+    for index, address in enumerate(addresses):
+        check_at = now + index * START_CHECK_SPACING
+        set_check_time(address, check_at, TradingAccount.next_check_at > check_at)
 
 
 def list_addresses_with_positions() -> list[str]:

@@ -8,7 +8,7 @@ from celery.signals import worker_ready
 from tickwell.database import utc_now
 from tickwell.exchange.errors import ExchangeError
 from tickwell.trading.execution import AccountBusyError
-from tickwell.trading.reconciliation import checks, price_watch, schedule
+from tickwell.trading.reconciliation import checks, entry_polling, price_watch, schedule
 
 logger = logging.getLogger(__name__)
 
@@ -24,28 +24,28 @@ def reconcile_account(address: str, is_urgent: bool = False) -> None:
 
 @shared_task
 def dispatch_due_checks() -> None:
-    for address in schedule.claim_due_addresses():
+    due_addresses = schedule.claim_due_addresses()
+    for address in due_addresses:
+        enqueue_check(address)
+    for address in entry_polling.list_addresses_to_poll().difference(due_addresses):
         enqueue_check(address)
 
 
 @shared_task
 def watch_mark_prices() -> None:
     try:
-        addresses = price_watch.list_addresses_to_check()
+        addresses = price_watch.claim_affected_addresses()
     except ExchangeError as error:
         logger.warning("No mark prices to watch: %s", error)
         return
-    schedule.claim_addresses(addresses)
     for address in addresses:
         reconcile_account.delay(address, is_urgent=True)
 
 
 @shared_task
 def reconcile_accounts_in_use() -> None:
-    addresses = schedule.list_addresses_in_use()
-    schedule.claim_addresses(addresses)
-    for address in addresses:
-        enqueue_check(address)
+    schedule.schedule_accounts_in_use()
+    dispatch_due_checks.delay()
 
 
 @shared_task
