@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { queueDecision, receiveSignInLink } from '../support/controls.js';
+import { queueDecision } from '../support/controls.js';
 import { LONG_BTC } from '../support/decisions.js';
 import { expect, signIn, test } from '../support/fixtures.js';
-import { createBot, createOwner, generateEmail } from '../support/owners.js';
-
-const getButton = (page, name) => page.getByRole('button', { name });
+import { getButtonContaining } from '../support/locators.js';
+import { openMailedLink, requestLinkAsNewcomer } from '../support/newcomer.js';
+import { createBot, createOwner } from '../support/owners.js';
 
 const createPublicBot = owner =>
   createBot(owner, {
@@ -43,10 +43,12 @@ test('acceptance check 1: a fresh install shows the leaderboard without own-bot 
   await page.goto('/');
   await page.getByRole('checkbox', { name: 'I understand' }).click();
 
-  await getButton(page, 'Browse the leaderboard').click();
+  await getButtonContaining(page, 'Browse the leaderboard').click();
 
   await expect(page.getByText(/^(No\. 1|No public bots yet)$/)).toBeVisible();
-  await expect(getButton(page, /^(Start|Stop|New bot|Edit)\b/)).toHaveCount(0);
+  await expect(
+    getButtonContaining(page, /^(Start|Stop|New bot|Edit)\b/)
+  ).toHaveCount(0);
 });
 
 test('acceptance check 11: Copy settings gives a private draft with the same prompt and no key', async ({
@@ -58,7 +60,7 @@ test('acceptance check 11: Copy settings gives a private draft with the same pro
   await signIn(page, copier);
   await page.goto(`/arena/${source.id}`);
 
-  await getButton(page, 'Copy settings').click();
+  await getButtonContaining(page, 'Copy settings').click();
 
   await expectCopyInEditor(page, source);
   expect((await copier.api.get('/bots')).items).toMatchObject([
@@ -71,21 +73,13 @@ test('a visitor who copies lands in the draft after opening the mailed link in a
   owner
 }) => {
   const source = await createPublicBot(owner);
-  const email = generateEmail();
   await page.goto(`/arena/${source.id}`);
-  await getButton(page, 'Copy settings').click();
-  await page.getByRole('checkbox', { name: 'I understand' }).click();
-  await getButton(page, 'Sign in with e-mail').click();
-  await page.getByRole('textbox', { name: 'E-mail' }).fill(email);
-  const link = await receiveSignInLink(email, () =>
-    getButton(page, 'Send sign-in link').click()
-  );
+  await getButtonContaining(page, 'Copy settings').click();
+  const link = await requestLinkAsNewcomer(page);
 
   const mailTab = await page.context().newPage();
   await page.close();
-  await mailTab.goto(link);
-  await mailTab.getByRole('link', { name: /browser/ }).click();
-  await getButton(mailTab, 'Continue to Tickwell').click();
+  await openMailedLink(mailTab, link);
 
   await expectCopyInEditor(mailTab, source);
 });
@@ -96,13 +90,13 @@ test('a visitor finds a newly started bot and reads what it saw', async ({
 }) => {
   const bot = await createRankedBot(connectedOwner);
   await page.goto('/leaderboard');
-  await getButton(page, 'Search').click();
+  await getButtonContaining(page, 'Search').click();
   await page.getByRole('textbox').fill(bot.name.toUpperCase());
 
-  await getButton(page, bot.name).click();
-  await getButton(page, /Opened long BTC/).click();
+  await getButtonContaining(page, bot.name).click();
+  await getButtonContaining(page, /Opened long BTC/).click();
 
-  await expect(getButton(page, /What the bot saw/)).toBeVisible();
+  await expect(getButtonContaining(page, /What the bot saw/)).toBeVisible();
 });
 
 test(
@@ -114,10 +108,10 @@ test(
     await signIn(page, connectedOwner);
     await page.goto(`/arena/${publicBot.id}`);
 
-    await getButton(page, 'Compare').click();
-    await getButton(page, 'Add or remove bots').click();
+    await getButtonContaining(page, 'Compare').click();
+    await getButtonContaining(page, 'Add or remove bots').click();
     await page.getByRole('checkbox', { name: /Kept private/ }).click();
-    await getButton(page, 'Close').click();
+    await getButtonContaining(page, 'Close').click();
 
     await expect(
       page.getByLabel(/^Leverage\..*Kept private: 7x/)

@@ -1,4 +1,5 @@
-import { expect, getButton, getText, test } from '../support/devices.js';
+import { expect, test } from '../support/devices.js';
+import { getButton, getText } from '../support/locators.js';
 
 test('a deleted bot leaves the list without a failed request', async ({
   phone,

@@ -1,6 +1,6 @@
 import { control } from '../support/controls.js';
-import { getText } from '../support/devices.js';
 import { expect, signIn, test } from '../support/fixtures.js';
+import { getText } from '../support/locators.js';
 
 const pressButton = (page, name) =>
   page.getByRole('button', { name, exact: true }).last().click();

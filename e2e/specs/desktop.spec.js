@@ -47,8 +47,8 @@ test.describe.serial('the desktop app', { tag: '@wide' }, () => {
       `tickwell://sign-in?token=${await requestSignInToken(owner.email)}`
     );
     await expectPageText('Continue to Tickwell');
-    // The first Tab reaches Back.
-    await desktop.pressKeys('Tab', 'Tab', 'Return');
+    // The first Tab reaches Back, and the second the scrolling content.
+    await desktop.pressKeys('Tab', 'Tab', 'Tab', 'Return');
   });
 
   test.afterAll(() => desktop.stop());

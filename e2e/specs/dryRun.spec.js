@@ -6,9 +6,8 @@ import {
 } from '../support/controls.js';
 import { HOLD, LONG_BTC, OVERSIZED_LONG } from '../support/decisions.js';
 import { expect, signIn, test } from '../support/fixtures.js';
+import { getButtonContaining } from '../support/locators.js';
 import { createBot } from '../support/owners.js';
-
-const getButton = (page, name) => page.getByRole('button', { name });
 
 const openEditor = async (page, owner, tab) => {
   const bot = await createBot(owner);
@@ -30,10 +29,13 @@ test('acceptance check 5: unsaved limits trim a dry run as the Risk tab says, an
   await expect(page.getByText('$750', { exact: true })).toBeVisible();
 
   await queueDecision(owner.apiKey, OVERSIZED_LONG);
-  await getButton(page, 'Dry run').click();
+  await getButtonContaining(page, 'Dry run').click();
 
   await expect(
-    getButton(page, /Trimmed.*Would buy .* BTC at 3x.*order limit is \$750/)
+    getButtonContaining(
+      page,
+      /Trimmed.*Would buy .* BTC at 3x.*order limit is \$750/
+    )
   ).toBeVisible();
   expect((await getExchangeAccount(owner)).orders).toEqual([]);
 });
@@ -45,7 +47,7 @@ test('two models are compared, and a reload pays for no new run', async ({
   const bot = await openEditor(page, owner, 'model');
   await queueDecision(owner.apiKey, HOLD);
   await queueDecision(owner.apiKey, HOLD);
-  await getButton(page, 'Compare models on live data').click();
+  await getButtonContaining(page, 'Compare models on live data').click();
   await page
     .getByRole('dialog')
     .getByRole('radio', { checked: false })
@@ -71,12 +73,16 @@ test('two prompt versions answer on one snapshot', async ({
   await queueDecision(owner.apiKey, HOLD);
   await queueDecision(owner.apiKey, HOLD);
 
-  await getButton(page, 'Version 2').click();
-  await getButton(page, /^Version 1/).click();
-  await getButton(page, 'Compare with draft in a dry run').click();
+  await getButtonContaining(page, 'Version 2').click();
+  await getButtonContaining(page, /^Version 1/).click();
+  await getButtonContaining(page, 'Compare with draft in a dry run').click();
 
-  await expect(getButton(page, /Current prompt.*Would hold/)).toBeVisible();
-  await expect(getButton(page, /Version 1.*Would hold/)).toBeVisible();
+  await expect(
+    getButtonContaining(page, /Current prompt.*Would hold/)
+  ).toBeVisible();
+  await expect(
+    getButtonContaining(page, /Version 1.*Would hold/)
+  ).toBeVisible();
   const inputs = (await listModelInputs(owner.apiKey)).slice(-2);
   const oldInput = inputs.find(text => text.includes(bot.prompt));
   expect(inputs).toContain(oldInput.replace(bot.prompt, newPrompt));
@@ -92,14 +98,18 @@ test('a past decision is replayed with the draft, and no order is sent', async (
   await expect(page.getByText('Draft saved')).toBeVisible();
   await queueDecision(owner.apiKey, HOLD);
   await page.goto(`/bots/${bot.id}`);
-  await getButton(page, `Start ${bot.name}`).click();
-  await getButton(page, /^Held/).click();
+  await getButtonContaining(page, `Start ${bot.name}`).click();
+  await getButtonContaining(page, /^Held/).click();
 
   await queueDecision(owner.apiKey, LONG_BTC);
-  await getButton(page, 'Replay with my current draft').click();
+  await getButtonContaining(page, 'Replay with my current draft').click();
 
-  await expect(getButton(page, /Held.*No edge after fees/)).toBeVisible();
-  await expect(getButton(page, /Would buy .* BTC at 2x/)).toBeVisible();
+  await expect(
+    getButtonContaining(page, /Held.*No edge after fees/)
+  ).toBeVisible();
+  await expect(
+    getButtonContaining(page, /Would buy .* BTC at 2x/)
+  ).toBeVisible();
   const [past, replay] = (await listModelInputs(owner.apiKey)).slice(-2);
   expect(replay).toBe(past.replace(bot.prompt, draftPrompt));
   expect((await getExchangeAccount(owner)).orders).toEqual([]);
@@ -121,11 +131,11 @@ test('an unsaved bot gets a model and two answers before an exchange is connecte
     .getByRole('dialog')
     .getByRole('radio', { checked: false });
 
-  await getButton(page, 'Dry run').click();
-  await getButton(page, 'Choose a model').click();
+  await getButtonContaining(page, 'Dry run').click();
+  await getButtonContaining(page, 'Choose a model').click();
   await unusedModels.first().click();
   await expect(page.getByText(/^Would buy .* BTC at 2x/)).toBeVisible();
-  await getButton(page, 'Add a model').click();
+  await getButtonContaining(page, 'Add a model').click();
   await unusedModels.first().click();
 
   await expect(page.getByText('Would hold')).toBeVisible();
@@ -141,8 +151,8 @@ test('a retired model leads back to the Model tab', async ({
     apiKey: owner.apiKey,
     failure: 'modelNotFound'
   });
-  await getButton(page, 'Dry run').click();
-  await getButton(page, /does not offer this model/).click();
+  await getButtonContaining(page, 'Dry run').click();
+  await getButtonContaining(page, /does not offer this model/).click();
   await page
     .getByRole('dialog')
     .getByRole('button', { name: /model$/ })

@@ -3,13 +3,12 @@ import { randomUUID } from 'node:crypto';
 import {
   control,
   getExchangeAccount,
-  queueDecision,
-  receiveSignInLink
+  queueDecision
 } from '../support/controls.js';
 import { LONG_BTC } from '../support/decisions.js';
-import { getButton, getText } from '../support/devices.js';
 import { expect, test } from '../support/fixtures.js';
-import { generateEmail } from '../support/owners.js';
+import { getButton, getText } from '../support/locators.js';
+import { openMailedLink, requestLinkAsNewcomer } from '../support/newcomer.js';
 
 const RECOVERY_PHRASE =
   'apple river stone cloud tiger maple ocean lemon piano garden silver window';
@@ -18,7 +17,6 @@ test('a newcomer goes from the first launch to a protected position and closes i
   page
 }) => {
   test.slow();
-  const email = generateEmail();
   const apiKey = `dev-${randomUUID()}`;
   const account = await control.post('/accounts', { equityUsd: 10_000 });
   const walletKeyField = page.getByLabel('API wallet private key', {
@@ -28,15 +26,8 @@ test('a newcomer goes from the first launch to a protected position and closes i
 
   await test.step('accept the risks and sign in by the mailed link', async () => {
     await page.goto('/');
-    await page.getByRole('checkbox', { name: 'I understand' }).click();
-    await getButton(page, 'Sign in with e-mail').click();
-    await page.getByRole('textbox', { name: 'E-mail' }).fill(email);
-    const link = await receiveSignInLink(email, () =>
-      getButton(page, 'Send sign-in link').click()
-    );
-    await page.goto(link);
-    await page.getByRole('link', { name: /browser/ }).click();
-    await getButton(page, 'Continue to Tickwell').click();
+    const link = await requestLinkAsNewcomer(page);
+    await openMailedLink(page, link);
   });
 
   await test.step('acceptance check 3: a recovery phrase is refused', async () => {

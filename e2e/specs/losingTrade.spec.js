@@ -1,7 +1,8 @@
 import { expectNoSeriousViolation } from '../support/accessibility.js';
 import { control, queueDecision } from '../support/controls.js';
 import { LONG_BTC } from '../support/decisions.js';
-import { expect, getButton, getText, test } from '../support/devices.js';
+import { expect, test } from '../support/devices.js';
+import { getButton, getText } from '../support/locators.js';
 
 const LOSS_PATTERN = /^−\$\d+\.\d\d$/;
 

@@ -4,8 +4,8 @@ import {
   queueDecision
 } from '../support/controls.js';
 import { HOLD, LONG_BTC } from '../support/decisions.js';
-import { getButton, getText } from '../support/devices.js';
 import { expect, signIn, test } from '../support/fixtures.js';
+import { getButton, getText } from '../support/locators.js';
 import { createBot } from '../support/owners.js';
 
 // The first cycle runs at Start, the second within 90 s, and the third 60 s later.

@@ -2,6 +2,7 @@ import { randomInt } from 'node:crypto';
 
 import { control, queueDecision } from '../support/controls.js';
 import { expect, signIn, test } from '../support/fixtures.js';
+import { getButtonContaining } from '../support/locators.js';
 import { createBot } from '../support/owners.js';
 
 const OPEN_LONG = {
@@ -12,9 +13,8 @@ const OPEN_LONG = {
 };
 const HALT_TITLE = 'Bot halted: daily loss limit';
 
-const getButton = (page, name) => page.getByRole('button', { name });
 const chooseOption = (page, name) =>
-  getButton(page.getByRole('dialog'), name).click();
+  getButtonContaining(page.getByRole('dialog'), name).click();
 
 /** Headless Chromium has no notification center, so each tab records what it would show. */
 const recordNotifications = context =>
@@ -68,7 +68,9 @@ test('acceptance check 10: the daily loss limit halts the bot and pushes once, w
   await signInForPush(page, owner);
   const secondTab = await context.newPage();
   await secondTab.goto('/');
-  await expect(getButton(secondTab, 'Notifications').first()).toBeVisible();
+  await expect(
+    getButtonContaining(secondTab, 'Notifications').first()
+  ).toBeVisible();
   const bot = await openPosition(owner, {
     sizingValue: 1000,
     maxExposureUsd: 2000,
@@ -83,7 +85,9 @@ test('acceptance check 10: the daily loss limit halts the bot and pushes once, w
   await owner.api.post(`/bots/${bot.id}/positions/BTC/close`);
 
   for (const tab of [page, secondTab])
-    await expect(getButton(tab, 'Notifications, 3 unread')).toBeVisible();
+    await expect(
+      getButtonContaining(tab, 'Notifications, 3 unread')
+    ).toBeVisible();
   await expect
     .poll(async () => (await listShownTitles(context)).sort())
     .toEqual([HALT_TITLE, 'Order filled', 'Position liquidated']);
@@ -114,7 +118,7 @@ test('acceptance check 12: with "order filled" push turned off, a fill is not pu
     .toEqual(['Bot stopped']);
   await page.evaluate(() => window.shownNotifications[0].onclick());
   await expect(page).toHaveURL(new RegExp(`/bots/${bot.id}$`));
-  await getButton(page, /Opened long BTC/).click();
+  await getButtonContaining(page, /Opened long BTC/).click();
   await expect(page.getByText(/^Filled/).first()).toBeVisible();
 });
 
@@ -125,7 +129,7 @@ test('a code links Telegram live, and a fill arrives in the chat', async ({
   const chatId = randomInt(2 ** 40);
   await signIn(page, owner);
   await page.goto('/settings/notifications');
-  await getButton(page, 'Link Telegram').click();
+  await getButtonContaining(page, 'Link Telegram').click();
   const code = await page.getByText(/^\w{5}-\w{5}$/).textContent();
 
   await control.post('/messenger/updates', { chatId, text: `/start ${code}` });
@@ -153,7 +157,7 @@ test('deleting a bot closes its position first, and its decisions stay readable'
   await signIn(page, owner);
   await page.goto(`/bots/${bot.id}`);
 
-  await getButton(page, /^More/).click();
+  await getButtonContaining(page, /^More/).click();
   await chooseOption(page, /^Delete/);
   await expect(
     page.getByText(/Still open at the exchange: Long .* BTC/)
@@ -163,9 +167,9 @@ test('deleting a bot closes its position first, and its decisions stay readable'
 
   expect(await getPositions(owner)).toEqual([]);
   await page.goto('/settings');
-  await getButton(page, /Recently deleted/).click();
-  await getButton(page, /Trend follower/).click();
-  await getButton(page, /Opened long BTC/).click();
+  await getButtonContaining(page, /Recently deleted/).click();
+  await getButtonContaining(page, /Trend follower/).click();
+  await getButtonContaining(page, /Opened long BTC/).click();
   await expect(page).toHaveURL(/\/decisions\//);
 });
 
@@ -179,7 +183,7 @@ test('deleting the account names the position that stays open and ends every sig
   await signIn(page, owner);
   await page.goto('/settings/delete-account');
 
-  await getButton(page, 'Delete account').click();
+  await getButtonContaining(page, 'Delete account').click();
   await chooseOption(page, 'Delete and leave them open');
 
   await expect(

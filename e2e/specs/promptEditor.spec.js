@@ -1,9 +1,8 @@
 import { expect, signIn, test } from '../support/fixtures.js';
+import { getButton } from '../support/locators.js';
 import { createBot } from '../support/owners.js';
 
 const getPrompt = page => page.getByRole('textbox', { name: 'Prompt' });
-const getButton = (page, name) =>
-  page.getByRole('button', { name, exact: true });
 
 const openEditor = async (page, owner, bot) => {
   await signIn(page, owner);

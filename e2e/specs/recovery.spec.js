@@ -1,6 +1,7 @@
 import { addresses } from '../support/addresses.js';
 import { controlProcess, queueDecision } from '../support/controls.js';
-import { expect, getButton, getText, test } from '../support/devices.js';
+import { expect, test } from '../support/devices.js';
+import { getButton, getText } from '../support/locators.js';
 import { createBot } from '../support/owners.js';
 
 const CONNECTION_ERROR = /net::ERR_|WebSocket/;

@@ -1,5 +1,6 @@
 import { queueDecision } from '../support/controls.js';
-import { expect, getButton, getText, test } from '../support/devices.js';
+import { expect, test } from '../support/devices.js';
+import { getButton, getText } from '../support/locators.js';
 
 // Shorter than the polling interval, so only the socket can meet it.
 const expectLive = expect.configure({ timeout: 8000 });

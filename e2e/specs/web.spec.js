@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
-import { expect, getButton, getText, test } from '../support/devices.js';
+import { expect, test } from '../support/devices.js';
+import { getButton, getText } from '../support/locators.js';
 
 test('the page title follows navigation, reload and Back', async ({
   computer

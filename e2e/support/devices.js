@@ -1,4 +1,5 @@
 import { test as base, expect, signIn } from './fixtures.js';
+import { getText } from './locators.js';
 import { createBot } from './owners.js';
 
 export { expect };
@@ -8,13 +9,6 @@ const WIDE_OPTIONS = {
   isMobile: false,
   hasTouch: false
 };
-
-/** Matches visible text only, because the screens below the top one stay mounted. */
-export const getText = (page, text) =>
-  page.getByText(text).filter({ visible: true }).first();
-
-export const getButton = (page, name) =>
-  page.getByRole('button', { name, exact: true }).first();
 
 /** `phone` and `computer` are signed in as `connectedOwner`, who has one stopped `bot`. */
 export const test = base.extend({

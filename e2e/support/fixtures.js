@@ -23,7 +23,7 @@ export const test = base.extend({
       );
       context.on('weberror', webError => errors.push(webError.error().stack));
       context.on('console', message => {
-        if (message.type() === 'error') {
+        if (['error', 'warning'].includes(message.type())) {
           errors.push(`${message.text()} (${message.location().url})`);
         }
       });
@@ -33,7 +33,7 @@ export const test = base.extend({
     const unexpectedErrors = errors.filter(
       error => !expectedConsoleErrors.some(pattern => pattern.test(error))
     );
-    expect(unexpectedErrors, 'console errors').toEqual([]);
+    expect(unexpectedErrors, 'console errors and warnings').toEqual([]);
   },
 
   page: async ({ openDevice }, use) => use(await openDevice()),
