@@ -173,3 +173,8 @@ export const Failed = createEditorStory({
     'GET /bots/bot-1': serverErrorReply
   }
 });
+export const ContextOffline = createEditorStory({
+  bot,
+  tab: 'context',
+  isOffline: true
+});

@@ -1,6 +1,6 @@
 import { createContext, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, View } from 'react-native';
+import { Modal, Pressable, ScrollView, View } from 'react-native';
 
 import { Button } from './Button';
 import { Card } from './Card';
@@ -22,31 +22,33 @@ const MenuDialog = ({ title, message, options, onSelect }) => {
           className="absolute inset-0 cursor-default bg-scrim outline-none"
           onPress={cancelMenu}
         />
-        <Card className="w-full max-w-sm gap-2 p-4">
-          {Boolean(title) && (
-            <Text role="heading" aria-level={2} variant="heading">
-              {title}
-            </Text>
-          )}
-          {Boolean(message) && (
-            <Text tone="secondary" className="mb-2">
-              {message}
-            </Text>
-          )}
-          {options.map(option => (
+        <Card className="max-h-full w-full max-w-sm p-0">
+          <ScrollView contentContainerClassName="gap-2 p-4">
+            {Boolean(title) && (
+              <Text role="heading" aria-level={2} variant="heading">
+                {title}
+              </Text>
+            )}
+            {Boolean(message) && (
+              <Text tone="secondary" className="mb-2">
+                {message}
+              </Text>
+            )}
+            {options.map(option => (
+              <Button
+                key={option.label}
+                label={option.label}
+                icon={option.icon}
+                variant={option.isDestructive ? 'danger' : 'secondary'}
+                onPress={() => onSelect(option)}
+              />
+            ))}
             <Button
-              key={option.label}
-              label={option.label}
-              icon={option.icon}
-              variant={option.isDestructive ? 'danger' : 'secondary'}
-              onPress={() => onSelect(option)}
+              variant="link"
+              label={t('common.cancel')}
+              onPress={cancelMenu}
             />
-          ))}
-          <Button
-            variant="link"
-            label={t('common.cancel')}
-            onPress={cancelMenu}
-          />
+          </ScrollView>
         </Card>
       </View>
     </Modal>

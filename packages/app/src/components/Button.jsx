@@ -49,7 +49,7 @@ export const Button = ({
       aria-busy={isLoading}
       hitSlop={hitSlop}
       className={mergeClasses(
-        'flex-row items-center justify-center rounded-control border py-1.5',
+        'max-w-full flex-row items-center justify-center rounded-control border py-1.5',
         sizeClasses,
         hasLargeText && 'px-2',
         variantClasses,

@@ -74,7 +74,7 @@ export const ListRow = ({
           </Text>
         )}
         {hasLargeText && Boolean(detail) && (
-          <View className="mt-1 items-start">{detail}</View>
+          <View className="mt-1 max-w-full self-start">{detail}</View>
         )}
       </View>
       {value != null && !isValueInline && (

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
@@ -7,10 +8,17 @@ import { EmptyState } from './EmptyState';
 /** What an error boundary shows in place of a screen that failed to render. */
 export const RecoveryScreen = ({ resetErrorBoundary, onBack }) => {
   const { t } = useTranslation();
+  const { top, bottom } = useSafeAreaInsets();
   return (
     <ScrollView
       className="flex-1 bg-background"
-      contentContainerClassName="grow justify-center p-4"
+      contentContainerStyle={{
+        flexGrow: 1,
+        justifyContent: 'center',
+        paddingHorizontal: 16,
+        paddingTop: top,
+        paddingBottom: bottom
+      }}
     >
       <EmptyState
         icon="tool"

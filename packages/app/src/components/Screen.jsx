@@ -9,6 +9,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FixedArea } from './FixedArea';
 import { NetworkBanner } from './NetworkBanner';
 import { ScreenHeader } from './ScreenHeader';
 import { useIsWide } from './useIsWide';
@@ -131,13 +132,13 @@ export const Screen = ({
           paddingRight: insets.right
         }}
       >
-        <View style={columnStyle}>
+        <FixedArea style={columnStyle}>
           {hasHeader && <ScreenHeader {...headerProps} />}
           {showsNetworkBanner && (
             <NetworkBanner className={hasHeader ? 'mb-2' : 'my-2'} />
           )}
           {Boolean(header) && <View className="pb-2">{header}</View>}
-        </View>
+        </FixedArea>
         <ScreenBody
           {...{ list, isScrollable, onRefresh, scrollRef }}
           style={[
@@ -152,9 +153,9 @@ export const Screen = ({
             className="border-t border-border bg-surface pt-2.5"
             style={{ paddingBottom: Math.max(bottomInset, GAP) }}
           >
-            <View className="flex-row gap-2.5" style={columnStyle}>
+            <FixedArea className="flex-row gap-2.5" style={columnStyle}>
               {footer}
-            </View>
+            </FixedArea>
           </View>
         )}
       </View>

@@ -5,9 +5,7 @@ import { BackHandler, Platform, View } from 'react-native';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
-
-// The header does not scroll, so its text grows less than the content's.
-const MAX_FONT_SCALE = 1.3;
+import { useGoBack } from './useGoBack';
 
 /** Makes Android's back button call `onBack`, if given, as the header's own button does. */
 const useAndroidBack = onBack =>
@@ -36,10 +34,7 @@ export const ScreenHeader = ({
 }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const goBack = () =>
-    navigation.canGoBack()
-      ? navigation.goBack()
-      : navigation.reset({ routes: [{ name: 'Tabs' }] });
+  const goBack = useGoBack();
 
   useAndroidBack(onBack);
 
@@ -65,18 +60,12 @@ export const ScreenHeader = ({
             aria-level={1}
             variant={isLarge ? 'title' : 'heading'}
             numberOfLines={1}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
           >
             {title}
           </Text>
         )}
         {Boolean(subtitle) && (
-          <Text
-            variant="caption"
-            tone="secondary"
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
-          >
+          <Text variant="caption" tone="secondary" numberOfLines={1}>
             {subtitle}
           </Text>
         )}

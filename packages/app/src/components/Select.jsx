@@ -5,6 +5,7 @@ import { Field } from './Field';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { labelDropdown } from './labelDropdown';
+import { useHasLargeText } from './useHasLargeText';
 import { useTheme } from '../theme/useTheme';
 
 // The dropdown copies these rows' props onto its own touchable, which ignores `className` and `role`.
@@ -26,7 +27,10 @@ const OptionLabel = ({ option, tone }) => (
   </Text>
 );
 
-/** `options` are `{value, label, detail?}`. `right` is an element before the chevron. Takes Field's props. */
+/**
+ * `options` are `{value, label, detail?}`. `right` is an element before the chevron, which
+ * large text hides. Takes Field's props.
+ */
 export const Select = ({
   options,
   value,
@@ -38,6 +42,7 @@ export const Select = ({
   ...fieldProps
 }) => {
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const selected = options.find(option => option.value === value);
   const frameStyle = {
     ...FRAME_STYLE,
@@ -67,7 +72,7 @@ export const Select = ({
           {placeholder}
         </Text>
       )}
-      {right}
+      {!hasLargeText && right}
       <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} />
     </View>
   );

@@ -4,6 +4,7 @@ import { Pressable, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FixedArea } from './FixedArea';
 import { FullScreenModal } from './FullScreenModal';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -72,7 +73,7 @@ export const Sheet = ({
               stickyHeaderIndices={[0]}
               keyboardShouldPersistTaps="handled"
             >
-              <View className="gap-2 bg-background px-4 pb-2">
+              <FixedArea className="gap-2 bg-background px-4 pb-2">
                 <View className="flex-row items-center gap-2">
                   <View className="flex-1">
                     <Text role="heading" aria-level={2} variant="heading">
@@ -93,7 +94,7 @@ export const Sheet = ({
                   />
                 </View>
                 {header}
-              </View>
+              </FixedArea>
               <View
                 className="gap-3 px-4"
                 style={{ paddingBottom: insets.bottom + 16 }}

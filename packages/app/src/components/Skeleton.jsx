@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
+import { Card } from './Card';
 import { ListCard } from './ListCard';
 import { mergeClasses } from '../theme/classes';
 
@@ -45,4 +46,17 @@ export const SkeletonRows = ({ rowCount = 3 }) => (
       </View>
     ))}
   </ListCard>
+);
+
+/** A card of text, in paragraphs of three lines. */
+export const SkeletonParagraphs = ({ paragraphCount = 3 }) => (
+  <Card className="gap-7 py-5">
+    {Array.from({ length: paragraphCount }, (_, index) => (
+      <View key={index} className="gap-2.5">
+        <Skeleton className="h-3.5" />
+        <Skeleton className="h-3.5 w-11/12" />
+        <Skeleton className="h-3.5 w-1/2" />
+      </View>
+    ))}
+  </Card>
 );

@@ -64,7 +64,6 @@ export const Tabs = ({ options, value, onChange, className }) => {
                 <Text
                   weight={isSelected ? 'semibold' : 'medium'}
                   tone={isSelected ? 'primary' : 'secondary'}
-                  maxFontSizeMultiplier={1.3}
                   className="text-[14px] leading-5"
                 >
                   {option.label}

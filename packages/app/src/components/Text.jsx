@@ -1,6 +1,10 @@
+import { useContext } from 'react';
 import { Text as NativeText } from 'react-native';
 
+import { MaxFontScaleContext } from './FixedArea';
 import { mergeClasses } from '../theme/classes';
+
+const MAX_FONT_SCALES = { figure: 1.4, title: 1.4 };
 
 const VARIANT_CLASSES = {
   figure: 'text-figure font-bold tracking-[-0.8px]',
@@ -37,19 +41,23 @@ export const Text = ({
   tone = 'foreground',
   className,
   ...props
-}) => (
-  <NativeText
-    maxFontSizeMultiplier={
-      variant === 'figure' || variant === 'title' ? 1.4 : 2
-    }
-    className={mergeClasses(
-      // Without it, a browser keeps a text in a row as wide as its longest word.
-      'min-w-0',
-      VARIANT_CLASSES[variant],
-      WEIGHT_CLASSES[weight],
-      TONE_CLASSES[tone],
-      className
-    )}
-    {...props}
-  />
-);
+}) => {
+  const maxFontScale = useContext(MaxFontScaleContext);
+  return (
+    <NativeText
+      maxFontSizeMultiplier={Math.min(
+        maxFontScale,
+        MAX_FONT_SCALES[variant] ?? Infinity
+      )}
+      className={mergeClasses(
+        // Without it, a browser keeps a text in a row as wide as its longest word.
+        'min-w-0',
+        VARIANT_CLASSES[variant],
+        WEIGHT_CLASSES[weight],
+        TONE_CLASSES[tone],
+        className
+      )}
+      {...props}
+    />
+  );
+};

@@ -2,6 +2,7 @@ import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { createContext, useContext } from 'react';
 import { TextInput as NativeTextInput, Platform } from 'react-native';
 
+import { MAX_FONT_SCALE } from './FixedArea';
 import tokens from '../theme/tokens.json';
 import { useTheme } from '../theme/useTheme';
 
@@ -29,7 +30,7 @@ export const TextInput = ({ weight = 'normal', style, ...props }) => {
       placeholderTextColor={colors.secondary}
       cursorColor={colors.primary}
       keyboardAppearance={scheme}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[themeStyle, style]}
       {...props}
     />

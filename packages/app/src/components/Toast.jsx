@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FixedArea } from './FixedArea';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { useKeyboardHeight } from './useKeyboardHeight';
@@ -39,7 +40,7 @@ export const ToastHost = () => {
         pointerEvents: 'none'
       }}
     >
-      <View
+      <FixedArea
         role="alert"
         className="max-w-full flex-row items-center gap-2.5 rounded-card bg-foreground px-4 py-3"
       >
@@ -55,7 +56,7 @@ export const ToastHost = () => {
         >
           {toast.message}
         </Text>
-      </View>
+      </FixedArea>
     </View>
   );
 };

@@ -10,6 +10,7 @@ export const NotFoundScreen = () => {
     <Screen>
       <EmptyState
         icon="compass"
+        className="grow justify-center"
         title={t('common.errors.notFoundTitle')}
         message={t('common.notFound.message')}
       >

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ComputerStatus } from './ComputerStatus';
 import { TabButton } from './TabButton';
-import { Logo, Text } from '../components';
+import { FixedArea, Logo, Text } from '../components';
 import { useHostStatus } from '../platform/host/hostStore';
 import { mergeClasses } from '../theme/classes';
 
@@ -17,7 +17,7 @@ export const Sidebar = ({ tabs, activeName, onSelect }) => {
   );
 
   return (
-    <View
+    <FixedArea
       role="navigation"
       className="w-56 border-r border-border bg-surface px-3"
       style={{ paddingTop: top }}
@@ -41,6 +41,6 @@ export const Sidebar = ({ tabs, activeName, onSelect }) => {
         ))}
       </View>
       {isComputerHost && <ComputerStatus onPress={() => onSelect('Devices')} />}
-    </View>
+    </FixedArea>
   );
 };

@@ -1,13 +1,13 @@
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { TabButton } from './TabButton';
+import { FixedArea } from '../components';
 
 export const TabBar = ({ tabs, activeName, onSelect }) => {
   const { bottom } = useSafeAreaInsets();
 
   return (
-    <View
+    <FixedArea
       role="tablist"
       className="flex-row border-t border-border bg-surface px-2"
       style={{ paddingBottom: bottom }}
@@ -23,6 +23,6 @@ export const TabBar = ({ tabs, activeName, onSelect }) => {
           onSelect={onSelect}
         />
       ))}
-    </View>
+    </FixedArea>
   );
 };

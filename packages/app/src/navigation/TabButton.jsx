@@ -25,7 +25,6 @@ export const TabButton = ({
         variant={textVariant}
         weight={isActive ? 'semibold' : 'medium'}
         tone={tone}
-        maxFontSizeMultiplier={1.3}
       >
         {t(`common.tabs.${tab.name}`)}
       </Text>

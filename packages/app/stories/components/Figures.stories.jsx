@@ -15,6 +15,7 @@ import {
   SignedAmount,
   Sparkline,
   Stat,
+  StatColumns,
   Text
 } from '../../src/components';
 import { formatSignedPercent } from '../../src/format';
@@ -59,6 +60,12 @@ export const All = createStory(() => (
         <Stat label="Volume" value="$184.2K" />
         <Stat label="Fees" value="$82.89" />
       </View>
+      <StatColumns
+        stats={[
+          { label: 'Markets', value: 'BTC, ETH' },
+          { label: 'Leverage', value: '5x' }
+        ]}
+      />
       <ProgressBar label="Exposure" value={2499} max={5000} />
     </Card>
     <SectionHeader title="Rows" hint="3 of 10" />

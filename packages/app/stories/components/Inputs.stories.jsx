@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { View } from 'react-native';
 
 import {
   Button,
@@ -8,6 +7,7 @@ import {
   Checkbox,
   Divider,
   Field,
+  FixedArea,
   FormTextField,
   Icon,
   ListCard,
@@ -90,23 +90,20 @@ const InputsExample = () => {
         hint="Stored encrypted"
         defaultValue="0123456789abcdef"
       />
-      <View className="flex-row flex-wrap gap-2.5">
-        <TextField
-          isCompact
-          label="Per order"
-          suffix="USD"
-          defaultValue="2,500"
-          className="grow basis-[136px]"
-        />
-        <TextField
-          isCompact
-          label="Stop-loss"
-          suffix="% of price"
-          defaultValue="70"
-          error="At most 50%"
-          className="grow basis-[136px]"
-        />
-      </View>
+
+      <TextField
+        isCompact
+        label="Per order"
+        suffix="USD"
+        defaultValue="2,500"
+      />
+      <TextField
+        isCompact
+        label="Stop-loss"
+        suffix="% of price"
+        defaultValue="70"
+        error="At most 50%"
+      />
       <SearchField
         placeholder="Search models"
         value={search}
@@ -165,6 +162,9 @@ const PartsExample = () => {
         placeholder="An input without a frame"
         style={{ minHeight: 44 }}
       />
+      <FixedArea>
+        <Text>Large text grows less in a fixed area.</Text>
+      </FixedArea>
       <Spinner />
       <NextPageStatus
         pagedList={{

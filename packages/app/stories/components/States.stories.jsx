@@ -5,6 +5,7 @@ import {
   Screen,
   Skeleton,
   SkeletonGroup,
+  SkeletonParagraphs,
   SkeletonRows,
   Text
 } from '../../src/components';
@@ -25,6 +26,7 @@ export const Loading = createStory(() => (
     <SkeletonGroup>
       <Skeleton className="h-8 w-40" />
       <SkeletonRows rowCount={2} />
+      <SkeletonParagraphs />
     </SkeletonGroup>
   </Screen>
 ));

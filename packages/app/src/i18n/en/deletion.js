@@ -18,7 +18,7 @@ export const deletion = {
     title: 'Recently deleted',
     introduction:
       'The decisions and trades of a deleted bot stay readable here for 30 days, and only to you.',
-    dates: 'Deleted {{deletedDate}} · Erased {{purgeTime}}',
+    dates: 'Deleted {{deletedDate}}\nErased {{purgeTime}}',
     emptyTitle: 'No deleted bots',
     detailTitle: 'Deleted bot',
     notice:

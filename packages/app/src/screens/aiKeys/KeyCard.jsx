@@ -40,7 +40,7 @@ export const KeyCard = ({ providerKey, now }) => {
       <View className="flex-row items-center gap-2.5">
         <Avatar name={name} initials={initials} />
         <View className="flex-1">
-          <View className="flex-row items-start justify-between gap-2">
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
             <Text weight="semibold" className="shrink">
               {label}
             </Text>

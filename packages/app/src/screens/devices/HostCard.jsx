@@ -1,7 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Avatar, IconCircle, ListCard, ListRow, Text } from '../../components';
+import {
+  Avatar,
+  IconCircle,
+  ListCard,
+  ListRow,
+  Text,
+  useHasLargeText
+} from '../../components';
 import { useOpenRoute } from '../../navigation/actions';
 import { BotStateBadge } from '../trade/BotStateBadge';
 
@@ -17,11 +24,14 @@ export const HostCard = ({
   children
 }) => {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const openRoute = useOpenRoute();
   return (
     <ListCard>
       <ListRow
-        left={<IconCircle icon={icon} tone={iconTone} size={40} />}
+        left={
+          !hasLargeText && <IconCircle icon={icon} tone={iconTone} size={40} />
+        }
         title={name}
         subtitle={details}
         badge={badge}
@@ -36,7 +46,7 @@ export const HostCard = ({
             </View>
           }
           title={bot.name}
-          detail={<BotStateBadge bot={bot} />}
+          badge={<BotStateBadge bot={bot} />}
           className="py-2.5"
           onPress={() => openRoute('BotDetail', { botId: bot.id })}
         />

@@ -10,14 +10,9 @@ import { describeSnapshotTime } from './describeSnapshotTime';
 import { useDryRun } from './useDryRun';
 import { useOpeningRequest } from './useOpenDryRun';
 import { NEW_BOT_ID } from '../../api/drafts';
-import {
-  Badge,
-  ErrorState,
-  Screen,
-  Skeleton,
-  SkeletonGroup
-} from '../../components';
+import { Badge, Screen, Skeleton, SkeletonParagraphs } from '../../components';
 import { joinDetails } from '../decision/describeDecision';
+import { PendingDraft } from '../editor/PendingDraft';
 import { getEditedFields } from '../editor/draft/draftState';
 import { useDraft } from '../editor/draft/useDraft';
 import { useDraftForm } from '../editor/draft/useDraftForm';
@@ -83,19 +78,15 @@ export const DryRunScreen = ({ route: { params = {} }, navigation }) => {
     );
 
   return (
-    <Screen title={t('dryRun.title')}>
-      {loadingQuery.isError ? (
-        <ErrorState
-          error={loadingQuery.error}
-          isRetrying={loadingQuery.isFetching}
-          onRetry={loadingQuery.refetch}
-        />
-      ) : (
-        <SkeletonGroup>
+    <PendingDraft
+      title={t('dryRun.title')}
+      query={loadingQuery}
+      skeleton={
+        <>
           <Skeleton className="h-10 rounded-control" />
-          <Skeleton className="h-36 rounded-card" />
-        </SkeletonGroup>
-      )}
-    </Screen>
+          <SkeletonParagraphs paragraphCount={2} />
+        </>
+      }
+    />
   );
 };

@@ -12,7 +12,8 @@ import {
   Sheet,
   Spinner,
   Text,
-  Touchable
+  Touchable,
+  useHasLargeText
 } from '../../components';
 import { mergeClasses } from '../../theme/classes';
 import { DecisionReport } from '../decision/DecisionReport';
@@ -85,8 +86,14 @@ export const ResultCard = ({
   onOpenRoute
 }) => {
   const [isOpen, setIsOpen] = useState(false);
+  const hasLargeText = useHasLargeText();
   const isPending = !decision || decision.status === 'pending';
   const badge = decision && getDecisionBadge(decision);
+  const status = isPending ? (
+    <Spinner aria-hidden />
+  ) : (
+    badge && <Badge {...badge} />
+  );
   const details = joinDetails([
     caption,
     decision && describeModelCall(decision)
@@ -119,8 +126,9 @@ export const ResultCard = ({
                 {details}
               </Text>
             )}
+            {hasLargeText && <View className="mt-1 self-start">{status}</View>}
           </View>
-          {isPending ? <Spinner aria-hidden /> : badge && <Badge {...badge} />}
+          {!hasLargeText && status}
         </View>
         {isPending ? (
           <StageProgress stage={decision?.stage ?? 'queued'} />

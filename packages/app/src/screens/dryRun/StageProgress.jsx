@@ -11,7 +11,7 @@ export const StageProgress = ({ stage }) => {
   const label = t(`decision.stages.${stage}`);
   return (
     <View className="gap-2 rounded-control bg-background p-3">
-      <View className="flex-row items-baseline justify-between gap-3">
+      <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
         <Text
           role="status"
           variant="small"

@@ -2,7 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { stopsRunningBot } from './useSaveBot';
-import { Banner } from '../../components';
+import { Banner, FixedArea } from '../../components';
+
+const Notice = props => (
+  <FixedArea>
+    <Banner {...props} />
+  </FixedArea>
+);
 
 /** What the owner must know before Save. */
 export const EditorNotices = ({ store, syncError }) => {
@@ -11,10 +17,10 @@ export const EditorNotices = ({ store, syncError }) => {
   const bot = useStore(store, state => state.remote.bot);
 
   if (syncError?.status === 404)
-    return <Banner tone="loss" message={t('editor.deleted')} />;
+    return <Notice tone="loss" message={t('editor.deleted')} />;
   if (bot?.state === 'draft' && bot.copiedFromName)
     return (
-      <Banner
+      <Notice
         icon="copy"
         title={t('publicProfile.copying.source', { name: bot.copiedFromName })}
         message={t('publicProfile.copying.nextStep')}
@@ -22,7 +28,7 @@ export const EditorNotices = ({ store, syncError }) => {
     );
   return (
     stopsBot && (
-      <Banner
+      <Notice
         tone="warning"
         icon="pause-circle"
         message={t('editor.save.stop.notice')}

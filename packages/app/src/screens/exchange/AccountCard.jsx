@@ -1,7 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Badge, Card, Divider, IconCircle, Stat, Text } from '../../components';
+import {
+  Badge,
+  Card,
+  Divider,
+  IconCircle,
+  StatColumns,
+  Text
+} from '../../components';
 import { formatDate, formatPercent, formatUsd } from '../../format';
 
 const STATUS_TONES = { ok: 'gain', error: 'loss', unverified: 'secondary' };
@@ -38,19 +45,17 @@ export const AccountCard = ({ connection, status }) => {
         <Text variant="caption" tone="secondary">
           {t('exchange.equity')}
         </Text>
-        <Text variant="figure">{formatUsd(connection.equityUsd)}</Text>
+        <Text variant="figure" numberOfLines={1} adjustsFontSizeToFit>
+          {formatUsd(connection.equityUsd)}
+        </Text>
       </View>
       <Divider />
-      <View className="flex-row flex-wrap gap-y-3">
-        {Object.entries(stats).map(([name, value]) => (
-          <Stat
-            key={name}
-            label={t(`exchange.${name}`)}
-            value={value}
-            className="w-1/2 pr-1"
-          />
-        ))}
-      </View>
+      <StatColumns
+        stats={Object.entries(stats).map(([name, value]) => ({
+          label: t(`exchange.${name}`),
+          value
+        }))}
+      />
     </Card>
   );
 };

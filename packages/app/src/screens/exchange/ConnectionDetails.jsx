@@ -11,7 +11,8 @@ import {
   ListRow,
   Screen,
   SectionHeader,
-  Spinner
+  Spinner,
+  useGoBack
 } from '../../components';
 import { formatRelativeTime, useNow } from '../../format';
 import { useSetupStepLabel } from '../../navigation/useSetupStepLabel';
@@ -19,12 +20,14 @@ import { showErrorToast, showToast } from '../../store/toast';
 
 export const ConnectionDetails = ({
   query,
+  wasUnusable,
   isDisconnecting,
   onContinueSetup,
   onReplace,
   onDisconnect
 }) => {
   const { t } = useTranslation();
+  const goBack = useGoBack();
   const now = useNow();
   const stepLabel = useSetupStepLabel();
   const verify = useVerifyExchangeConnection();
@@ -67,6 +70,8 @@ export const ConnectionDetails = ({
       return { label: t('exchange.replace'), onPress: onReplace };
     if (isSetupStepDone)
       return { label: t('exchange.continueSetup'), onPress: onContinueSetup };
+    if (wasUnusable && connection.status === 'ok')
+      return { label: t('common.done'), onPress: goBack };
     return verifyAction;
   };
 

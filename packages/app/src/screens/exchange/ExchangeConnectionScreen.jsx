@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConnectionDetails } from './ConnectionDetails';
@@ -13,6 +14,11 @@ export const ExchangeConnectionScreen = ({ navigation }) => {
   const { disconnectExchange, isDisconnecting, remainingNotes } =
     useDisconnect();
 
+  // An owner who came to connect or repair the account has nothing left to do once it works.
+  const [wasUnusable, setWasUnusable] = useState(false);
+  if (!wasUnusable && query.data !== undefined && query.data?.status !== 'ok')
+    setWasUnusable(true);
+
   if (query.data === undefined) return <PendingConnection query={query} />;
   if (query.data === null) {
     const notice = remainingNotes.length > 0 && (
@@ -27,6 +33,7 @@ export const ExchangeConnectionScreen = ({ navigation }) => {
   return (
     <ConnectionDetails
       query={query}
+      wasUnusable={wasUnusable}
       isDisconnecting={isDisconnecting}
       onContinueSetup={() => navigation.popTo('Setup')}
       onReplace={() => navigation.navigate('ReplaceApiWallet')}

@@ -118,6 +118,18 @@ describe('connecting', () => {
     expect(await screen.findByText('$12,486.55')).toBeOnTheScreen();
   });
 
+  test('Done leaves the screen once the account is connected', async () => {
+    const { api, navigations } = renderForm(() => {
+      api.onGet('/exchange-connection').reply(200, buildConnection());
+      return [200, buildConnection()];
+    });
+    await submitForm();
+
+    await pressButton('Done');
+
+    expect(navigations).toEqual([{ name: 'Tabs' }]);
+  });
+
   test('a failed check says how to fix it and keeps the key', async () => {
     renderForm(buildFailedConnection('authorization', { isSaved: false }));
 

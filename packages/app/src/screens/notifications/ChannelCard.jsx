@@ -14,10 +14,17 @@ export const ChannelCard = ({
   <Card className="gap-3">
     <View className="flex-row items-center gap-2.5">
       <IconCircle icon={icon} size={36} />
-      <Text role="heading" aria-level={2} weight="semibold" className="flex-1">
-        {title}
-      </Text>
-      <Badge hasDot tone={tone} label={statusLabel} />
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
+        <Text
+          role="heading"
+          aria-level={2}
+          weight="semibold"
+          className="shrink"
+        >
+          {title}
+        </Text>
+        <Badge hasDot tone={tone} label={statusLabel} />
+      </View>
     </View>
     <Text variant="small" tone="secondary">
       {description}

@@ -2,7 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useUpdatePreference } from '../../api/notifications';
-import { ListCard, ListRow, Switch, Text } from '../../components';
+import {
+  ListCard,
+  ListRow,
+  Switch,
+  Text,
+  useHasLargeText
+} from '../../components';
 import { showErrorToast } from '../../store/toast';
 
 const PreferenceSwitch = ({ preference, channel }) => {
@@ -22,30 +28,41 @@ const PreferenceSwitch = ({ preference, channel }) => {
   );
 };
 
-const ChannelColumns = ({ channels, renderCell }) => (
-  <View className="flex-row">
-    {channels.map(channel => (
-      <View key={channel} className="w-[60px] items-center">
-        {renderCell(channel)}
-      </View>
-    ))}
-  </View>
-);
+const ChannelName = ({ channel }) => {
+  const { t } = useTranslation();
+  return (
+    <Text variant="caption" tone="secondary">
+      {t(`notifications.channels.${channel}`)}
+    </Text>
+  );
+};
+
+/** With large text, the cells are rows that each name their channel. */
+const ChannelCells = ({ channels, renderCell }) => {
+  const hasLargeText = useHasLargeText();
+  return (
+    <View className={hasLargeText ? undefined : 'flex-row'}>
+      {channels.map(channel => (
+        <View
+          key={channel}
+          className={
+            hasLargeText
+              ? 'flex-row items-center gap-3'
+              : 'min-w-[60px] items-center'
+          }
+        >
+          {renderCell(channel)}
+          {hasLargeText && <ChannelName channel={channel} />}
+        </View>
+      ))}
+    </View>
+  );
+};
 
 /** One row for each event, with a switch for each of `channels`. */
 export const PreferenceTable = ({ preferences, channels }) => {
   const { t } = useTranslation();
-  const renderHeading = channel => (
-    <Text
-      variant="caption"
-      tone="secondary"
-      numberOfLines={1}
-      adjustsFontSizeToFit
-    >
-      {t(`notifications.channels.${channel}`)}
-    </Text>
-  );
-
+  const hasLargeText = useHasLargeText();
   return (
     <ListCard>
       <ListRow
@@ -53,7 +70,12 @@ export const PreferenceTable = ({ preferences, channels }) => {
         titleWeight="semibold"
         className="gap-1 pr-2"
         right={
-          <ChannelColumns channels={channels} renderCell={renderHeading} />
+          !hasLargeText && (
+            <ChannelCells
+              channels={channels}
+              renderCell={channel => <ChannelName channel={channel} />}
+            />
+          )
         }
       />
       {preferences.map(preference => (
@@ -63,8 +85,8 @@ export const PreferenceTable = ({ preferences, channels }) => {
           titleWeight="medium"
           subtitle={t(`notifications.events.${preference.event}.hint`)}
           className="gap-1 py-2.5 pr-2"
-          right={
-            <ChannelColumns
+          detail={
+            <ChannelCells
               channels={channels}
               renderCell={channel => (
                 <PreferenceSwitch preference={preference} channel={channel} />

@@ -10,7 +10,7 @@ export const SetupProgress = ({
   const title = t(nextStep ? 'setup.progressTitle' : 'setup.completeTitle');
   return (
     <View className="gap-2.5">
-      <View className="flex-row items-center justify-between gap-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <Text weight="semibold" className="shrink">
           {title}
         </Text>

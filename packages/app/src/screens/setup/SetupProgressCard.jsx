@@ -21,16 +21,16 @@ const NextStepCard = () => {
   return (
     <Card className="pb-0.5">
       <SetupProgress checklist={checklist} />
-      <View className="flex-row items-center gap-3">
+      <View className="flex-row flex-wrap items-center gap-x-3">
         <Touchable
-          className="min-h-11 flex-1 flex-row items-center gap-1 rounded-control"
+          className="min-h-11 shrink grow flex-row items-center gap-1 rounded-control"
           onPress={nextStep.open}
         >
           <Text
             variant="small"
             weight="semibold"
             tone="primary"
-            className={isOptional ? 'shrink' : 'flex-1'}
+            className={isOptional ? 'shrink' : 'shrink grow'}
           >
             {t(`setup.${nextStep.id}.actions.${nextStep.status}`)}
           </Text>

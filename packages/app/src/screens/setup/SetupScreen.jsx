@@ -16,21 +16,25 @@ import {
   Screen,
   Skeleton,
   SkeletonRows,
-  Text
+  Text,
+  useHasLargeText
 } from '../../components';
 import { useOpenRoute } from '../../navigation/actions';
 
 const StepRow = ({ step: { id, icon, status, detail, open } }) => {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const tone = STATUS_TONES[status];
   return (
     <ListRow
       left={
-        <IconCircle
-          icon={status === 'ok' ? 'check' : icon}
-          tone={status === 'missing' ? 'primary' : tone}
-          size={40}
-        />
+        !hasLargeText && (
+          <IconCircle
+            icon={status === 'ok' ? 'check' : icon}
+            tone={status === 'missing' ? 'primary' : tone}
+            size={40}
+          />
+        )
       }
       title={t(`setup.${id}.title`)}
       badge={<Badge tone={tone} label={t(`setup.statuses.${status}`)} />}

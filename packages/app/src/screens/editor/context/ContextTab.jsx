@@ -29,7 +29,7 @@ export const ContextTab = () => {
       <ChoiceChips
         name="timeframes"
         choices={TIMEFRAMES}
-        chipClassName="min-w-10 grow px-1"
+        chipClassName="min-w-10 max-w-24 grow px-1"
       />
       <ChoiceChips
         name="indicators"

@@ -1,7 +1,38 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import { Avatar, ListRow, SignedAmount, Text } from '../../../components';
+import {
+  Avatar,
+  ListRow,
+  SignedAmount,
+  Text,
+  useHasLargeText
+} from '../../../components';
 import { formatPrice, formatSignedPercent } from '../../../format';
+
+// A narrower row has no room for the change beside the price.
+const INLINE_MIN_WIDTH = 360;
+
+const Quote = ({ market }) => {
+  const { width } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
+  const isStacked = width < INLINE_MIN_WIDTH && !hasLargeText;
+  return (
+    <View
+      className={
+        isStacked ? 'items-end' : 'flex-row flex-wrap items-baseline gap-x-2'
+      }
+    >
+      <Text>{formatPrice(market.markPrice)}</Text>
+      <SignedAmount
+        variant="small"
+        weight="medium"
+        value={market.change24hPct}
+        format={formatSignedPercent}
+        className="min-w-[52px] text-right"
+      />
+    </View>
+  );
+};
 
 /** `market` is missing while prices load, and for a delisted symbol. Takes ListRow's props. */
 export const MarketRow = ({ symbol, market, ...props }) => (
@@ -11,20 +42,7 @@ export const MarketRow = ({ symbol, market, ...props }) => (
     hasChevron={false}
     left={<Avatar name={symbol} size={28} />}
     className="py-2"
-    detail={
-      market && (
-        <View className="max-w-full items-end min-[360px]:flex-row min-[360px]:flex-wrap min-[360px]:items-baseline min-[360px]:gap-x-2">
-          <Text>{formatPrice(market.markPrice)}</Text>
-          <SignedAmount
-            variant="small"
-            weight="medium"
-            value={market.change24hPct}
-            format={formatSignedPercent}
-            className="min-w-[52px] text-right"
-          />
-        </View>
-      )
-    }
+    detail={market && <Quote market={market} />}
     {...props}
   />
 );

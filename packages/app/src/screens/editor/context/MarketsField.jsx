@@ -5,7 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { MarketPicker } from './MarketPicker';
 import { MarketRow } from './MarketRow';
 import { useMarkets } from '../../../api/markets';
-import { Field, IconButton, ListCard, ListRow } from '../../../components';
+import {
+  DataAge,
+  Field,
+  IconButton,
+  ListCard,
+  ListRow
+} from '../../../components';
 import { MAX_SYMBOL_COUNT } from '../form/fields';
 
 const PRICE_INTERVAL_MS = 15000;
@@ -69,6 +75,7 @@ export const MarketsField = () => {
           onPress={() => setIsPickerOpen(true)}
         />
       </ListCard>
+      <DataAge query={query} />
       {isPickerOpen && (
         <MarketPicker
           query={query}

@@ -58,7 +58,7 @@ export const DraftStatus = ({ store, syncError, onShowConflicts }) => {
       onPress={status === 'conflict' ? onShowConflicts : confirmDiscard}
     >
       <Icon name={ICONS[status]} size={14} tone={tone} />
-      <Text variant="caption" tone={tone} maxFontSizeMultiplier={1.4}>
+      <Text variant="caption" tone={tone}>
         {t(`editor.draft.status.${status}`)}
       </Text>
       <Icon name="chevron-down" size={14} tone={tone} />

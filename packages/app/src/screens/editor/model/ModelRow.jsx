@@ -6,12 +6,13 @@ import {
   estimateDailyCost,
   formatDailyCost
 } from './modelChoices';
-import { RadioRow, Text } from '../../../components';
+import { RadioRow, Text, useHasLargeText } from '../../../components';
 import { MISSING_VALUE } from '../../../format';
 
 /** `usage` is the result of `useModelUsage`. */
 export const ModelRow = ({ model, usage, isSelected, onSelect }) => {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const costUsd = estimateDailyCost(model.price, usage);
   const costText = costUsd === null ? MISSING_VALUE : formatDailyCost(costUsd);
 
@@ -22,7 +23,13 @@ export const ModelRow = ({ model, usage, isSelected, onSelect }) => {
       isSelected={isSelected}
       className="py-2.5"
       detail={
-        <View className="items-end">
+        <View
+          className={
+            hasLargeText
+              ? 'flex-row flex-wrap items-baseline gap-x-2'
+              : 'items-end'
+          }
+        >
           <Text
             weight="semibold"
             tone={model.price ? 'foreground' : 'secondary'}

@@ -87,11 +87,7 @@ const ModelSettings = ({ botId, providerKeys }) => {
 
 /** Needs the editor's FormProvider. `botId` is undefined for a new bot. */
 export const ModelTab = ({ botId }) => (
-  <QueryState
-    query={useProviderKeys()}
-    showsAge={false}
-    skeleton={<ModelTabSkeleton />}
-  >
+  <QueryState query={useProviderKeys()} skeleton={<ModelTabSkeleton />}>
     {providerKeys =>
       providerKeys.length === 0 ? (
         <NoKeyState />

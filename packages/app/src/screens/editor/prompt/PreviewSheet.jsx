@@ -4,7 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { usePreview } from '../../../api/preview';
-import { Banner, QueryState, Sheet, Skeleton, Stat } from '../../../components';
+import {
+  Banner,
+  QueryState,
+  Sheet,
+  Skeleton,
+  SkeletonParagraphs,
+  Stat
+} from '../../../components';
 import { formatNumber, formatUsd } from '../../../format';
 import { VerbatimText } from '../../decision/VerbatimText';
 import { useEditor } from '../EditorContext';
@@ -54,7 +61,7 @@ const PreviewContent = ({ preview, hasModel }) => {
 const PreviewSkeleton = () => (
   <>
     <Skeleton className="h-16 rounded-card" />
-    <Skeleton className="h-96 rounded-card" />
+    <SkeletonParagraphs paragraphCount={4} />
   </>
 );
 

@@ -10,6 +10,7 @@ import {
   Button,
   Divider,
   Field,
+  FixedArea,
   IconButton,
   Text,
   TextInput
@@ -88,7 +89,7 @@ export const PromptInput = ({ isWriting, tokenEstimate, onFocusChange }) => {
           onFocus={() => changeFocus(true)}
           onBlur={() => changeFocus(false)}
         />
-        <View className="flex-row items-center gap-2 px-3.5 pb-2 pt-1">
+        <FixedArea className="flex-row items-center gap-2 px-3.5 pb-2 pt-1">
           {tokenEstimate}
           <Text
             variant="caption"
@@ -105,7 +106,7 @@ export const PromptInput = ({ isWriting, tokenEstimate, onFocusChange }) => {
               }
             )}
           </Text>
-        </View>
+        </FixedArea>
         <Divider />
         <View className="flex-row items-center pl-0.5 pr-3.5">
           <HistoryButton
@@ -118,7 +119,7 @@ export const PromptInput = ({ isWriting, tokenEstimate, onFocusChange }) => {
             label={t('editor.prompt.redo')}
             onPress={redoEdit}
           />
-          <View className="flex-1 flex-row justify-end gap-5">
+          <FixedArea className="flex-1 flex-row justify-end gap-5">
             <Button
               variant="link"
               size="small"
@@ -136,7 +137,7 @@ export const PromptInput = ({ isWriting, tokenEstimate, onFocusChange }) => {
                 onPress={Keyboard.dismiss}
               />
             )}
-          </View>
+          </FixedArea>
         </View>
       </View>
       {isSheetOpen && (

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, View } from 'react-native';
+import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { PreviewSheet } from './PreviewSheet';
 import { PromptChecks } from './PromptChecks';
@@ -44,6 +44,7 @@ export const PromptTab = ({ isSelected, isWriting, onFocusChange }) => {
   const { t } = useTranslation();
   const openRoute = useOpenRoute();
   const { botId, savedBot } = useEditor();
+  const { fontScale } = useWindowDimensions();
   const [sheet, setSheet] = useState(null);
 
   const openSheet = name => {
@@ -92,7 +93,10 @@ export const PromptTab = ({ isSelected, isWriting, onFocusChange }) => {
         </ScrollView>
       )}
       <View
-        style={{ flexGrow: 1, minHeight: isWriting ? 0 : MIN_INPUT_HEIGHT }}
+        style={{
+          flexGrow: 1,
+          minHeight: isWriting ? 0 : MIN_INPUT_HEIGHT * fontScale
+        }}
       >
         {/* Out of the flow, so that a long prompt scrolls inside the input instead of growing it. */}
         <View className="absolute inset-0">

@@ -11,7 +11,7 @@ import {
   ListCard,
   ListRow,
   Sheet,
-  Stat,
+  StatColumns,
   Text
 } from '../../../components';
 import { showToast } from '../../../store/toast';
@@ -46,26 +46,23 @@ const TemplateDetail = ({ template, onApplied }) => {
 
   return (
     <>
-      <View className="flex-row flex-wrap gap-y-2.5 rounded-card bg-primary-tint p-3.5">
-        {SUMMARY_FIELDS.map(field => (
-          <Stat
-            key={field}
-            label={t(`editor.fields.${field}`)}
-            value={describeValue(field, values)}
-            className="w-1/2 pr-2"
-          />
-        ))}
-      </View>
-      <View className="flex-row gap-2.5">
+      <StatColumns
+        className="rounded-card bg-primary-tint p-3.5"
+        stats={SUMMARY_FIELDS.map(field => ({
+          label: t(`editor.fields.${field}`),
+          value: describeValue(field, values)
+        }))}
+      />
+      <View className="flex-row flex-wrap gap-2.5">
         <Button
           variant="secondary"
           label={t('templates.usePromptOnly')}
-          className="flex-1 px-2"
+          className="grow px-2"
           onPress={() => applyValues({ prompt: values.prompt })}
         />
         <Button
           label={t('templates.use')}
-          className="flex-1 px-2"
+          className="grow px-2"
           onPress={() => applyValues(values)}
         />
       </View>

@@ -1,9 +1,11 @@
-import { useFormContext } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormTextField, useHasLargeText } from '../../../components';
 import { NUMBER_FIELDS } from '../form/fields';
 import { setFormValues } from '../form/formValues';
+
+const MAX_HALF_WIDTH_LENGTH = 10;
 
 /** One cell of a two-column grid. Its text is checked when the owner leaves it. */
 export const NumberField = ({ name, unit, ...props }) => {
@@ -11,6 +13,7 @@ export const NumberField = ({ name, unit, ...props }) => {
   const form = useFormContext();
   // The unit would otherwise leave no room for the number.
   const hasLargeText = useHasLargeText();
+  const isLong = String(useWatch({ name })).length > MAX_HALF_WIDTH_LENGTH;
   return (
     <FormTextField
       isCompact
@@ -21,7 +24,7 @@ export const NumberField = ({ name, unit, ...props }) => {
       inputMode={NUMBER_FIELDS[name].isInteger ? 'numeric' : 'decimal'}
       enterKeyHint="done"
       autoComplete="off"
-      className={hasLargeText ? 'w-full' : 'grow basis-[136px]'}
+      className={hasLargeText || isLong ? 'w-full' : 'grow basis-[136px]'}
       onChangeText={text => setFormValues(form, { [name]: text })}
       onBlur={() => form.trigger(name)}
       {...props}

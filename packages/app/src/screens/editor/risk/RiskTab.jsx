@@ -11,7 +11,8 @@ import { SharedMarketNotice } from './SharedMarketNotice';
 import { convertSizingValue } from './riskFigures';
 import { describeLiquidation, listLimitNotices } from './riskNotices';
 import { useRiskFigures } from './useRiskFigures';
-import { Banner, Field, SegmentedControl } from '../../../components';
+import { useExchangeConnection } from '../../../api/exchangeConnection';
+import { Banner, DataAge, Field, SegmentedControl } from '../../../components';
 import { FREQUENCIES_MIN } from '../form/fields';
 import { setFormValues, toFormValues } from '../form/formValues';
 
@@ -41,6 +42,7 @@ export const RiskTab = ({ botId }) => {
   const form = useFormContext();
   const values = useWatch();
   const { account, markets, limits, figures } = useRiskFigures(values);
+  const connectionQuery = useExchangeConnection();
   const isPercentSizing = values.sizingMode === 'pctEquity';
 
   // Keeping the number would turn 100 USD into 100% of equity.
@@ -53,6 +55,7 @@ export const RiskTab = ({ botId }) => {
 
   return (
     <>
+      <DataAge query={connectionQuery} />
       <RiskSummary account={account} figures={figures} />
       <PresetPicker values={values} />
       <ChoiceField

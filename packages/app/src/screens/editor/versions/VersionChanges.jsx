@@ -6,6 +6,7 @@ import { DiffText } from './DiffText';
 import { diffWords } from './textDiff';
 import { useProviderKeys } from '../../../api/providerKeys';
 import { Card, Field, Icon, ListCard, Text } from '../../../components';
+import { formatNumber } from '../../../format';
 import { describeValue } from '../form/describeValue';
 import { findChangedFields } from '../form/formValues';
 
@@ -71,7 +72,7 @@ export const VersionChanges = ({ before, after, isFirst = false }) => {
             added + removed > 0
               ? 'versions.wordCounts'
               : 'versions.sameWording',
-            { added, removed }
+            { added: formatNumber(added), removed: formatNumber(removed) }
           )
         }
       >

@@ -12,6 +12,7 @@ import {
   Screen,
   SegmentedControl,
   Skeleton,
+  SkeletonParagraphs,
   Stat,
   useActionMenu
 } from '../../../components';
@@ -28,7 +29,7 @@ import { getEditedFields } from '../draft/draftState';
 import { editDraft, useDraft } from '../draft/useDraft';
 import { toFormValues } from '../form/formValues';
 
-const DIFF_SKELETON = <Skeleton className="h-72 rounded-card" />;
+const DIFF_SKELETON = <SkeletonParagraphs />;
 
 const VersionResult = ({ botId, versionNumber }) => {
   const { t } = useTranslation();

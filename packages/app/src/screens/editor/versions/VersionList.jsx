@@ -32,16 +32,18 @@ const VersionRow = ({
     );
   const summary =
     version.version === 1 ? t('versions.first') : changedLabels?.join(', ');
-  const counts = result && [
-    t('versions.decisionCount', {
-      count: result.decisionCount,
-      value: formatNumber(result.decisionCount)
-    }),
-    t('versions.tradeCount', {
-      count: result.tradeCount,
-      value: formatNumber(result.tradeCount)
-    })
-  ];
+  const counts = result
+    ? [
+        t('versions.decisionCount', {
+          count: result.decisionCount,
+          value: formatNumber(result.decisionCount)
+        }),
+        t('versions.tradeCount', {
+          count: result.tradeCount,
+          value: formatNumber(result.tradeCount)
+        })
+      ]
+    : [];
 
   return (
     <Touchable
@@ -54,6 +56,9 @@ const VersionRow = ({
             {t('versions.version', { version: version.version })}
           </Text>
           {isCurrent && <Badge tone="primary" label={t('versions.current')} />}
+          {result?.tradeCount > 0 && (
+            <SignedAmount value={result.pnlUsd} className="ml-auto" />
+          )}
         </View>
         {Boolean(summary) && (
           <Text variant="small" numberOfLines={2}>
@@ -61,15 +66,10 @@ const VersionRow = ({
           </Text>
         )}
         <Text variant="caption" tone="secondary">
-          {counts?.join(' · ')}
+          {[formatDateTime(version.createdAt), ...counts].join(' · ')}
         </Text>
       </View>
-      <View className="items-end gap-0.5">
-        {result?.tradeCount > 0 && <SignedAmount value={result.pnlUsd} />}
-        <Text variant="caption" tone="secondary">
-          {formatDateTime(version.createdAt)}
-        </Text>
-      </View>
+
       <Icon name="chevron-right" tone="secondary" />
     </Touchable>
   );

@@ -27,6 +27,25 @@ test('a version lists its changes and results', async () => {
   ).toHaveTextContent(/Prompt, Markets, Leverage.*1,152 decisions · 14 trades/);
 });
 
+test('a further page that fails shows its reason', async () => {
+  const { replies } = createVersionServer();
+  const { items } = replies['GET /bots/bot-1/versions'];
+  renderScreen(VersionsScreen, {
+    params: { botId: 'bot-1' },
+    replies: {
+      ...replies,
+      'GET /bots/bot-1/versions': ({ params }) =>
+        params.cursor
+          ? [500, { code: 'error', reason: 'The page did not load.' }]
+          : [200, { items, nextCursor: 'page-2' }]
+    }
+  });
+
+  await pressButton('Show more');
+
+  expect(await screen.findByText('The page did not load.')).toBeOnTheScreen();
+});
+
 test('a link with a version shows its changed words', async () => {
   renderVersions('3');
   expect(
