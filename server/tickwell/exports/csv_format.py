@@ -10,15 +10,22 @@ from typing import Any
 
 # Without it, Excel reads the file in the system's legacy code page.
 BYTE_ORDER_MARK = "\ufeff"
+# The last four are the full-width forms, which East Asian versions of Excel also evaluate.
+FORMULA_CHARACTERS = "-=+@\uff0d\uff1d\uff0b\uff20"
+FORMULA_PREFIXES = ('"', *FORMULA_CHARACTERS)
 # Where the list separator is a semicolon, Excel starts a cell after each one, even inside quotes.
-# The last four characters are the full-width forms, which East Asian versions also evaluate.
-FORMULA_START = re.compile(';(?=[ "]*[-=+@\uff0d\uff1d\uff0b\uff20])')
+FORMULA_START = re.compile(f';(?=[ "]*[{FORMULA_CHARACTERS}])')
 CONTROL_CHARACTERS = re.compile(r"[\x00-\x1f\x7f\ufeff]")
 
 
 def format_text(text: str) -> str:
-    line = " ".join(CONTROL_CHARACTERS.sub(" ", text).split())
-    # A leading semicolon stands for the cell's start. A pattern with `^|;` is several times slower.
+    # Most texts have no control character, and this test is much faster than the pattern.
+    if not text.isprintable():
+        text = CONTROL_CHARACTERS.sub(" ", text)
+    line = " ".join(text.split())
+    if ";" not in line and not line.startswith(FORMULA_PREFIXES):
+        return line
+    # A leading semicolon stands for the cell's start.
     return FORMULA_START.sub(";'", f";{line}").removeprefix(";")
 
 
@@ -29,7 +36,7 @@ def format_cell(value: Any) -> Any:
         return format(value.normalize(), "f")
     if isinstance(value, datetime):
         # Excel does not recognize ISO 8601 with a "T" or an offset as a date.
-        return value.strftime("%Y-%m-%d %H:%M:%S")
+        return value.isoformat(" ", "seconds").removesuffix("+00:00")
     return value
 
 

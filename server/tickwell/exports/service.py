@@ -29,6 +29,8 @@ DECISION_COLUMNS: dict[str, Any] = {
     "Model cost (USD)": Decision.cost_usd,
     "Decision ID": Decision.id,
 }
+ACTIONS_INDEX = list(DECISION_COLUMNS).index("Actions")
+NOTES_INDEX = list(DECISION_COLUMNS).index("Notes")
 
 FILL_COLUMNS: dict[str, Any] = {
     "Time (UTC)": Fill.at,
@@ -67,8 +69,10 @@ def describe_action(action: dict[str, Any]) -> str:
 
 
 def flatten_decision(row: Row[Any]) -> list[Any]:
-    actions = ", ".join(map(describe_action, row.action))
-    return list({**row._asdict(), "action": actions, "notes": " ".join(row.notes)}.values())
+    cells = list(row)
+    cells[ACTIONS_INDEX] = ", ".join(map(describe_action, cells[ACTIONS_INDEX]))
+    cells[NOTES_INDEX] = " ".join(cells[NOTES_INDEX])
+    return cells
 
 
 def stream_decisions(bot_id: str) -> Iterator[str]:
