@@ -15,6 +15,7 @@ DEFAULTS = {
     "OUTBOUND_RATE_LIMIT": "100000 per minute",
     "SIGN_IN_ADDRESS_RATE_LIMIT": "100000 per minute",
     "SIGN_IN_EMAIL_RATE_LIMIT": "100000 per minute",
+    "SOCKET_RATE_LIMIT": "100000 per minute",
 }
 
 # These override .env, so that a development run can neither decrypt real keys nor issue a session

@@ -29,6 +29,7 @@ from tickwell.observability import metrics
 from tickwell.observability.logs import configure_logging
 from tickwell.request_limit import apply_request_limit
 from tickwell.results import routes as result_routes
+from tickwell.socket_limits import MAX_MESSAGE_BYTES, SocketLimitMiddleware
 from tickwell.socket_queue import BackgroundRedisManager
 from tickwell.trading import host_routes as hosted_trading_routes
 from tickwell.trading import routes as trading_routes
@@ -119,7 +120,9 @@ def configure_sockets(app: Flask, settings: Settings) -> None:
         # A socket is authorized by its session token, never by a cookie, and phones send an
         # Origin header of their own.
         cors_allowed_origins="*",
+        max_http_buffer_size=MAX_MESSAGE_BYTES,
     )
+    app.wsgi_app = SocketLimitMiddleware(app)  # type: ignore[method-assign]
     register_socket_handlers()
 
 

@@ -78,6 +78,7 @@ class Settings:
     outbound_rate_limit: str = "10 per minute"
     sign_in_address_rate_limit: str = "30 per hour"
     sign_in_email_rate_limit: str = "2 per minute; 10 per hour"
+    socket_rate_limit: str = "120 per minute"
     max_bots_per_user: int = 50
 
     heartbeat_interval_seconds: float = 30

@@ -5,6 +5,7 @@ import pytest
 from dev.processes import SERVER_DIRECTORY
 from tests.security.description import OPERATIONS, build_request, replace_value, send_request
 from tests.support.bots import MINIMAL_BOT
+from tickwell.accounts.sockets import MAX_SOCKETS_PER_USER
 from tickwell.app import MAX_BODY_BYTES
 from tickwell.bots.draft_schemas import MAX_PROMPT_JSON_LENGTH
 from tickwell.bots.schemas import MAX_PROMPT_LENGTH
@@ -25,6 +26,8 @@ STATED_LIMITS = {
     "Requests that call": Settings.outbound_rate_limit,
     "Sign-in mails, per client address": Settings.sign_in_address_rate_limit,
     "Sign-in mails, per recipient": Settings.sign_in_email_rate_limit,
+    "Socket connections": Settings.socket_rate_limit,
+    "Open sockets per user": MAX_SOCKETS_PER_USER,
 }
 
 

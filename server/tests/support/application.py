@@ -43,6 +43,7 @@ def base_settings(database_url, redis_url, standin_server):
         outbound_rate_limit=UNLIMITED,
         sign_in_address_rate_limit=UNLIMITED,
         sign_in_email_rate_limit=UNLIMITED,
+        socket_rate_limit=UNLIMITED,
         **{f"{name}_url": f"{url}/providers/{name}" for name in providers},
     )
 

@@ -69,16 +69,16 @@ def test_change_made_by_a_worker_reaches_the_owner(create_owner, open_socket):
 
 
 def test_user_receives_none_of_another_users_changes(create_owner, open_socket):
-    trader, bystander = create_owner(), create_owner()
-    trader_socket, bystander_socket = open_socket(trader.api), open_socket(bystander.api)
+    trader, other_owner = create_owner(), create_owner()
+    trader_socket, other_owner_socket = open_socket(trader.api), open_socket(other_owner.api)
     open_position(trader)
     trader_socket.wait_for_change("order")
 
     # One Redis channel carries all events in order, so a leaked one would arrive before this.
-    own_bot_id = bystander.create_bot()
-    wait_until(lambda: own_bot_id in [change["id"] for change in bystander_socket.changes])
+    own_bot_id = other_owner.create_bot()
+    wait_until(lambda: own_bot_id in [change["id"] for change in other_owner_socket.changes])
 
-    assert {change["botId"] for change in bystander_socket.changes} == {own_bot_id}
+    assert {change["botId"] for change in other_owner_socket.changes} == {own_bot_id}
 
 
 @pytest.mark.parametrize("authorization", ["", "Bearer not-a-token"])

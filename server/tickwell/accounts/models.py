@@ -56,3 +56,4 @@ class SessionSocket(Model):
     session_id: Mapped[Identifier] = mapped_column(
         ForeignKey("user_sessions.id", ondelete="CASCADE")
     )
+    created_at: Mapped[CreatedAt]
