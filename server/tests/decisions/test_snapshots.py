@@ -30,7 +30,7 @@ def store_input(bot):
         db.session.add(decision)
         db.session.flush()
         store_model_input(decision, context or {}, text, INTERVAL)
-        return db.session.get_one(DecisionSnapshot, decision.id)
+        return db.session.scalars(select(DecisionSnapshot).filter_by(decision_id=decision.id)).one()
 
     return store_decision_input
 
@@ -53,7 +53,7 @@ def test_text_that_the_base_has_is_not_stored_again(store_input):
 def test_inputs_depend_on_a_base_and_never_on_each_other(store_input):
     base, *dependents = (store_input(tick_index) for tick_index in range(4))
 
-    assert {row.base_decision_id for row in dependents} == {base.decision_id}
+    assert {row.base_id for row in dependents} == {base.id}
 
 
 def test_expired_base_is_replaced(store_input):
@@ -61,25 +61,25 @@ def test_expired_base_is_replaced(store_input):
 
     new_base, dependent = store_input(BASE_LIFETIME_TICKS), store_input(BASE_LIFETIME_TICKS + 1)
 
-    assert (new_base.base_decision_id, dependent.base_decision_id) == (None, new_base.decision_id)
+    assert (new_base.base_id, dependent.base_id) == (None, new_base.id)
 
 
 def test_input_of_another_bot_is_no_base(store_input, create_bot):
     store_input(0, bot_id=create_bot().id)
 
-    assert store_input(1).base_decision_id is None
+    assert store_input(1).base_id is None
 
 
 def test_dry_run_is_no_base(store_input):
     store_input(0, dry_run=True)
 
-    assert store_input(1).base_decision_id is None
+    assert store_input(1).base_id is None
 
 
 def test_dry_run_depends_on_no_base(store_input):
     store_input(0)
 
-    assert store_input(1, dry_run=True).base_decision_id is None
+    assert store_input(1, dry_run=True).base_id is None
 
 
 def test_deleting_a_base_leaves_no_unreadable_snapshot(store_input):

@@ -3,7 +3,7 @@ from decimal import Decimal
 from enum import StrEnum
 from typing import Any
 
-from sqlalchemy import JSON, ForeignKey, Index, String, Text, UniqueConstraint
+from sqlalchemy import JSON, BigInteger, ForeignKey, Index, String, Text, UniqueConstraint
 from sqlalchemy.dialects.mysql import MEDIUMBLOB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -127,16 +127,31 @@ class Decision(LiveResource, Model):
 
 
 class DecisionSnapshot(Model):
-    """What the model saw and answered, as zstd-compressed JSON. See `snapshots.py`."""
+    """What the model saw, as zstd-compressed JSON. See `snapshots.py`.
+
+    InnoDB splits a page into two half-empty ones when a row grows or arrives out of key order.
+    So these rows are never updated, and their key is the order of insertion.
+    """
 
     __tablename__ = "decision_snapshots"
+
+    id: Mapped[int] = mapped_column(BigInteger, primary_key=True)
+    decision_id: Mapped[Identifier] = mapped_column(
+        ForeignKey("decisions.id", ondelete="CASCADE"), unique=True
+    )
+    # The snapshot whose input is the dictionary of `compressed_input`. None for one stored whole.
+    base_id: Mapped[int | None] = mapped_column(
+        ForeignKey("decision_snapshots.id", ondelete="CASCADE")
+    )
+    compressed_input: Mapped[bytes] = mapped_column(MEDIUMBLOB)
+
+
+class DecisionReply(Model):
+    """What the model answered, as zstd-compressed JSON."""
+
+    __tablename__ = "decision_replies"
 
     decision_id: Mapped[Identifier] = mapped_column(
         ForeignKey("decisions.id", ondelete="CASCADE"), primary_key=True
     )
-    # The snapshot whose input is the dictionary of `compressed_input`. None for one stored whole.
-    base_decision_id: Mapped[Identifier | None] = mapped_column(
-        ForeignKey("decision_snapshots.decision_id", ondelete="CASCADE")
-    )
-    compressed_input: Mapped[bytes] = mapped_column(MEDIUMBLOB)
-    compressed_output: Mapped[bytes | None] = mapped_column(MEDIUMBLOB)
+    compressed_output: Mapped[bytes] = mapped_column(MEDIUMBLOB)

@@ -11,11 +11,11 @@ from dataclasses import dataclass
 from datetime import timedelta
 from typing import Any
 
-from sqlalchemy import Row, bindparam, insert, select, update
+from sqlalchemy import Row, bindparam, insert, select
 from sqlalchemy.orm import aliased
 from zstandard import DICT_TYPE_RAWCONTENT, ZstdCompressionDict, ZstdCompressor, ZstdDecompressor
 
-from tickwell.decisions.models import Decision, DecisionSnapshot
+from tickwell.decisions.models import Decision, DecisionReply, DecisionSnapshot
 from tickwell.decisions.queries import select_timeline
 from tickwell.extensions import db
 
@@ -26,16 +26,16 @@ BASE_LIFETIME_TICKS = 12
 
 SELECT_NEWEST_BASE = (
     select_timeline(bindparam("bot_id"))
-    .with_only_columns(DecisionSnapshot.decision_id, DecisionSnapshot.compressed_input)
+    .with_only_columns(DecisionSnapshot.id, DecisionSnapshot.compressed_input)
     .join_from(Decision, DecisionSnapshot)
-    .where(Decision.at > bindparam("since"), DecisionSnapshot.base_decision_id.is_(None))
+    .where(Decision.at > bindparam("since"), DecisionSnapshot.base_id.is_(None))
     .order_by(Decision.at.desc())
     .limit(1)
     # The other join order would read the bases of all bots.
     .prefix_with("STRAIGHT_JOIN")
 )
 INSERT_SNAPSHOT = insert(DecisionSnapshot)
-UPDATE_SNAPSHOT = update(DecisionSnapshot).where(DecisionSnapshot.decision_id == bindparam("id"))
+INSERT_REPLY = insert(DecisionReply)
 
 
 @dataclass(frozen=True)
@@ -68,18 +68,18 @@ def store_model_input(
 ) -> None:
     """`interval` is the time between the ticks of the decision's bot."""
     base = find_base(decision, max_age=interval * BASE_LIFETIME_TICKS)
-    base_decision_id, compressed_base = base or (None, None)
+    base_id, compressed_base = base or (None, None)
     db.session.connection().execute(
         INSERT_SNAPSHOT,
         {
             "decision_id": decision.id,
-            "base_decision_id": base_decision_id,
+            "base_id": base_id,
             "compressed_input": compress_json([context_snapshot, model_input], compressed_base),
         },
     )
 
 
-def find_base(decision: Decision, max_age: timedelta) -> Row[str, bytes] | None:
+def find_base(decision: Decision, max_age: timedelta) -> Row[int, bytes] | None:
     """Return the id and the compressed input of the bot's newest base within `max_age`."""
     if decision.dry_run or decision.bot_id is None:
         return None
@@ -88,8 +88,8 @@ def find_base(decision: Decision, max_age: timedelta) -> Row[str, bytes] | None:
 
 
 def store_model_output(decision_id: str, model_output: str) -> None:
-    parameters = {"id": decision_id, "compressed_output": compress_json(model_output)}
-    db.session.connection().execute(UPDATE_SNAPSHOT, parameters)
+    parameters = {"decision_id": decision_id, "compressed_output": compress_json(model_output)}
+    db.session.connection().execute(INSERT_REPLY, parameters)
 
 
 def load_snapshot(decision_id: str) -> Snapshot:
@@ -97,10 +97,12 @@ def load_snapshot(decision_id: str) -> Snapshot:
     query = (
         select(
             DecisionSnapshot.compressed_input,
-            DecisionSnapshot.compressed_output,
+            DecisionReply.compressed_output,
             base.compressed_input,
         )
-        .outerjoin(base, base.decision_id == DecisionSnapshot.base_decision_id)
+        .select_from(DecisionSnapshot)
+        .outerjoin(DecisionReply, DecisionReply.decision_id == DecisionSnapshot.decision_id)
+        .outerjoin(base, base.id == DecisionSnapshot.base_id)
         .where(DecisionSnapshot.decision_id == decision_id)
     )
     row = db.session.execute(query).first()

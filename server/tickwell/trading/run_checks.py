@@ -5,7 +5,6 @@ from sqlalchemy import bindparam, select
 from tickwell.bots.models import Bot, BotState
 from tickwell.decisions.models import Decision
 from tickwell.extensions import db
-from tickwell.hosts.leases import get_lease_token
 from tickwell.hosts.models import Lease
 from tickwell.trading.outcomes import CycleSkippedError
 
@@ -27,9 +26,4 @@ def require_same_run(bot: Bot, decision: Decision, allowed_states: set[BotState]
     if bot.run_id != decision.run_id or bot.state not in allowed_states:
         raise CycleSkippedError(RUN_ENDED_NOTE)
     if lease_token != decision.lease_token:
-        raise CycleSkippedError(LEASE_LOST_NOTE)
-
-
-def require_current_lease(decision: Decision) -> None:
-    if get_lease_token(decision.bot_id) != decision.lease_token:
         raise CycleSkippedError(LEASE_LOST_NOTE)

@@ -7,7 +7,7 @@ from kombu.exceptions import OperationalError
 from sqlalchemy import exists, false, select
 
 from tickwell.bots.models import Bot, BotState
-from tickwell.database import utc_now
+from tickwell.database import generate_id, utc_now
 from tickwell.decisions.models import Decision, DecisionStage, TimelineEvent
 from tickwell.decisions.progress import has_cycle_in_progress, list_busy_bot_ids
 from tickwell.decisions.timeline import record_timeline_event
@@ -108,6 +108,8 @@ def claim_due_tick(bot: Bot, lease_token: int | None, *, is_busy: bool) -> Decis
         return None
 
     decision = Decision(
+        # With its key given, MySQL inserts the decisions of a batch with one statement.
+        id=generate_id(),
         user_id=bot.user_id,
         bot_id=bot.id,
         bot_version=bot.version,

@@ -6,7 +6,7 @@ from sqlalchemy import func, select
 from tests.support.notifications import list_titles
 from tests.support.trading import OPEN_BTC
 from tickwell.bots.models import Bot
-from tickwell.decisions.models import Decision, DecisionSnapshot
+from tickwell.decisions.models import Decision, DecisionReply, DecisionSnapshot
 from tickwell.extensions import db
 from tickwell.ledger.models import EquityPoint, Ledger, Order, Trade
 from tickwell.notifications.models import Notification
@@ -48,11 +48,12 @@ def test_decisions_are_readable_just_before_30_days(purge_after, deleted_bot_dec
     assert client.get(f"/decisions/{deleted_bot_decision['id']}").json["modelOutput"]
 
 
-def test_everything_of_a_bot_is_purged_just_after_30_days(purge_after, deleted_bot_decision):
+def test_all_rows_of_a_bot_are_purged_just_after_30_days(purge_after, deleted_bot_decision):
     client = purge_after(timedelta(days=30) + MINUTE)
 
     assert client.get(f"/decisions/{deleted_bot_decision['id']}").status_code == 404
-    models = (Bot, Decision, DecisionSnapshot, Ledger, EquityPoint, Trade, Order, Notification)
+    decision_models = (Decision, DecisionSnapshot, DecisionReply)
+    models = (Bot, *decision_models, Ledger, EquityPoint, Trade, Order, Notification)
     assert [model for model in models if count_rows(model)] == []
 
 
