@@ -5,6 +5,7 @@ import {
   buildBotReplies,
   buildDailyLoss,
   buildExposure,
+  buildListedBot,
   buildPage,
   buildPosition,
   buildStats
@@ -143,19 +144,25 @@ export const Menu = createBotStory(
   { play: pressButton('More actions') }
 );
 
-export const Loading = createBotStory({}, { 'GET /bots/bot-1': pendingReply });
+// The list omits the bot, because its copy would stand in for the reply.
+const createUnavailableStory = reply =>
+  createBotStory(
+    {},
+    {
+      'GET /bots': buildPage([
+        buildListedBot({ id: 'bot-2', name: 'Funding Fade' })
+      ]),
+      'GET /bots/bot-1': reply
+    }
+  );
 
-export const NotFound = createBotStory(
-  {},
-  { 'GET /bots/bot-1': errorReply(404, 'This bot does not exist.') }
+export const Loading = createUnavailableStory(pendingReply);
+export const Failed = createUnavailableStory(serverErrorReply);
+export const NotFound = createUnavailableStory(
+  errorReply(404, 'This bot does not exist.')
 );
 
 export const Offline = createBotStory({}, {}, { isOffline: true });
-
-export const Failed = createBotStory(
-  {},
-  { 'GET /bots/bot-1': serverErrorReply }
-);
 
 const createSectionsStory = reply =>
   createBotStory(

@@ -33,6 +33,7 @@ export const Button = ({
   variant = 'primary',
   size = 'large',
   isLoading = false,
+  numberOfLines,
   onPress,
   className,
   ...props
@@ -64,6 +65,7 @@ export const Button = ({
         variant={textVariant}
         weight="semibold"
         tone={tone}
+        numberOfLines={numberOfLines}
         className="shrink text-center"
       >
         {label}

@@ -48,6 +48,8 @@ const formatCompactMagnitude = value => {
     : formatMagnitude(value, 0, 0);
 };
 
+const getShortDecimals = value => (Math.abs(value) >= 1000 ? 0 : 2);
+
 /** 2,140 */
 export const formatNumber = (value, { maxDecimals = 2 } = {}) =>
   addSign(value, formatMagnitude(value, 0, maxDecimals));
@@ -68,9 +70,21 @@ export const formatCompact = value =>
 export const formatCompactUsd = (value, { isSigned = false } = {}) =>
   addSign(value, `$${formatCompactMagnitude(value)}`, isSigned);
 
-/** 4.10%, from 4.1 */
-export const formatPercent = (value, { decimals = 2, isSigned = false } = {}) =>
-  addSign(value, `${formatMagnitude(value, decimals, decimals)}%`, isSigned);
+/** $642.10, $12,487 or $184.2K: at most eight characters, for a narrow column. */
+export const formatShortUsd = (value, { isSigned = false } = {}) =>
+  Math.abs(value) >= 1e5
+    ? formatCompactUsd(value, { isSigned })
+    : formatUsd(value, { decimals: getShortDecimals(value), isSigned });
+
+/** +$184.2K */
+export const formatSignedShortUsd = value =>
+  formatShortUsd(value, { isSigned: true });
+
+/** 4.10%, from 4.1, or 1,284% */
+export const formatPercent = (
+  value,
+  { decimals = getShortDecimals(value), isSigned = false } = {}
+) => addSign(value, `${formatMagnitude(value, decimals, decimals)}%`, isSigned);
 
 /** +12.84% */
 export const formatSignedPercent = (value, options) =>

@@ -12,14 +12,14 @@ const TIME_LABELS = [
   { fraction: 1, anchor: 'end' }
 ];
 
-export const ChartAxes = ({ layout: { x, y, right, bottom }, formatTick }) => {
+export const ChartAxes = ({ layout: { x, y, right, bottom, ticks } }) => {
   const { colors } = useTheme();
   const textProps = {
     fill: colors.secondary,
     fontFamily: tokens.fonts.normal,
     fontSize: tokens.typeScale.caption.size
   };
-  const [start, end] = x.domain();
+  const [start, end] = x.domain().map(Number);
   const formatTimeLabel =
     end - start > TWO_DAYS_MS
       ? time => formatDate(time).split(',')[0]
@@ -27,9 +27,9 @@ export const ChartAxes = ({ layout: { x, y, right, bottom }, formatTick }) => {
 
   return (
     <>
-      {y.ticks(4).map(value => (
+      {ticks.map(({ value, label }) => (
         <SvgText key={value} x={right + 10} y={y(value) + 4} {...textProps}>
-          {formatTick(value)}
+          {label}
         </SvgText>
       ))}
       {TIME_LABELS.map(({ fraction, anchor }) => (
@@ -40,7 +40,7 @@ export const ChartAxes = ({ layout: { x, y, right, bottom }, formatTick }) => {
           textAnchor={anchor}
           {...textProps}
         >
-          {formatTimeLabel(x.invert(right * fraction))}
+          {formatTimeLabel(start + (end - start) * fraction)}
         </SvgText>
       ))}
     </>

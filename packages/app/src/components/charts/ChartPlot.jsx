@@ -13,8 +13,7 @@ export const ChartPlot = ({
   backdrop,
   markers,
   cursorPoints,
-  hasAxes,
-  formatTick
+  hasAxes
 }) => {
   const { colors } = useTheme();
   const { x, y, right, bottom, lines, baselineY } = layout;
@@ -59,7 +58,7 @@ export const ChartPlot = ({
           strokeOpacity={0.5}
           strokeDasharray="2 4"
         />
-        {hasAxes && <ChartAxes layout={layout} formatTick={formatTick} />}
+        {hasAxes && <ChartAxes layout={layout} />}
         {lines.map(({ path, tone, lastPoint }, index) => (
           <Fragment key={index}>
             <Path

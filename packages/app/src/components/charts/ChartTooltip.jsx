@@ -10,7 +10,12 @@ export const ChartTooltip = ({ x, chartWidth, text }) => {
   return (
     <View
       className="absolute top-0 rounded-md bg-foreground px-2.5 py-1"
-      style={{ left, opacity: width ? 1 : 0, pointerEvents: 'none' }}
+      style={{
+        left,
+        maxWidth: chartWidth,
+        opacity: width ? 1 : 0,
+        pointerEvents: 'none'
+      }}
       onLayout={onLayout}
     >
       <Text variant="caption" weight="semibold" tone="surface">

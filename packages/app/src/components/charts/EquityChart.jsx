@@ -52,9 +52,10 @@ export const EquityChart = ({
       baseline,
       width,
       height,
-      hasAxes
+      hasAxes,
+      formatTick
     });
-  }, [series, points, tone, baseline, width, height, hasAxes]);
+  }, [series, points, tone, baseline, width, height, hasAxes, formatTick]);
 
   const moveCursor = x => {
     if (!layout) return;
@@ -110,8 +111,7 @@ export const EquityChart = ({
               backdrop,
               markers,
               cursorPoints,
-              hasAxes,
-              formatTick
+              hasAxes
             }}
           />
         )}

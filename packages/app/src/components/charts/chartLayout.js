@@ -4,7 +4,9 @@ import { area, line } from 'd3-shape';
 import { getSignTone } from '../../theme/classes';
 
 const EDGE_PADDING = 6;
-const Y_AXIS_WIDTH = 64;
+const MIN_Y_AXIS_WIDTH = 64;
+const TICK_CHARACTER_WIDTH = 7;
+const TICK_MARGIN = 14;
 const X_AXIS_HEIGHT = 22;
 // The value axis spans at least this fraction of the highest value, and this many of its units.
 const MIN_SPAN_FRACTION = 0.002;
@@ -29,15 +31,23 @@ export const findNearestPoint = (points, time) =>
       : nearest
   );
 
+const getYAxisWidth = ticks =>
+  Math.max(
+    MIN_Y_AXIS_WIDTH,
+    ...ticks.map(
+      ({ label }) => label.length * TICK_CHARACTER_WIDTH + TICK_MARGIN
+    )
+  );
+
 /** Scales and SVG paths for `series`, each of which has at least one point. */
 export const computeChartLayout = ({
   series,
   baseline,
   width,
   height,
-  hasAxes
+  hasAxes,
+  formatTick
 }) => {
-  const right = width - (hasAxes ? Y_AXIS_WIDTH : EDGE_PADDING);
   const bottom = height - (hasAxes ? X_AXIS_HEIGHT : EDGE_PADDING);
   const timedSeries = series.map(entry => ({
     ...entry,
@@ -46,11 +56,15 @@ export const computeChartLayout = ({
   const allPoints = timedSeries.flatMap(({ points }) => points);
   const baselineValue = baseline ?? allPoints[0].value;
 
-  const x = scaleTime(getExtent(allPoints.map(({ time }) => time)), [1, right]);
   const y = scaleLinear(
     getValueDomain([baselineValue, ...allPoints.map(({ value }) => value)]),
     [bottom, EDGE_PADDING]
   );
+  const ticks = hasAxes
+    ? y.ticks(4).map(value => ({ value, label: formatTick(value) }))
+    : [];
+  const right = width - (hasAxes ? getYAxisWidth(ticks) : EDGE_PADDING);
+  const x = scaleTime(getExtent(allPoints.map(({ time }) => time)), [1, right]);
   const getX = ({ time }) => x(time);
   const getY = ({ value }) => y(value);
 
@@ -66,5 +80,5 @@ export const computeChartLayout = ({
     };
   });
 
-  return { x, y, right, bottom, lines, baselineY: y(baselineValue) };
+  return { x, y, right, bottom, ticks, lines, baselineY: y(baselineValue) };
 };

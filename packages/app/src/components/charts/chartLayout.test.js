@@ -1,4 +1,4 @@
-import { getValueDomain } from './chartLayout';
+import { computeChartLayout, getValueDomain } from './chartLayout';
 
 test.each([
   ['a loss of cents on an account', [10000, 9999.95], [9989.975, 10009.975]],
@@ -8,4 +8,24 @@ test.each([
   expect(getValueDomain(values)).toEqual(
     expectedDomain.map(value => expect.closeTo(value))
   );
+});
+
+const computePlotWidth = maxValue =>
+  computeChartLayout({
+    series: [
+      {
+        points: [
+          { at: 0, value: 0 },
+          { at: 1, value: maxValue }
+        ]
+      }
+    ],
+    width: 400,
+    height: 200,
+    hasAxes: true,
+    formatTick: String
+  }).right;
+
+test('long axis labels take their room from the plot', () => {
+  expect(computePlotWidth(1e9)).toBeLessThan(computePlotWidth(100));
 });

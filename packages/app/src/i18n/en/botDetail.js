@@ -67,9 +67,10 @@ export const botDetail = {
     modelCost: 'Model cost',
     funding: 'Funding',
     since: 'Since {{date}}. PnL is after fees and funding, before model cost.',
-    unpriced_one: 'Model cost leaves out {{count}} call with an unknown price.',
+    unpriced_one:
+      'Model cost leaves out {{count, number}} call with an unknown price.',
     unpriced_other:
-      'Model cost leaves out {{count}} calls with an unknown price.'
+      'Model cost leaves out {{count, number}} calls with an unknown price.'
   },
   ledgers: {
     label: 'Results on',

@@ -60,9 +60,9 @@ export const leaderboard = {
   },
   models: {
     intro: 'The median ROI of each model’s public bots.',
-    botCount_one: '{{count}} bot',
-    botCount_other: '{{count}} bots',
-    profitable: '{{count}} in profit',
+    botCount_one: '{{count, number}} bot',
+    botCount_other: '{{count, number}} bots',
+    profitable: '{{count, number}} in profit',
     median: 'median ROI',
     note: 'A median of a few bots says more about their prompts than about the model. Bots with large deposits are left out.'
   }

@@ -1,8 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { useBotMenu } from './useBotMenu';
-import { Button, IconButton, useActionMenu } from '../../components';
+import {
+  Button,
+  IconButton,
+  useActionMenu,
+  useHasLargeText
+} from '../../components';
 import { HostSelector } from '../hosts/HostSelector';
 import { BotStateBadge } from '../trade/BotStateBadge';
 import { StartStopButton } from '../trade/controls/StartStopButton';
@@ -12,6 +16,8 @@ export const BotHeaderActions = ({ hasButtons, ...controlProps }) => {
   const { t } = useTranslation();
   const showMenu = useActionMenu();
   const { bot } = controlProps;
+  // With large text, the name and the countdown need the badge's room.
+  const hasBadge = !useHasLargeText() && !hasButtons;
   const menu = useBotMenu(bot);
 
   return (
@@ -23,7 +29,7 @@ export const BotHeaderActions = ({ hasButtons, ...controlProps }) => {
           <StartStopButton size="medium" {...controlProps} />
         </>
       )}
-      {!hasButtons && <BotStateBadge isShort bot={bot} />}
+      {hasBadge && <BotStateBadge isShort bot={bot} />}
       <IconButton
         icon="more-horizontal"
         label={t('botDetail.menu.label')}
@@ -38,11 +44,10 @@ export const BotHeaderActions = ({ hasButtons, ...controlProps }) => {
 
 export const BotActionBar = controlProps => (
   <>
-    <View className="flex-1">
-      <HostSelector bot={controlProps.bot} className="gap-1 px-1.5" />
-    </View>
-    <View className="flex-1">
-      <StartStopButton {...controlProps} />
-    </View>
+    <HostSelector
+      bot={controlProps.bot}
+      className="min-w-[48%] shrink px-2.5"
+    />
+    <StartStopButton className="min-w-[36%] grow" {...controlProps} />
   </>
 );

@@ -14,6 +14,7 @@ import { useBotExposure } from '../../api/results';
 import { Avatar, DataAge, SectionHeader, useIsWide } from '../../components';
 import { useIsStartBlocked } from '../trade/controls/useIsStartBlocked';
 
+export const MAX_DASHBOARD_WIDTH = 1200;
 // Beside the sidebar and the bot list, a narrower window leaves room for one column only.
 const TWO_COLUMN_MIN_WINDOW_WIDTH = 1240;
 
@@ -42,7 +43,7 @@ export const BotDashboard = ({ botQuery }) => {
       subtitle={<BotSubtitle bot={bot} isDetailed={hasTwoColumns} />}
       hasBack={!isWide}
       showsNetworkBanner={!isWide}
-      maxWidth={1200}
+      maxWidth={MAX_DASHBOARD_WIDTH}
       left={isWide && <Avatar name={bot.name} size={44} />}
       right={<BotHeaderActions {...controlProps} hasButtons={hasTwoColumns} />}
       footer={!hasTwoColumns && <BotActionBar {...controlProps} />}
@@ -51,7 +52,7 @@ export const BotDashboard = ({ botQuery }) => {
           <>
             <SectionHeader
               title={t('botDetail.positions.title')}
-              className="mt-0 min-h-11"
+              className="mt-0 min-h-11 content-center"
             />
             {positions}
             <BotFacts bot={bot} />

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { BotDashboard } from './BotDashboard';
+import { BotDashboard, MAX_DASHBOARD_WIDTH } from './BotDashboard';
 import { ResultsSkeleton } from './results/ResultsLayout';
 import { useBot } from '../../api/bots';
 import { useDeletedBot } from '../../api/deletion';
@@ -12,7 +12,11 @@ const UnavailableBot = ({ botId, query }) => {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const deletedBot = useDeletedBot(botId);
-  const screenProps = { hasBack: !isWide, showsNetworkBanner: !isWide };
+  const screenProps = {
+    hasBack: !isWide,
+    showsNetworkBanner: !isWide,
+    maxWidth: MAX_DASHBOARD_WIDTH
+  };
 
   if (deletedBot)
     return <DeletedBotHistory bot={deletedBot} {...screenProps} />;

@@ -12,7 +12,7 @@ export const BotFacts = ({ bot }) => {
       <ListRow
         icon="cpu"
         title={t('botDetail.runsOn')}
-        right={<HostSelector bot={bot} size="small" className="max-w-[65%]" />}
+        right={<HostSelector bot={bot} size="small" className="max-w-[60%]" />}
         className="py-1.5"
       />
       <ListRow

@@ -23,7 +23,7 @@ const PromptRow = ({ bot, tone }) => {
     >
       <View className="flex-row items-center gap-2">
         <SeriesDot tone={tone} />
-        <Text weight="semibold" className="flex-1">
+        <Text weight="semibold" numberOfLines={1} className="flex-1">
           {bot.name}
         </Text>
         <Icon

@@ -83,17 +83,18 @@ export const RoiPanel = ({ comparison: { bots, benchmark }, onRemove }) => {
           title={bot.name}
           subtitle={describeBot(bot, t)}
           className="gap-x-2 py-2 pr-0"
+          detail={
+            <SignedAmount value={bot.roiPct} format={formatSignedPercent} />
+          }
           right={
-            <View className="flex-row items-center">
-              <SignedAmount value={bot.roiPct} format={formatSignedPercent} />
-              <IconButton
-                icon="x"
-                iconSize={16}
-                tone="secondary"
-                label={t('compare.remove', { name: bot.name })}
-                onPress={() => onRemove(bot.id)}
-              />
-            </View>
+            <IconButton
+              icon="x"
+              iconSize={16}
+              tone="secondary"
+              label={t('compare.remove', { name: bot.name })}
+              className="-ml-2"
+              onPress={() => onRemove(bot.id)}
+            />
           }
         />
       ))}
@@ -105,7 +106,7 @@ export const RoiPanel = ({ comparison: { bots, benchmark }, onRemove }) => {
             benchmark ? 'compare.benchmarkDetail' : 'compare.noBenchmark'
           )}
           className="gap-x-2 py-2 pr-11"
-          right={
+          detail={
             <SignedAmount
               value={benchmark?.roiPct}
               format={formatSignedPercent}

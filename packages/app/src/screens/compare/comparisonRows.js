@@ -3,6 +3,10 @@ import { formatStats } from '../botDetail/results/StatsGrid';
 import { describeValue } from '../editor/form/describeValue';
 import { PUBLIC_SETTINGS_BY_TAB } from '../publicProfile/settingNames';
 
+// An average of small text, including a share of the gap between columns.
+const CHARACTER_WIDTH = 8;
+const MAX_LINE_COUNT = 2;
+
 export const MAX_BOT_COUNT = 4;
 /** The colour of each bot's line, by its index. Green and red are reserved for gain and loss. */
 export const SERIES_TONES = ['primary', 'orange', 'purple', 'teal'];
@@ -31,3 +35,13 @@ export const buildDifferenceRows = bots =>
       }))
     }))
     .filter(({ cells }) => cells.some(({ value }) => value !== cells[0].value));
+
+/** Whether `cells` fit equal columns in `width` points of small text, without breaking a word. */
+export const fitsColumns = (cells, width) => {
+  const lineLength = width / cells.length / CHARACTER_WIDTH;
+  return cells.every(
+    ({ value }) =>
+      value.length <= lineLength * MAX_LINE_COUNT &&
+      value.split(' ').every(word => word.length <= lineLength)
+  );
+};

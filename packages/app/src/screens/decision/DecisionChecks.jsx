@@ -37,23 +37,26 @@ const CheckRow = ({ check }) => {
       </View>
       <View className="flex-1 gap-0.5">
         <View className="flex-row flex-wrap items-center gap-x-2">
-          <Text variant="small" className="grow">
+          <Text variant="small" className="max-w-full grow">
             {name}
           </Text>
-          {Boolean(requested) && (
-            <Text variant="small" tone="secondary" className="line-through">
-              {requested}
-            </Text>
-          )}
-          {Boolean(applied) && (
-            <Text
-              variant="small"
-              weight={isTrimmed ? 'semibold' : 'normal'}
-              tone={isTrimmed ? 'foreground' : 'secondary'}
-            >
-              {applied}
-            </Text>
-          )}
+          <View className="max-w-full flex-row flex-wrap gap-x-2">
+            {Boolean(requested) && (
+              <Text variant="small" tone="secondary" className="line-through">
+                {requested}
+              </Text>
+            )}
+            {Boolean(applied) && (
+              <Text
+                variant="small"
+                weight={isTrimmed ? 'semibold' : 'normal'}
+                tone={isTrimmed ? 'foreground' : 'secondary'}
+                className="max-w-full"
+              >
+                {applied}
+              </Text>
+            )}
+          </View>
         </View>
         {Boolean(check.note) && (
           <Text variant="caption" tone="secondary">

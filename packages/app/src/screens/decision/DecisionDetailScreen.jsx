@@ -16,7 +16,8 @@ import {
   QueryState,
   Screen,
   Skeleton,
-  SkeletonRows
+  SkeletonRows,
+  Spinner
 } from '../../components';
 import { formatDateTime } from '../../format';
 import { useOpenRoute } from '../../navigation/actions';
@@ -44,7 +45,8 @@ export const getHeaderProps = (decision, t) => {
       decision.botVersion &&
         t('decision.version', { version: decision.botVersion })
     ]),
-    right: badge && <Badge {...badge} />
+    right:
+      decision.kind === 'pending' ? <Spinner /> : badge && <Badge {...badge} />
   };
 };
 

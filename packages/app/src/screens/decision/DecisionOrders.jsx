@@ -25,8 +25,8 @@ const FillList = ({ order: { fills, symbol } }) => {
   return (
     <View className="mx-3.5 mb-3 gap-1 rounded-control bg-fill px-2.5 py-2">
       {fills.map((fill, index) => (
-        <View key={index} className="flex-row gap-2">
-          <Text variant="caption" className="flex-1">
+        <View key={index} className="flex-row flex-wrap gap-x-2">
+          <Text variant="caption" className="shrink grow basis-40">
             {t('decision.orders.fill', {
               size: formatSize(fill.size, symbol),
               price: formatPrice(fill.price),
@@ -60,7 +60,7 @@ export const DecisionOrders = ({ decision: { orders, dryRun } }) => {
             <ListRow
               title={getOrderTitle(order)}
               subtitle={getOrderDescription(order)}
-              right={
+              detail={
                 order.status && (
                   <Badge
                     label={t(`decision.orders.statuses.${order.status}`)}

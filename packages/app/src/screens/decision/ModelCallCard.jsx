@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
+import { ValueRow } from './ValueRow';
 import { formatLatency, formatModelCost } from './describeDecision';
-import { ListCard, SectionHeader, Text } from '../../components';
+import { ListCard, SectionHeader } from '../../components';
 import { formatNumber, formatUsd } from '../../format';
 
 const listCallDetails = (decision, t) => {
@@ -38,14 +38,11 @@ export const ModelCallCard = ({ decision }) => {
       <SectionHeader title={t('decision.call.title')} />
       <ListCard>
         {listCallDetails(decision, t).map(([name, value]) => (
-          <View key={name} accessible className="flex-row gap-3 px-3.5 py-2.5">
-            <Text variant="small" tone="secondary" className="max-w-[50%]">
-              {t(`decision.call.${name}`)}
-            </Text>
-            <Text variant="small" className="flex-1 text-right">
-              {value}
-            </Text>
-          </View>
+          <ValueRow
+            key={name}
+            label={t(`decision.call.${name}`)}
+            value={value}
+          />
         ))}
       </ListCard>
     </>

@@ -1,6 +1,7 @@
 import {
   formatNumber,
   formatPrice,
+  formatShortUsd,
   formatSignedUsd,
   formatSize,
   formatUsd
@@ -159,7 +160,7 @@ export const formatLatency = latencyMs =>
 
 /** "$0.009": most calls cost less than a cent. */
 export const formatModelCost = costUsd => {
-  if (costUsd === 0 || costUsd >= 0.1) return formatUsd(costUsd);
+  if (costUsd === 0 || costUsd >= 0.1) return formatShortUsd(costUsd);
   return formatUsd(costUsd, { decimals: costUsd >= 0.001 ? 3 : 5 });
 };
 

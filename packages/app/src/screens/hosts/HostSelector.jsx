@@ -18,15 +18,6 @@ import {
   Text
 } from '../../components';
 
-const MAX_BUTTON_NAME_LENGTH = 14;
-
-const truncateName = name => {
-  const characters = [...name];
-  return characters.length > MAX_BUTTON_NAME_LENGTH
-    ? `${characters.slice(0, MAX_BUTTON_NAME_LENGTH - 1).join('')}…`
-    : name;
-};
-
 const getMarkIcon = ({ isOffline }, isSelected) => {
   if (isSelected) return 'check-circle';
   return isOffline ? 'wifi-off' : 'circle';
@@ -111,7 +102,8 @@ export const HostSelector = ({ bot, ...buttonProps }) => {
         variant="secondary"
         icon={icon}
         trailingIcon="chevron-down"
-        label={truncateName(name)}
+        label={name}
+        numberOfLines={1}
         aria-label={t('hosts.selector.open', { name: label })}
         isLoading={isChanging}
         onPress={() => setIsOpen(true)}

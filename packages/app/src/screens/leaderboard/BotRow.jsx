@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import {
   describeHeadline,
@@ -14,13 +14,20 @@ import {
   Sparkline,
   Text,
   Touchable,
+  useHasLargeText,
   useIsWide
 } from '../../components';
+import { useHasSparklineRoom } from '../../components/charts/useHasSparklineRoom';
 import { ROW_STATE_CLASSES } from '../../theme/classes';
+import { CaptionedFigure } from '../trade/CaptionedFigure';
 
-// Below this width, in points at the default text size, the name needs the sparkline's room.
-const SPARKLINE_MIN_WIDTH = 350;
 const LAST_HIGHLIGHTED_RANK = 3;
+
+/** The table's columns have fixed widths, which large text would not fit. */
+export const useHasTableLayout = () => {
+  const hasLargeText = useHasLargeText();
+  return useIsWide() && !hasLargeText;
+};
 
 export const Rank = ({ rank }) => (
   <Text
@@ -34,21 +41,12 @@ export const Rank = ({ rank }) => (
 );
 
 const CompactFigures = ({ row, sort }) => {
-  const { width, fontScale } = useWindowDimensions();
+  const hasSparkline = useHasSparklineRoom();
   const [headline, detail] = describeHeadline(row, sort);
   return (
     <>
-      {width / fontScale >= SPARKLINE_MIN_WIDTH && (
-        <Sparkline values={row.sparkline} />
-      )}
-      <View className="min-w-16 items-end">
-        <Text weight="semibold" tone={headline.tone}>
-          {headline.text}
-        </Text>
-        <Text variant="caption" tone="secondary">
-          {detail.text}
-        </Text>
-      </View>
+      {hasSparkline && <Sparkline values={row.sparkline} />}
+      <CaptionedFigure {...headline} caption={detail.text} />
     </>
   );
 };
@@ -63,7 +61,7 @@ const TableFigures = ({ row, sort }) => {
           key={name}
           weight={name === sort ? 'semibold' : 'normal'}
           tone={measures[name].tone}
-          className="w-[84px] text-right"
+          className="w-24 text-right"
         >
           {measures[name].text}
         </Text>
@@ -86,7 +84,7 @@ export const TableHeader = ({ sort, onChangeSort }) => {
       {SORTS.map(name => (
         <Touchable
           key={name}
-          className="min-h-11 w-[84px] items-end justify-center"
+          className="min-h-11 w-24 items-end justify-center"
           onPress={() => onChangeSort(name)}
         >
           <Text
@@ -105,14 +103,15 @@ export const TableHeader = ({ sort, onChangeSort }) => {
 /** Without `rank`, as in search results, the row shows none. */
 export const BotRow = memo(function BotRow({ row, rank, sort, onOpen }) {
   const { t } = useTranslation();
-  const Figures = useIsWide() ? TableFigures : CompactFigures;
+  const hasLargeText = useHasLargeText();
+  const Figures = useHasTableLayout() ? TableFigures : CompactFigures;
   return (
     <Touchable
       className={`flex-row items-center gap-2.5 px-3.5 py-3 ${ROW_STATE_CLASSES}`}
       onPress={() => onOpen(row.botId)}
     >
       {Boolean(rank) && <Rank rank={rank} />}
-      <Avatar name={row.botName} size={36} />
+      {!hasLargeText && <Avatar name={row.botName} size={36} />}
       <View className="flex-1">
         <Text weight="semibold" numberOfLines={1}>
           {row.botName}
@@ -127,8 +126,9 @@ export const BotRow = memo(function BotRow({ row, rank, sort, onOpen }) {
             className="mt-1 max-w-full self-start"
           />
         )}
+        {hasLargeText && <Figures row={row} sort={sort} />}
       </View>
-      <Figures row={row} sort={sort} />
+      {!hasLargeText && <Figures row={row} sort={sort} />}
     </Touchable>
   );
 });

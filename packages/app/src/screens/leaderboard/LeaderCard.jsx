@@ -36,8 +36,12 @@ export const LeaderCard = ({ row, sort, onOpen }) => {
         <View className="flex-row items-center gap-2.5">
           <Avatar name={row.botName} />
           <View className="flex-1">
-            <View className="flex-row items-center gap-2">
-              <Text weight="semibold" numberOfLines={1} className="flex-1">
+            <View className="flex-row flex-wrap items-center gap-x-2">
+              <Text
+                weight="semibold"
+                numberOfLines={1}
+                className="shrink grow basis-32"
+              >
                 {row.botName}
               </Text>
               <Badge tone="warning" label={t('leaderboard.first')} />

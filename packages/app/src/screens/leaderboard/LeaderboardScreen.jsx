@@ -32,6 +32,8 @@ export const LeaderboardScreen = () => {
     setText('');
     changeFilters({ view: 'bots', ...change });
   };
+  const toggleSearch = () =>
+    changeFiltersAndClearSearch({ isSearching: !isSearching });
 
   const botRanking = useBotRanking({
     params: { sort, period, search, model: modelRow?.model },
@@ -51,6 +53,8 @@ export const LeaderboardScreen = () => {
       isLarge
       title={t('leaderboard.title')}
       maxWidth={1080}
+      // Android's back button closes the search.
+      onBack={isSearching ? toggleSearch : undefined}
       right={
         <>
           {!isWide && (
@@ -62,9 +66,7 @@ export const LeaderboardScreen = () => {
                   ? 'leaderboard.closeSearch'
                   : 'leaderboard.openSearch'
               )}
-              onPress={() =>
-                changeFiltersAndClearSearch({ isSearching: !isSearching })
-              }
+              onPress={toggleSearch}
             />
           )}
           <IconButton

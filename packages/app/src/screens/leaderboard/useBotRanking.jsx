@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { BotRow, TableHeader } from './BotRow';
+import { BotRow, TableHeader, useHasTableLayout } from './BotRow';
 import { LeaderCard } from './LeaderCard';
 import { loadNextPage, NextPageStatus } from './NextPageStatus';
 import { NoPublicBots } from './NoPublicBots';
@@ -15,8 +15,7 @@ import {
   QueryState,
   Skeleton,
   SkeletonRows,
-  Text,
-  useIsWide
+  Text
 } from '../../components';
 import { useOpenRoute } from '../../navigation/actions';
 
@@ -78,7 +77,7 @@ export const useBotRanking = ({
   onChangeSort,
   onClearFilters
 }) => {
-  const isWide = useIsWide();
+  const hasTableLayout = useHasTableLayout();
   const openRoute = useOpenRoute();
   const query = useLeaderboard(params, { enabled: isActive });
   const onOpen = useCallback(
@@ -97,7 +96,7 @@ export const useBotRanking = ({
     return (
       <>
         {isRanked && <LeaderCard row={leader} {...{ sort, onOpen }} />}
-        {isWide && rows.length > 0 && (
+        {hasTableLayout && rows.length > 0 && (
           <TableHeader {...{ sort, onChangeSort }} />
         )}
       </>

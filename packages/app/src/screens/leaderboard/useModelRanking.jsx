@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Rank } from './BotRow';
 import { NoPublicBots } from './NoPublicBots';
@@ -8,12 +7,13 @@ import {
   ListCardItem,
   ListRow,
   QueryState,
-  SignedAmount,
   SkeletonRows,
   Text
 } from '../../components';
 import { formatSignedPercent } from '../../format';
+import { describeSignedValue } from '../../theme/classes';
 import { joinDetails } from '../decision/describeDecision';
+import { CaptionedFigure } from '../trade/CaptionedFigure';
 
 const ModelRow = ({ row, rank, onPress }) => {
   const { t } = useTranslation();
@@ -25,13 +25,11 @@ const ModelRow = ({ row, rank, onPress }) => {
         t('leaderboard.models.botCount', { count: row.botCount }),
         t('leaderboard.models.profitable', { count: row.profitableBotCount })
       ])}
-      right={
-        <View className="items-end">
-          <SignedAmount value={row.medianRoiPct} format={formatSignedPercent} />
-          <Text variant="caption" tone="secondary">
-            {t('leaderboard.models.median')}
-          </Text>
-        </View>
+      detail={
+        <CaptionedFigure
+          {...describeSignedValue(row.medianRoiPct, formatSignedPercent)}
+          caption={t('leaderboard.models.median')}
+        />
       }
       onPress={onPress}
     />

@@ -46,8 +46,8 @@ const Profile = ({ query }) => {
       history={history}
       title={profile.name}
       subtitle={joinDetails([
-        profile.modelName,
-        t(`trade.states.${profile.isPaused ? 'paused' : profile.state}`)
+        t(`trade.states.${profile.isPaused ? 'paused' : profile.state}`),
+        profile.modelName
       ])}
       maxWidth={960}
       left={<Avatar name={profile.name} size={36} />}

@@ -35,7 +35,7 @@ test('a bot with a silent host reads "Paused"', async () => {
     replies: buildProfileReplies({ isPaused: true })
   });
 
-  expect(await screen.findByText(/ · Paused$/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Paused · /)).toBeOnTheScreen();
 });
 
 test('the risk warning opens from the profile', async () => {

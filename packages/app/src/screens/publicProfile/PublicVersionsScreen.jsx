@@ -13,6 +13,7 @@ import {
   Sheet
 } from '../../components';
 import { formatDateTime } from '../../format';
+import { joinDetails } from '../decision/describeDecision';
 import { findChangedFields } from '../editor/form/formValues';
 import { VersionChanges } from '../editor/versions/VersionChanges';
 import { loadNextPage, NextPageStatus } from '../leaderboard/NextPageStatus';
@@ -63,11 +64,13 @@ export const PublicVersionsScreen = ({ route: { params } }) => {
       <ListRow
         title={t('versions.version', { version: item.version })}
         titleWeight="semibold"
-        subtitle={describeChanges(item, versions[index + 1], t)}
+        subtitle={joinDetails([
+          formatDateTime(item.createdAt),
+          describeChanges(item, versions[index + 1], t)
+        ])}
         badge={
           index === 0 && <Badge tone="primary" label={t('versions.current')} />
         }
-        value={formatDateTime(item.createdAt)}
         onPress={() => setOpenNumber(item.version)}
       />
     </ListCardItem>

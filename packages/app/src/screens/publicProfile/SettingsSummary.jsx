@@ -2,7 +2,8 @@ import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PUBLIC_SETTINGS_BY_TAB } from './settingNames';
-import { Card, ListCard, ListRow, SectionHeader, Text } from '../../components';
+import { Card, ListCard, SectionHeader, Text } from '../../components';
+import { ValueRow } from '../decision/ValueRow';
 import { describeValue } from '../editor/form/describeValue';
 
 /** The whole prompt and every public setting, as the children of a Screen or a Sheet. */
@@ -19,15 +20,10 @@ export const SettingsSummary = ({ settings }) => {
           <SectionHeader title={t(`editor.tabs.${tab}`)} />
           <ListCard>
             {names.map(name => (
-              <ListRow
-                accessible
+              <ValueRow
                 key={name}
-                title={t(`editor.fields.${name}`)}
-                right={
-                  <Text weight="medium" className="max-w-[55%] text-right">
-                    {describeValue(name, settings)}
-                  </Text>
-                }
+                label={t(`editor.fields.${name}`)}
+                value={describeValue(name, settings)}
               />
             ))}
           </ListCard>

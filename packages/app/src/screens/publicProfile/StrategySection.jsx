@@ -8,7 +8,7 @@ import {
   ListRow,
   SectionHeader,
   Sheet,
-  Stat,
+  StatColumns,
   Text
 } from '../../components';
 import { useOpenRoute } from '../../navigation/actions';
@@ -27,16 +27,12 @@ export const StrategySection = ({ profile }) => {
       <ListCard>
         <View className="gap-3 p-3.5">
           <Text numberOfLines={4}>{profile.prompt.replace(/\s+/g, ' ')}</Text>
-          <View className="flex-row flex-wrap gap-x-6 gap-y-2">
-            {KEY_SETTINGS.map(name => (
-              <Stat
-                key={name}
-                label={t(`editor.fields.${name}`)}
-                value={describeValue(name, profile)}
-                className="max-w-full"
-              />
-            ))}
-          </View>
+          <StatColumns
+            stats={KEY_SETTINGS.map(name => ({
+              label: t(`editor.fields.${name}`),
+              value: describeValue(name, profile)
+            }))}
+          />
         </View>
         <ListRow
           icon="file-text"

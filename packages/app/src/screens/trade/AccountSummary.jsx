@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { EquityFigure } from './EquityFigure';
 import {
   Banner,
   EquityChart,
@@ -10,7 +11,7 @@ import {
   SkeletonGroup,
   Text
 } from '../../components';
-import { formatSignedUsd, formatUsd } from '../../format';
+import { formatSignedUsd } from '../../format';
 
 const PnlChart = ({ points }) => {
   const { t } = useTranslation();
@@ -61,7 +62,7 @@ export const AccountSummary = ({ query, hasChart }) => {
         <Text variant="small" tone="secondary">
           {t('trade.account')}
         </Text>
-        <Text variant="figure">{formatUsd(overview.accountEquityUsd)}</Text>
+        <EquityFigure equityUsd={overview.accountEquityUsd} />
         {overview.bots.length > 0 && (
           <Text variant="small" tone="secondary">
             <SignedAmount variant="small" value={overview.todayPnlUsd} />{' '}

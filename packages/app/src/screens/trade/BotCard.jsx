@@ -1,27 +1,27 @@
 import { useTranslation } from 'react-i18next';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { BotStateBadge } from './BotStateBadge';
+import { CaptionedFigure } from './CaptionedFigure';
 import { HostLabel } from './HostLabel';
 import { StartStopButton } from './controls/StartStopButton';
 import { useIsStartBlocked } from './controls/useIsStartBlocked';
 import {
   Avatar,
   Card,
-  SignedAmount,
   Sparkline,
   Text,
-  Touchable
+  Touchable,
+  useHasLargeText
 } from '../../components';
-import { formatRelativeTime, useNow } from '../../format';
+import { useHasSparklineRoom } from '../../components/charts/useHasSparklineRoom';
+import { formatRelativeTime, formatSignedShortUsd, useNow } from '../../format';
+import { describeSignedValue } from '../../theme/classes';
 import { getDecisionTitle, joinDetails } from '../decision/describeDecision';
 import { SilentHostBanner } from '../hosts/SilentHostBanner';
 
-// On a narrower screen, or with large text, the name needs the sparkline's room.
-const SPARKLINE_MIN_WIDTH = 350;
-
 // A component of its own, so that only this text renders as time passes.
-const Activity = ({ bot, summary, isBlocked }) => {
+const ActivityText = ({ bot, summary, isBlocked }) => {
   const { t } = useTranslation();
   const now = useNow();
   if (bot.state === 'draft') return t('trade.draftHint');
@@ -39,10 +39,17 @@ const Activity = ({ bot, summary, isBlocked }) => {
 /** `summary` is the bot's entry in the overview, if that has loaded. */
 export const BotCard = ({ bot, summary, isSelected, onOpen }) => {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   const isBlocked = useIsStartBlocked(summary?.dailyLoss);
+  const hasResults = Boolean(summary) && bot.state !== 'draft';
   const hasSparkline =
-    summary?.sparkline.length > 1 && width / fontScale >= SPARKLINE_MIN_WIDTH;
+    useHasSparklineRoom() && hasResults && summary.sparkline.length > 1;
+  const todayPnl = hasResults && (
+    <CaptionedFigure
+      {...describeSignedValue(summary.todayPnlUsd, formatSignedShortUsd)}
+      caption={t('trade.today')}
+    />
+  );
 
   // The whole card opens the bot; keyboards and screen readers use the button at its top.
   return (
@@ -70,25 +77,25 @@ export const BotCard = ({ bot, summary, isSelected, onOpen }) => {
             <Text variant="small" tone="secondary" numberOfLines={1}>
               {bot.modelName ?? t('trade.noModel')}
             </Text>
+            {hasLargeText && todayPnl}
           </View>
           {hasSparkline && <Sparkline values={summary.sparkline} />}
-          {summary && bot.state !== 'draft' && (
-            <View className="min-w-[68px] items-end">
-              <SignedAmount value={summary.todayPnlUsd} />
-              <Text variant="caption" tone="secondary">
-                {t('trade.today')}
-              </Text>
-            </View>
-          )}
+          {!hasLargeText && todayPnl}
         </Touchable>
-        <View className="flex-row items-center gap-2">
-          <View className="flex-1 gap-1">
+        <View
+          className={hasLargeText ? 'gap-2' : 'flex-row items-center gap-2'}
+        >
+          <View className={hasLargeText ? 'gap-1' : 'flex-1 gap-1'}>
             <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
               <BotStateBadge bot={bot} />
               <HostLabel bot={bot} />
             </View>
-            <Text variant="caption" tone="secondary" numberOfLines={2}>
-              <Activity {...{ bot, summary, isBlocked }} />
+            <Text
+              variant="caption"
+              tone="secondary"
+              numberOfLines={hasLargeText ? 4 : 2}
+            >
+              <ActivityText {...{ bot, summary, isBlocked }} />
             </Text>
           </View>
           <StartStopButton

@@ -23,6 +23,7 @@ export const BotStateBadge = ({ bot, isShort = false }) => {
         context: isShort ? 'short' : undefined
       })}
       tone={STATE_TONES[state]}
+      className="max-w-full"
     />
   );
 };

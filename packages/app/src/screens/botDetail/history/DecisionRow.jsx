@@ -1,9 +1,16 @@
 import moment from 'moment';
 import { View } from 'react-native';
 
-import { Badge, Icon, IconCircle, Text, Touchable } from '../../../components';
+import {
+  Badge,
+  Icon,
+  IconCircle,
+  Text,
+  Touchable,
+  useHasLargeText
+} from '../../../components';
 import { formatDate, formatTime } from '../../../format';
-import { ROW_STATE_CLASSES } from '../../../theme/classes';
+import { mergeClasses, ROW_STATE_CLASSES } from '../../../theme/classes';
 import {
   describeRealizedPnl,
   getDecisionBadge,
@@ -13,21 +20,43 @@ import {
   joinDetails
 } from '../../decision/describeDecision';
 
-const ROW_CLASSES = `flex-row items-center gap-2.5 px-3.5 py-3 ${ROW_STATE_CLASSES}`;
-
-const RowTime = ({ at }) => {
+const RowTime = ({ at, isInline }) => {
   // moment parses a Date much faster than an ISO string.
   const time = new Date(at);
+  const parts = moment().isSame(time, 'day')
+    ? [formatTime(time)]
+    : [formatDate(time), formatTime(time)];
   return (
     <Text
       variant="caption"
       tone="secondary"
-      className="self-start pt-0.5 text-right"
+      className={!isInline && 'self-start pt-0.5 text-right'}
     >
-      {moment().isSame(time, 'day')
-        ? formatTime(time)
-        : `${formatDate(time)}\n${formatTime(time)}`}
+      {parts.join(isInline ? ', ' : '\n')}
     </Text>
+  );
+};
+
+/** With large text, the time moves under `children` and the icon is omitted, to leave them the width. */
+const TimedRow = ({ at, icon, className, children, ...props }) => {
+  const hasLargeText = useHasLargeText();
+  const time = <RowTime at={at} isInline={hasLargeText} />;
+  return (
+    <Touchable
+      className={mergeClasses(
+        'flex-row items-center gap-2.5 px-3.5 py-3',
+        ROW_STATE_CLASSES,
+        className
+      )}
+      {...props}
+    >
+      {icon && !hasLargeText && <IconCircle {...icon} />}
+      <View className="flex-1">
+        {children}
+        {hasLargeText && time}
+      </View>
+      {!hasLargeText && time}
+    </Touchable>
   );
 };
 
@@ -42,49 +71,46 @@ export const DecisionRow = ({
   const description = getDecisionDescription(decision);
 
   return (
-    <Touchable
+    <TimedRow
+      at={decision.at}
+      icon={getDecisionIcon(decision)}
       aria-expanded={isRun ? isExpanded : undefined}
-      className={ROW_CLASSES}
       onPress={() => onPress(decision)}
     >
-      <IconCircle {...getDecisionIcon(decision)} />
-      <View className="flex-1">
-        <View className="flex-row flex-wrap items-center gap-x-1.5">
-          <Text weight="semibold" className="max-w-full shrink">
-            {joinDetails([
-              getDecisionTitle(decision, { isCollapsed: isRun }),
-              describeRealizedPnl(decision)
-            ])}
-          </Text>
-          {badge && <Badge {...badge} />}
-          {isRun && (
-            <Icon
-              name={isExpanded ? 'chevron-up' : 'chevron-down'}
-              size={16}
-              tone="secondary"
-            />
-          )}
-        </View>
-        {Boolean(description) && (
-          <Text variant="small" tone="secondary" numberOfLines={2}>
-            {description}
-          </Text>
+      <View className="flex-row flex-wrap items-center gap-x-1.5">
+        <Text weight="semibold" className="max-w-full shrink">
+          {joinDetails([
+            getDecisionTitle(decision, { isCollapsed: isRun }),
+            describeRealizedPnl(decision)
+          ])}
+        </Text>
+        {badge && <Badge {...badge} />}
+        {isRun && (
+          <Icon
+            name={isExpanded ? 'chevron-up' : 'chevron-down'}
+            size={16}
+            tone="secondary"
+          />
         )}
       </View>
-      <RowTime at={decision.at} />
-    </Touchable>
+      {Boolean(description) && (
+        <Text variant="small" tone="secondary" numberOfLines={2}>
+          {description}
+        </Text>
+      )}
+    </TimedRow>
   );
 };
 
 /** One hold of an expanded run, indented under it. */
 export const HoldRow = ({ decision, onPress }) => (
-  <Touchable
-    className={`${ROW_CLASSES} min-h-11 pl-14`}
+  <TimedRow
+    at={decision.at}
+    className="min-h-11 pl-14"
     onPress={() => onPress(decision)}
   >
-    <Text variant="small" numberOfLines={2} className="flex-1">
+    <Text variant="small" numberOfLines={2}>
       {decision.summary || getDecisionTitle(decision)}
     </Text>
-    <RowTime at={decision.at} />
-  </Touchable>
+  </TimedRow>
 );

@@ -24,7 +24,7 @@ export const HistoryControls = memo(function HistoryControls({
             label: t(`botDetail.history.${value}`)
           }))}
           value={tab}
-          className="w-52 max-w-full"
+          className="min-w-52 max-w-full self-start"
           onChange={onChangeTab}
         />
       </View>

@@ -36,8 +36,13 @@ export const HistoryScreen = ({
   return (
     <Screen
       {...screenProps}
-      // The side column hangs from the header, beside the rows, and must receive their presses.
-      list={{ ...list, ListHeaderComponentStyle: { zIndex: 1 } }}
+      // The side column hangs from the header, beside the rows. It must receive presses there,
+      // and Android must keep it when the header has scrolled out of view.
+      list={{
+        ...list,
+        ListHeaderComponentStyle: { zIndex: 1 },
+        ...(sideColumn && { removeClippedSubviews: false })
+      }}
       onRefresh={() =>
         queryClient.refetchQueries({
           type: 'active',

@@ -6,7 +6,8 @@ import {
   Button,
   IconCircle,
   SignedAmount,
-  Text
+  Text,
+  useHasLargeText
 } from '../../../components';
 import { formatDateTime, formatDuration, formatPrice } from '../../../format';
 import { joinDetails } from '../../decision/describeDecision';
@@ -19,6 +20,7 @@ const SIDE_ICONS = {
 /** A closed trade. `onOpenDecision({id})` opens the decision that opened or closed it. */
 export const TradeRow = ({ trade, onOpenDecision }) => {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const links = [
     { name: 'opening', id: trade.openingDecisionId },
     { name: 'closing', id: trade.closingDecisionId }
@@ -26,11 +28,11 @@ export const TradeRow = ({ trade, onOpenDecision }) => {
 
   return (
     <View className="flex-row gap-2.5 px-3.5 pt-3">
-      <IconCircle {...SIDE_ICONS[trade.side]} />
+      {!hasLargeText && <IconCircle {...SIDE_ICONS[trade.side]} />}
       <View className="flex-1">
         <View accessible>
           <View className="flex-row flex-wrap items-center gap-x-1.5">
-            <Text weight="semibold">
+            <Text weight="semibold" className="max-w-full">
               {t(`botDetail.trades.${trade.side}`, { symbol: trade.symbol })}
             </Text>
             <Badge label={`${trade.leverage}x`} />

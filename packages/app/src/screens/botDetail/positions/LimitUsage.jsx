@@ -12,7 +12,7 @@ const UsageBar = ({ name, used, limit, format = formatWholeUsd, tone }) => {
   const { t } = useTranslation();
   const label = t(`botDetail.limits.${name}`);
   return (
-    <View className="grow gap-1">
+    <View className="max-w-full grow gap-1">
       <View accessible>
         <Text variant="caption" tone="secondary">
           {label}

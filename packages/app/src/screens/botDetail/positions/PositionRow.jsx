@@ -1,7 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Badge, Banner, Icon, SignedAmount, Text } from '../../../components';
+import {
+  Badge,
+  Banner,
+  Icon,
+  SignedAmount,
+  Text,
+  useHasLargeText
+} from '../../../components';
 import { formatPrice, formatSize, formatUsd } from '../../../format';
 import { joinDetails } from '../../decision/describeDecision';
 
@@ -9,6 +16,7 @@ import { joinDetails } from '../../decision/describeDecision';
 export const PositionRow = ({ position, action }) => {
   const { t } = useTranslation();
   const { trade, restingSize, isStopConfirmed } = position;
+  const hasLargeText = useHasLargeText();
   const isOpen = trade.status === 'open';
   const describePrice = (name, price) =>
     price != null &&
@@ -40,13 +48,13 @@ export const PositionRow = ({ position, action }) => {
             {describePrice('entry', trade.entryPrice)}
           </Text>
         )}
-        <View className="flex-row items-center gap-1">
+        <View className="max-w-full flex-row items-center gap-1">
           <Icon
             name={isStopConfirmed ? 'shield' : 'shield-off'}
             size={13}
             tone="secondary"
           />
-          <Text variant="small" tone="secondary">
+          <Text variant="small" tone="secondary" className="shrink">
             {describePrice('stop', trade.stopPrice)}
           </Text>
         </View>
@@ -54,8 +62,12 @@ export const PositionRow = ({ position, action }) => {
           {formatUsd(position.notionalUsd, { decimals: 0 })}
         </Text>
       </View>
-      <View className="flex-row items-center gap-3">
-        <Text variant="caption" tone="secondary" className="flex-1">
+      <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
+        <Text
+          variant="caption"
+          tone="secondary"
+          className={hasLargeText ? 'w-full' : 'flex-1'}
+        >
           {joinDetails([
             isOpen && formatSize(trade.size, trade.symbol),
             restingSize > 0 &&

@@ -8,12 +8,9 @@ import {
   findNearestPoint,
   toEpochMs
 } from '../../../components/charts/chartLayout';
-import {
-  formatSignedPercent,
-  formatSignedUsd,
-  formatUsd
-} from '../../../format';
+import { formatSignedPercent, formatSignedUsd } from '../../../format';
 import { PeriodControl } from '../../leaderboard/PeriodControl';
+import { EquityFigure } from '../../trade/EquityFigure';
 
 const PERIODS = ['24h', '7d', '30d', 'all'];
 
@@ -70,7 +67,7 @@ export const EquityPanel = ({
     <View className="gap-2.5">
       <View className="flex-row items-start">
         <View accessible className="flex-1">
-          <Text variant="figure">{formatUsd(chart.equityUsd)}</Text>
+          <EquityFigure equityUsd={chart.equityUsd} />
           <Text variant="small" tone="secondary">
             <SignedAmount
               variant="small"

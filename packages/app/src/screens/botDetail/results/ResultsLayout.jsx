@@ -1,4 +1,5 @@
 import { EquityPanel } from './EquityPanel';
+import { StatsSkeleton } from './StatsGrid';
 import {
   Card,
   EmptyState,
@@ -20,7 +21,10 @@ const ChartSkeleton = () => (
 export const ResultsSkeleton = () => (
   <>
     <ChartSkeleton />
-    <SkeletonRows rowCount={4} />
+    <Card>
+      <StatsSkeleton />
+    </Card>
+    <SkeletonRows rowCount={2} />
   </>
 );
 

@@ -2,9 +2,9 @@ import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NoResults, ResultsLayout } from './ResultsLayout';
-import { StatsGrid } from './StatsGrid';
+import { StatsGrid, StatsSkeleton } from './StatsGrid';
 import { useBotEquity, useBotStats } from '../../../api/results';
-import { QueryState, Skeleton } from '../../../components';
+import { QueryState } from '../../../components';
 
 // Memoized, because its parent renders again for each change of the bot or its positions.
 export const ResultsSection = memo(function ResultsSection({
@@ -34,7 +34,7 @@ export const ResultsSection = memo(function ResultsSection({
         isCompact
         showsAge={false}
         query={statsQuery}
-        skeleton={<Skeleton className={isExpanded ? 'h-16' : 'h-40'} />}
+        skeleton={<StatsSkeleton isInline={isExpanded} />}
       >
         {stats => <StatsGrid stats={stats} isInline={isExpanded} />}
       </QueryState>

@@ -1,35 +1,27 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Stat, Text, useHasLargeText } from '../../../components';
+import { Skeleton, Stat, Text, useHasLargeText } from '../../../components';
 import {
   formatCompactUsd,
   formatDate,
   formatNumber,
   formatPercent,
   formatSignedPercent,
-  formatSignedUsd,
-  formatUsd
+  formatShortUsd,
+  formatSignedShortUsd
 } from '../../../format';
-import { getSignTone } from '../../../theme/classes';
+import { describeSignedValue } from '../../../theme/classes';
 import { formatModelCost } from '../../decision/describeDecision';
 
-// A value that is shown as 0.00 is neither a gain nor a loss.
-const getRoundedTone = value => getSignTone(Math.round(value * 100));
+const describeSignedStat = (name, value, formatValue) => {
+  const { text, tone } = describeSignedValue(value, formatValue);
+  return { name, value: text, tone };
+};
 
 export const formatStats = stats => [
-  {
-    name: 'roi',
-    value: formatSignedPercent(stats.roiPct),
-    tone: getRoundedTone(stats.roiPct)
-  },
-  {
-    name: 'pnl',
-    value: formatSignedUsd(stats.pnlUsd, {
-      decimals: Math.abs(stats.pnlUsd) >= 1e4 ? 0 : 2
-    }),
-    tone: getRoundedTone(stats.pnlUsd)
-  },
+  describeSignedStat('roi', stats.roiPct, formatSignedPercent),
+  describeSignedStat('pnl', stats.pnlUsd, formatSignedShortUsd),
   { name: 'winRate', value: formatPercent(stats.winRatePct, { decimals: 0 }) },
   { name: 'volume', value: formatCompactUsd(stats.volumeUsd) },
   { name: 'trades', value: formatNumber(stats.tradeCount) },
@@ -37,15 +29,29 @@ export const formatStats = stats => [
     name: 'maxDrawdown',
     value: formatPercent(stats.maxDrawdownPct, { decimals: 1 })
   },
-  { name: 'fees', value: formatUsd(stats.feesUsd) },
+  { name: 'fees', value: formatShortUsd(stats.feesUsd) },
   { name: 'modelCost', value: formatModelCost(stats.modelCostUsd) },
-  { name: 'funding', value: formatSignedUsd(stats.fundingUsd) }
+  { name: 'funding', value: formatSignedShortUsd(stats.fundingUsd) }
 ];
+
+export const StatsSkeleton = ({ isInline = false }) => (
+  <View className="flex-row flex-wrap gap-y-4">
+    {Array.from({ length: 9 }, (_, index) => (
+      <View
+        key={index}
+        className={isInline ? 'flex-1 gap-1.5' : 'w-1/3 gap-1.5'}
+      >
+        <Skeleton className="h-3 w-1/2" />
+        <Skeleton className="w-3/4" />
+      </View>
+    ))}
+  </View>
+);
 
 /** A bot's results since its first start. `isInline` spreads them over one row instead of three columns. */
 export const StatsGrid = ({ stats, isInline = false }) => {
   const { t } = useTranslation();
-  const columnClass = useHasLargeText() ? 'w-1/2' : 'w-1/3';
+  const columnClass = useHasLargeText() ? 'w-full' : 'w-1/3';
   const { startedAt, unpricedDecisionCount } = stats;
 
   return (

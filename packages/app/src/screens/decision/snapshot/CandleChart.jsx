@@ -7,7 +7,7 @@ import { formatDateTime, formatPrice } from '../../../format';
 import { useTheme } from '../../../theme/useTheme';
 
 const HEIGHT = 160;
-const AXIS_WIDTH = 60;
+const AXIS_WIDTH = 66;
 const LABEL_HALF_HEIGHT = 8;
 
 /** `candles` holds one array per column, oldest first. `label` is what a screen reader announces. */
@@ -89,6 +89,7 @@ export const CandleChart = ({ label, candles }) => {
               key={index}
               variant="caption"
               tone="secondary"
+              maxFontSizeMultiplier={1.3}
               className="shrink"
             >
               {formatDateTime(epochSeconds * 1000)}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ListCard, Text } from '../../../components';
+import { ListCard, Text, useHasLargeText } from '../../../components';
 import { formatCompact, formatNumber } from '../../../format';
 import { getIndicatorLabel } from '../../editor/form/indicators';
 
@@ -23,24 +23,30 @@ const listLines = (indicators, t) =>
     }))
   );
 
-const TableRow = ({ label, previous, latest, tone }) => (
-  <View accessible className="flex-row items-center gap-2 px-3.5 py-2">
-    <Text variant="small" tone={tone} className="flex-[2]">
-      {label}
-    </Text>
-    <Text variant="small" tone="secondary" className="flex-1 text-right">
-      {previous}
-    </Text>
-    <Text
-      variant="small"
-      weight={tone ? 'normal' : 'semibold'}
-      tone={tone}
-      className="flex-1 text-right"
+const TableRow = ({ label, previous, latest, tone }) => {
+  const labelClass = useHasLargeText() ? 'w-full' : 'flex-[1.5]';
+  return (
+    <View
+      accessible
+      className="flex-row flex-wrap items-center gap-x-2 px-3.5 py-2"
     >
-      {latest}
-    </Text>
-  </View>
-);
+      <Text variant="small" tone={tone} className={labelClass}>
+        {label}
+      </Text>
+      <Text variant="small" tone="secondary" className="flex-1 text-right">
+        {previous}
+      </Text>
+      <Text
+        variant="small"
+        weight={tone ? 'normal' : 'semibold'}
+        tone={tone}
+        className="flex-1 text-right"
+      >
+        {latest}
+      </Text>
+    </View>
+  );
+};
 
 /** Each indicator line at the two newest candles. */
 export const IndicatorTable = ({ indicators }) => {

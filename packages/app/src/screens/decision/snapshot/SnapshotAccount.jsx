@@ -7,7 +7,7 @@ import {
   ListRow,
   SectionHeader,
   SignedAmount,
-  Stat
+  StatColumns
 } from '../../../components';
 import {
   formatDateTime,
@@ -38,15 +38,15 @@ export const SnapshotAccount = ({
       {account.isExampleBalance && (
         <Banner message={t('decision.snapshot.exampleBalance')} />
       )}
-      <Card className="flex-row flex-wrap gap-y-3">
-        {Object.entries(formatAccountStats(account)).map(([name, value]) => (
-          <Stat
-            key={name}
-            label={t(`decision.snapshot.${name}`)}
-            value={value}
-            className="w-1/2"
-          />
-        ))}
+      <Card>
+        <StatColumns
+          stats={Object.entries(formatAccountStats(account)).map(
+            ([name, value]) => ({
+              label: t(`decision.snapshot.${name}`),
+              value
+            })
+          )}
+        />
       </Card>
 
       <SectionHeader title={t('decision.snapshot.positions')} />
@@ -68,7 +68,7 @@ export const SnapshotAccount = ({
               entry: formatPrice(position.entryPrice),
               stop: formatPrice(position.stopPrice)
             })}
-            right={<SignedAmount value={position.unrealizedPnlUsd} />}
+            detail={<SignedAmount value={position.unrealizedPnlUsd} />}
           />
         ))}
       </ListCard>

@@ -36,25 +36,27 @@ const MarketCard = ({ market }) => {
 
   return (
     <Card className="gap-2.5">
-      <View className="flex-row flex-wrap items-center gap-x-2">
-        <Text variant="heading">{market.symbol}</Text>
-        <FreshnessBadge status={market.status} />
-        <Text variant="heading" className="grow text-right">
-          {formatPrice(market.markPrice)}
-        </Text>
-        {market.change24hPct != null && (
-          <Text variant="small" tone="secondary">
-            <SignedAmount
-              variant="small"
-              value={market.change24hPct}
-              format={formatSignedPercent}
-            />{' '}
-            {t('decision.snapshot.change')}
-          </Text>
-        )}
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+        <View className="max-w-full flex-row flex-wrap items-center gap-x-2">
+          <Text variant="heading">{market.symbol}</Text>
+          <FreshnessBadge status={market.status} />
+        </View>
+        <View className="max-w-full flex-row flex-wrap items-baseline gap-x-2">
+          <Text variant="heading">{formatPrice(market.markPrice)}</Text>
+          {market.change24hPct != null && (
+            <Text variant="small" tone="secondary">
+              <SignedAmount
+                variant="small"
+                value={market.change24hPct}
+                format={formatSignedPercent}
+              />{' '}
+              {t('decision.snapshot.change')}
+            </Text>
+          )}
+        </View>
       </View>
       {stats.length > 0 && (
-        <View className="flex-row flex-wrap gap-x-5 gap-y-2">
+        <View className="flex-row flex-wrap justify-between gap-2">
           {stats.map(([name, value]) => (
             <Stat
               key={name}
@@ -116,7 +118,7 @@ export const SnapshotMarkets = ({ markets }) => {
   return (
     <>
       {markets.length > 1 && (
-        <View className="flex-row flex-wrap gap-2">
+        <View role="radiogroup" className="flex-row flex-wrap gap-2">
           {markets.map(entry => (
             <Chip
               key={entry.symbol}
