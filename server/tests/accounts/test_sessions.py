@@ -10,7 +10,7 @@ from tickwell.database import utc_now
 from tickwell.extensions import db
 
 
-def travel_days(day_count):
+def advance_clock_by_days(day_count):
     return time_machine.travel(utc_now() + timedelta(days=day_count))
 
 
@@ -28,14 +28,14 @@ def test_token_signed_with_another_secret_is_refused(client, visitor_client):
 
 
 def test_unused_session_expires_after_30_days(client):
-    with travel_days(31):
+    with advance_clock_by_days(31):
         assert client.get("/me").status_code == 401
 
 
 def test_use_renews_the_session(client):
-    with travel_days(29):
+    with advance_clock_by_days(29):
         client.get("/me")
-    with travel_days(58):
+    with advance_clock_by_days(58):
         assert client.get("/me").status_code == 200
 
 
@@ -52,7 +52,7 @@ def test_sign_out_everywhere_revokes_only_this_user(client, create_client, user,
 
 
 def test_purge_deletes_only_expired_sessions(client, create_client, user):
-    with travel_days(31):
+    with advance_clock_by_days(31):
         current_client = create_client(user)
         purge_expired_sign_ins()
         assert len(db.session.scalars(select(UserSession)).all()) == 1

@@ -15,12 +15,12 @@ EMAIL = "ada@tickwell.test"
 
 @pytest.fixture
 def request_link(visitor_client, standins):
-    def request(typed_email=EMAIL):
+    def request_link(typed_email=EMAIL):
         assert visitor_client.post("/auth/request", json={"email": typed_email}).status_code == 204
         mail = requests.get(f"{standins.url}/control/mail", params={"to": EMAIL}, timeout=5)
         return re.search(r"http\S+", mail.json()["items"][0]["text"])[0]
 
-    return request
+    return request_link
 
 
 def verify_link(client, link):

@@ -11,13 +11,13 @@ NEW_KEY = Fernet.generate_key().decode()
 
 @pytest.fixture
 def run_rotation(app, override_settings):
-    def run(*encryption_keys):
+    def run_rotation(*encryption_keys):
         override_settings(encryption_keys=encryption_keys)
         result = app.test_cli_runner().invoke(args=["rotate-keys"])
         db.session.expire_all()
         return result
 
-    return run
+    return run_rotation
 
 
 def test_after_rotation_the_new_key_alone_decrypts_every_secret(

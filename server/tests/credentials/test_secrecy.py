@@ -11,12 +11,12 @@ from tickwell.extensions import db, get_redis
 def collect_traces(caplog):
     caplog.set_level(logging.DEBUG)
 
-    def collect(responses):
+    def collect_traces(responses):
         rows = [db.session.execute(table.select()).all() for table in db.metadata.tables.values()]
         redis_entries = [(name, get_redis().dump(name)) for name in get_redis().scan_iter()]
         return f"{[response.text for response in responses]} {caplog.text} {rows} {redis_entries}"
 
-    return collect
+    return collect_traces
 
 
 def test_an_api_wallet_key_leaves_no_trace(client, create_exchange_account, collect_traces):

@@ -39,11 +39,11 @@ class EventLoop:
         heapq.heappush(self._events, (self.now + delay_seconds, next(self._sequence), callback))
 
     def call_every(self, interval_seconds, callback):
-        def repeat():
+        def run_and_reschedule():
             callback()
-            self.call_later(interval_seconds, repeat)
+            self.call_later(interval_seconds, run_and_reschedule)
 
-        self.call_later(0, repeat)
+        self.call_later(0, run_and_reschedule)
 
     def advance(self, seconds):
         end = self.now + seconds
@@ -118,15 +118,15 @@ class DrivenDevice:
         self.status, self._stored = reply["status"], reply["stored"]
         self.notifications += reply["notifications"]
         for request in reply["requests"]:
-            self._transmit(request)
+            self._transmit_request(request)
 
-    def _transmit(self, request):
+    def _transmit_request(self, request):
         delivery = self.choose_delivery() if self.is_connected else Delivery(request_delay=None)
         respond = partial(self._send_command, type="respond", id=request["id"])
         delays = (delivery.request_delay, delivery.response_delay)
         is_answered = None not in delays and sum(delays) < REQUEST_TIMEOUT_SECONDS
 
-        def deliver():
+        def deliver_request():
             response = self._client.open(
                 request["path"], method=request["method"], json=request["body"]
             )
@@ -134,8 +134,8 @@ class DrivenDevice:
                 answer = {"status": response.status_code, "body": response.get_json(silent=True)}
                 self._loop.call_later(delivery.response_delay, lambda: respond(response=answer))
 
-        # A request can reach the server long after its sender has given up.
+        # A request can reach the server long after its sender has timed out.
         if delivery.request_delay is not None:
-            self._loop.call_later(delivery.request_delay, deliver)
+            self._loop.call_later(delivery.request_delay, deliver_request)
         if not is_answered:
             self._loop.call_later(REQUEST_TIMEOUT_SECONDS, lambda: respond(response=None))

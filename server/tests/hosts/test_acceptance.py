@@ -1,4 +1,4 @@
-"""Acceptance checks 7, 8 and 9, and their neighbours, with real runners."""
+"""Acceptance checks 7, 8 and 9, and related cases, with real runners."""
 
 from datetime import datetime
 from itertools import pairwise
@@ -15,15 +15,15 @@ def trader(loop, create_trader, connect_exchange):
 
 
 @pytest.fixture
-def start_on(loop, trader):
-    def start(device, **options):
+def start_on_device(loop, trader):
+    def start_on_device(device, **options):
         body = {"hostDeviceId": device.id, **options}
         assert trader.client.post(f"{trader.url}/start", json=body).status_code == 200
         device.call("refresh")
         loop.advance(0)
         return device
 
-    return start
+    return start_on_device
 
 
 @pytest.fixture
@@ -62,15 +62,15 @@ def get_lease(trader):
     return lease
 
 
-def leave_app(device):
+def suspend_runner(device):
     device.call("suspend")
     device.is_ticking = False
 
 
 def test_acceptance_check_7_locked_phone_keeps_deciding_at_the_set_frequency(
-    loop, trader, start_on, phone
+    loop, trader, start_on_device, phone
 ):
-    start_on(phone)
+    start_on_device(phone)
 
     loop.advance(10 * MINUTE)
 
@@ -81,9 +81,9 @@ def test_acceptance_check_7_locked_phone_keeps_deciding_at_the_set_frequency(
 
 
 def test_acceptance_check_8_bot_runs_again_within_2_minutes_of_a_reboot(
-    loop, trader, start_on, phone
+    loop, trader, start_on_device, phone
 ):
-    start_on(phone).kill()
+    start_on_device(phone).kill()
     loop.advance(45)
     decision_count = len(list_decision_times(trader))
 
@@ -95,9 +95,9 @@ def test_acceptance_check_8_bot_runs_again_within_2_minutes_of_a_reboot(
 
 
 def test_acceptance_check_9_phone_takes_over_after_90_seconds_and_hands_back_after_60(
-    loop, trader, start_on, phone, computer
+    loop, trader, start_on_device, phone, computer
 ):
-    start_on(computer).kill()
+    start_on_device(computer).kill()
 
     assert 90 <= loop.advance_until(lambda: phone.bot_ids) <= 100
     decision_count = len(list_decision_times(trader))
@@ -111,8 +111,10 @@ def test_acceptance_check_9_phone_takes_over_after_90_seconds_and_hands_back_aft
     assert list_host_events(trader) == ["hostTakeover", "hostHandback"]
 
 
-def test_computer_that_returns_briefly_does_not_get_its_bot_back(loop, start_on, phone, computer):
-    start_on(computer).kill()
+def test_computer_that_returns_briefly_does_not_get_its_bot_back(
+    loop, start_on_device, phone, computer
+):
+    start_on_device(computer).kill()
     loop.advance_until(lambda: phone.bot_ids)
 
     computer.boot()
@@ -124,17 +126,24 @@ def test_computer_that_returns_briefly_does_not_get_its_bot_back(loop, start_on,
 
 
 def test_phone_takes_over_at_its_next_heartbeat_when_the_computer_quits(
-    loop, start_on, phone, computer
+    loop, start_on_device, phone, computer
 ):
-    leave_app(start_on(computer))
+    suspend_runner(start_on_device(computer))
 
     assert loop.advance_until(lambda: phone.bot_ids) <= 30
 
 
-def test_offline_phone_pauses_and_makes_no_catch_up_decisions(loop, trader, start_on, phone):
-    start_on(phone).is_connected = False
+def test_offline_phone_pauses(loop, trader, start_on_device, phone):
+    start_on_device(phone).is_connected = False
+
     loop.advance(5 * MINUTE)
+
     assert (phone.status["state"], len(list_decision_times(trader))) == ("waitingForNetwork", 1)
+
+
+def test_reconnected_phone_replays_no_missed_tick(loop, trader, start_on_device, phone):
+    start_on_device(phone).is_connected = False
+    loop.advance(5 * MINUTE)
 
     phone.is_connected = True
     loop.advance(20)
@@ -143,8 +152,10 @@ def test_offline_phone_pauses_and_makes_no_catch_up_decisions(loop, trader, star
     assert get_lease(trader)["silentSince"] is None
 
 
-def test_silent_phone_is_noted_once_and_its_owner_is_told(loop, trader, start_on, phone, computer):
-    start_on(phone).kill()
+def test_silent_phone_is_noted_once_and_its_owner_is_told(
+    loop, trader, start_on_device, phone, computer
+):
+    start_on_device(phone).kill()
 
     loop.advance(4 * MINUTE)
 
@@ -153,26 +164,35 @@ def test_silent_phone_is_noted_once_and_its_owner_is_told(loop, trader, start_on
     assert [item["title"] for item in computer.notifications] == ["Pixel is offline"]
 
 
-def test_server_covers_a_suspended_iphone_and_hands_back(loop, trader, start_on, iphone):
-    leave_app(start_on(iphone, hasServerCover=True))
+def test_server_covers_a_suspended_iphone(loop, trader, start_on_device, iphone):
+    suspend_runner(start_on_device(iphone, hasServerCover=True))
 
     loop.advance(3 * MINUTE)
+
     assert len(list_decision_times(trader)) >= 3
+
+
+def test_server_hands_back_to_a_resumed_iphone(loop, trader, start_on_device, iphone):
+    suspend_runner(start_on_device(iphone, hasServerCover=True))
+    loop.advance(3 * MINUTE)
 
     iphone.is_ticking = True
     iphone.call("refresh")
+
     assert 60 <= loop.advance_until(lambda: iphone.bot_ids) <= 70
     assert list_host_events(trader) == ["hostTakeover", "hostHandback"]
 
 
-def test_server_covers_an_iphone_that_could_not_release_its_lease(loop, trader, start_on, iphone):
-    start_on(iphone, hasServerCover=True).kill()
+def test_server_covers_an_iphone_that_could_not_release_its_lease(
+    loop, trader, start_on_device, iphone
+):
+    start_on_device(iphone, hasServerCover=True).kill()
 
     assert 90 <= loop.advance_until(lambda: get_lease(trader)["isOnServer"]) <= 95
 
 
-def test_bot_without_cover_pauses_until_the_iphone_is_opened(loop, trader, start_on, iphone):
-    leave_app(start_on(iphone))
+def test_bot_without_cover_pauses_until_the_iphone_is_opened(loop, trader, start_on_device, iphone):
+    suspend_runner(start_on_device(iphone))
     loop.advance(3 * MINUTE)
     assert len(list_decision_times(trader)) == 1
 

@@ -31,11 +31,11 @@ def computer_id(client, register_device, phone_id):
 @pytest.fixture
 def lease_token(trader, computer_id):
     """The token of a bot that has been started on the computer."""
-    start_on(trader, computer_id)
+    start_on_device(trader, computer_id)
     return claim_lease(trader, computer_id).json["leaseToken"]
 
 
-def start_on(trader, device_id):
+def start_on_device(trader, device_id):
     return trader.client.post(f"{trader.url}/start", json={"hostDeviceId": device_id})
 
 
@@ -65,7 +65,7 @@ def count_decisions(trader):
 
 
 def test_start_on_a_computer_sets_its_backup_and_decides_at_once(trader, computer_id, phone_id):
-    bot = start_on(trader, computer_id).json
+    bot = start_on_device(trader, computer_id).json
 
     assert (bot["hostType"], bot["backupDeviceId"]) == ("computer", phone_id)
     assert count_decisions(trader) == 1
@@ -74,11 +74,11 @@ def test_start_on_a_computer_sets_its_backup_and_decides_at_once(trader, compute
 def test_start_on_a_silent_device_is_refused(loop, trader, computer_id):
     loop.advance(SILENCE_SECONDS)
 
-    assert start_on(trader, computer_id).json["code"] == "host_offline"
+    assert start_on_device(trader, computer_id).json["code"] == "host_offline"
 
 
 def test_browser_cannot_host(trader, register_device):
-    assert "hostDeviceId" in start_on(trader, register_device("browser")).json["fields"]
+    assert "hostDeviceId" in start_on_device(trader, register_device("browser")).json["fields"]
 
 
 @pytest.mark.usefixtures("lease_token")
@@ -176,7 +176,7 @@ def test_cycle_whose_lease_goes_stale_during_the_model_call_sends_no_order(
     trader.queue_actions(OPEN_BTC)
     during_model_call(lambda: move_to_server(trader))
 
-    start_on(trader, computer_id)
+    start_on_device(trader, computer_id)
 
     assert trader.get_account()["positions"] == []
     assert any("changed host" in "".join(entry["notes"]) for entry in trader.list_decisions())
@@ -194,7 +194,7 @@ def test_cycle_whose_lease_goes_stale_just_before_its_entry_sends_no_order(
     monkeypatch.setattr(execution, "execute_plans", move_then_execute)
     trader.queue_actions(OPEN_BTC)
 
-    start_on(trader, computer_id)
+    start_on_device(trader, computer_id)
 
     assert (trader.get_bot()["hostType"], trader.get_account()["positions"]) == ("server", [])
 
@@ -203,7 +203,7 @@ def test_cycle_whose_lease_goes_stale_while_prices_are_read_sends_no_exit(
     loop, trader, computer_id, monkeypatch
 ):
     trader.queue_actions(OPEN_BTC)
-    start_on(trader, computer_id)
+    start_on_device(trader, computer_id)
     lease_token = claim_lease(trader, computer_id).json["leaseToken"]
     read_market_state = acting.read_market_state
 
@@ -246,7 +246,7 @@ def test_public_profile_is_paused_while_the_host_is_silent(
     loop, trader, phone_id, seconds, expected
 ):
     trader.client.patch(trader.url, json={"version": 1, "isPublic": True})
-    start_on(trader, phone_id)
+    start_on_device(trader, phone_id)
     loop.advance(seconds)
 
     check_hosts.delay()

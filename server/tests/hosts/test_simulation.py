@@ -38,26 +38,32 @@ class FaultInjector:
 
     def plan_schedule(self):
         if self._random.random() < FAULT_PROBABILITY:
-            faults = (self.partition, self.switch_off, self.restart, self.skew, self.delay)
+            faults = (
+                self.partition_network,
+                self.suspend_device,
+                self.restart_device,
+                self.skew_clock,
+                self.delay_requests,
+            )
             start = self._random.uniform(0, INTERVAL_SECONDS)
             self._loop.call_later(start, self._random.choice(faults))
 
-    def partition(self):
+    def partition_network(self):
         self._set_temporarily("is_connected", False, True)
 
-    def switch_off(self):
+    def suspend_device(self):
         if self._random.random() < 0.5:
             self._device.call("suspend")
-        self._loop.call_later(self._set_temporarily("is_ticking", False, True), self.restart)
+        self._loop.call_later(self._set_temporarily("is_ticking", False, True), self.restart_device)
 
-    def restart(self):
+    def restart_device(self):
         self._device.boot()
 
-    def skew(self):
+    def skew_clock(self):
         magnitude = self._random.choice((10, 100, 86_400))
         self._device.clock_skew_seconds = self._random.uniform(-magnitude, magnitude)
 
-    def delay(self):
+    def delay_requests(self):
         self._set_temporarily("choose_delivery", self._choose_delivery, Delivery)
 
     def _choose_delivery(self):

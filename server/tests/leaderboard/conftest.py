@@ -17,7 +17,7 @@ def create_public_bot(create_bot):
     `totals` are Ledger columns as of now, and `earlier` are those of ten days ago.
     """
 
-    def create(name, *, age_days=20, model="gpt-6-luna", earlier=None, **totals):
+    def create_public_bot(name, *, age_days=20, model="gpt-6-luna", earlier=None, **totals):
         bot = create_bot(name=name, model=model, is_public=True)
         started_at = utc_now() - timedelta(days=age_days)
         ledger = Ledger(
@@ -41,7 +41,7 @@ def create_public_bot(create_bot):
         refresh_rankings.delay()
         return bot
 
-    return create
+    return create_public_bot
 
 
 @pytest.fixture

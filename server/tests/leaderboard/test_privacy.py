@@ -137,7 +137,7 @@ def test_no_unauthenticated_route_reveals_a_planted_value(planted, visitor_clien
     assert {"/leaderboard", "/public/bots/{bot_id}/decisions/{decision_id}"} <= answered_paths
 
 
-def make_private(trader):
+def unpublish_bot(trader):
     trader.client.patch(trader.url, json={"version": 1, "isPublic": False})
 
 
@@ -146,7 +146,7 @@ def delete_bot(trader):
     trader.client.delete(trader.url)
 
 
-@pytest.mark.parametrize("hide_bot", [make_private, delete_bot])
+@pytest.mark.parametrize("hide_bot", [unpublish_bot, delete_bot])
 def test_hidden_bot_leaves_every_route_before_the_next_refresh(
     create_trader, connect_exchange, visitor_client, hide_bot
 ):

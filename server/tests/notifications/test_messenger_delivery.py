@@ -7,16 +7,23 @@ from tickwell.config import get_settings
 from tickwell.notifications.messenger import delivery
 
 
-def test_messages_arrive_in_order_and_one_a_second(linked_chat, record_event):
+def test_chat_receives_one_message_a_second(linked_chat, record_event):
     record_event("First")
     record_event("Second")
 
     linked_chat.dispatch_after(1)
     linked_chat.dispatch_after(0)
+
     assert linked_chat.list_texts() == ["First\nBody"]
 
-    linked_chat.dispatch_after(1)
-    linked_chat.dispatch_after(1)
+
+def test_each_message_arrives_once_and_in_order(linked_chat, record_event):
+    record_event("First")
+    record_event("Second")
+
+    for _ in range(3):
+        linked_chat.dispatch_after(1)
+
     assert linked_chat.list_texts() == ["First\nBody", "Second\nBody"]
 
 
@@ -103,7 +110,7 @@ def test_logs_omit_the_bot_token(linked_chat, record_event, caplog):
     assert get_settings().telegram_bot_token not in caplog.text
 
 
-def test_outage_leaves_trading_unchanged_and_the_message_arrives_later(linked_chat, trader):
+def test_outage_leaves_trading_unchanged(linked_chat, trader):
     linked_chat.messenger.add_fault("down", count=None)
 
     decision = trader.start(OPEN_BTC)
@@ -111,6 +118,12 @@ def test_outage_leaves_trading_unchanged_and_the_message_arrives_later(linked_ch
 
     assert (decision["status"], trader.get_bot()["state"]) == ("completed", "running")
     assert len(trader.get_account()["positions"]) == 1
+
+
+def test_message_arrives_after_an_outage(linked_chat, trader):
+    linked_chat.messenger.add_fault("down", count=None)
+    trader.start(OPEN_BTC)
+    linked_chat.dispatch_after(1)
     assert linked_chat.list_texts() == []
 
     linked_chat.messenger.clear_faults()

@@ -8,8 +8,8 @@ from dev.processes import find_free_port
 
 @pytest.fixture
 def disconnect_redis(app, monkeypatch):
-    def disconnect():
+    def disconnect_redis():
         redis = Redis("127.0.0.1", find_free_port(), retry=Retry(NoBackoff(), 0))
         monkeypatch.setitem(app.extensions, "redis", redis)
 
-    return disconnect
+    return disconnect_redis

@@ -20,7 +20,7 @@ def scrape_metrics(visitor_client, override_settings):
     """Return each sample's value by its name, followed by its label values."""
     override_settings(metrics_token=TOKEN)
 
-    def scrape():
+    def scrape_metrics():
         response = visitor_client.get("/metrics", headers={"Authorization": f"Bearer {TOKEN}"})
         return {
             " ".join([sample.name.removeprefix("tickwell_"), *sample.labels.values()]): sample.value
@@ -28,7 +28,7 @@ def scrape_metrics(visitor_client, override_settings):
             for sample in family.samples
         }
 
-    return scrape
+    return scrape_metrics
 
 
 def test_metrics_are_off_without_a_configured_token(visitor_client):

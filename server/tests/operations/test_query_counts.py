@@ -27,7 +27,7 @@ def count_queries(app, standins):
     Thread(target=server.serve_forever, daemon=True).start()
     stack = SimpleNamespace(api_url=f"http://127.0.0.1:{server.port}", standins_url=standins.url)
 
-    def count(size):
+    def count_queries(size):
         caller = RouteCaller(create_account(Owner(stack), size))
         run_round(caller)
         return {
@@ -35,7 +35,7 @@ def count_queries(app, standins):
             for operation, samples in caller.samples.items()
         }
 
-    yield count
+    yield count_queries
     server.shutdown()
 
 

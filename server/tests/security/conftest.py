@@ -23,7 +23,7 @@ def create_account(
     standins.exchange.set_prices(PRICES)
     standins.providers.configure_defaults(text=build_reply(), latency_ms=0)
 
-    def create(marker, **settings):
+    def create_account(marker, **settings):
         user = create_user(email=f"{marker}@tickwell.test")
         client, api_key = create_client(user), f"dev-{marker}-secret-key"
         connection = create_exchange_account()
@@ -68,4 +68,4 @@ def create_account(
         }
         return Account(client, user.id, api_key, values)
 
-    return create
+    return create_account

@@ -31,7 +31,7 @@ def list_id_locations(operation):
     return [location for location in locations if ID_NAME.search(str(location[-1]))]
 
 
-def filter_rows_of(account, rows):
+def filter_account_rows(account, rows):
     """Return the rows that refer to the user or to one of the user's resources."""
     ids = {account.user_id, *(str(v) for k, v in account.values.items() if ID_NAME.search(k))}
     return [row for row in rows if ids & set(map(str, row.values()))]
@@ -93,7 +93,7 @@ def test_an_id_of_another_user_is_treated_as_a_missing_one(first_account, create
         response = send_request(
             second_account.client, operation, replace_value(request, location, value)
         )
-        assert filter_rows_of(first_account, snapshot.restore()) == []
+        assert filter_account_rows(first_account, snapshot.restore()) == []
         return response
 
     for operation in OPERATIONS:
@@ -121,4 +121,4 @@ def test_the_requests_of_one_user_neither_show_nor_change_another(
 
             assert get_outcome(response)[1] not in ("invalid_input", "not_found"), response.text
             assert MARKER not in response.text
-            assert filter_rows_of(first_account, changed_rows) == []
+            assert filter_account_rows(first_account, changed_rows) == []

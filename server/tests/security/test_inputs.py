@@ -73,7 +73,7 @@ def assert_handled(account, caplog):
     """Check a response, and undo what its request stored. A task's failure shows in the log."""
     snapshot = DatabaseSnapshot()
 
-    def check(method, response):
+    def assert_handled(method, response):
         errors = [
             record.getMessage() for record in caplog.records if record.levelno >= logging.ERROR
         ]
@@ -85,7 +85,7 @@ def assert_handled(account, caplog):
         if response.status_code >= 400:
             assert response.json.keys() == {"code", "reason", "fields"}
 
-    return check
+    return assert_handled
 
 
 def test_no_value_causes_a_server_error(account, assert_handled, subtests):

@@ -31,7 +31,7 @@ def read_outputs(app, standins, caplog):
     def record_task(args, kwargs, **details):
         task_arguments.append((args, kwargs))
 
-    def read():
+    def read_outputs():
         get_redis().echo(END_MARKER)
         commands = (entry["command"] for entry in monitor.listen())
         commands = list(takewhile(lambda command: END_MARKER not in command, commands))
@@ -50,7 +50,7 @@ def read_outputs(app, standins, caplog):
 
     task_prerun.connect(record_task)
     with get_redis().monitor() as monitor, request_finished.connected_to(record_response, app):
-        yield read
+        yield read_outputs
     task_prerun.disconnect(record_task)
 
 
@@ -67,7 +67,7 @@ def link_messenger(app, account, standins):
     account.client.post("/messenger/test")
 
 
-def provoke_failures(account, standins, override_settings):
+def trigger_failures(account, standins, override_settings):
     client, values = account.client, account.values
     bot = db.session.get_one(Bot, values["bot_id"])
     trader = Trader(client, standins, bot, account.api_key, values["accountAddress"])
@@ -99,7 +99,7 @@ def test_no_output_holds_a_stored_or_configured_secret(
     account = create_account("owner", is_public=True)
     link_messenger(app, account, standins)
     account.client.post(f"/bots/{account.values['bot_id']}/dry-run")
-    provoke_failures(account, standins, override_settings)
+    trigger_failures(account, standins, override_settings)
     run_periodic_tasks(app)
     for operation in OPERATIONS:
         if operation.method == "GET":

@@ -7,11 +7,11 @@ from dev.standins.transport import HttpServer
 
 @pytest.fixture
 def call_method(standins):
-    def call(method, **parameters):
+    def call_method(method, **parameters):
         url = f"{standins.url}/telegram/bot1:token/{method}"
         return requests.post(url, json=parameters, timeout=5).json()
 
-    return call
+    return call_method
 
 
 def test_sent_message_is_recorded(standins, call_method):

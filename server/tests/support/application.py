@@ -83,7 +83,7 @@ def app(flask_app, base_settings, standins):
 
 @pytest.fixture
 def override_settings(app):
-    def override(**changes):
+    def override_settings(**changes):
         app.extensions["settings"] = replace(app.extensions["settings"], **changes)
 
-    return override
+    return override_settings

@@ -14,7 +14,7 @@ MINIMAL_BOT = {
 def create_bot(user):
     """Store a stopped bot. Keyword arguments are BotSettings fields."""
 
-    def create(owner=user, **settings):
+    def create_bot(owner=user, **settings):
         return service.create_bot(owner, BotSettings(**MINIMAL_BOT | settings))
 
-    return create
+    return create_bot

@@ -26,25 +26,25 @@ class IsolatedClient(FlaskClient):
 def create_user(app):
     numbers = count(1)
 
-    def create(**columns):
+    def create_user(**columns):
         defaults = {"email": f"owner{next(numbers)}@tickwell.test", "risk_accepted_at": utc_now()}
         user = User(**defaults | columns)
         db.session.add(user)
         db.session.commit()
         return user
 
-    return create
+    return create_user
 
 
 @pytest.fixture
 def create_client(app):
-    def create(user=None):
+    def create_client(user=None):
         client = IsolatedClient(app, app.response_class)
         if user is not None:
             client.environ_base["HTTP_AUTHORIZATION"] = f"Bearer {create_session_token(user)}"
         return client
 
-    return create
+    return create_client
 
 
 @pytest.fixture

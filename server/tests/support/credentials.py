@@ -13,28 +13,28 @@ from tickwell.extensions import db
 def create_exchange_account(standins):
     """Fund a stand-in account. Returns the body for PUT /exchange-connection."""
 
-    def create(equity_usd=10_000, **account_options):
+    def create_exchange_account(equity_usd=10_000, **account_options):
         account = standins.exchange.create_account(equity_usd, **account_options)
         return {
             "accountAddress": account.account_address,
             "apiWalletPrivateKey": account.api_wallet_private_key,
         }
 
-    return create
+    return create_exchange_account
 
 
 @pytest.fixture
 def connect_exchange(user, create_exchange_account):
     """Connect `owner` to a new funded account, or to `account`. Returns the ExchangeConnection."""
 
-    def connect(owner=user, equity_usd=10_000, account=None):
+    def connect_exchange(owner=user, equity_usd=10_000, account=None):
         account = account or create_exchange_account(equity_usd)
         candidate = exchange_connections.verify_candidate(
             owner.id, account["accountAddress"], account["apiWalletPrivateKey"]
         )
         return exchange_connections.store_connection(candidate)
 
-    return connect
+    return connect_exchange
 
 
 @pytest.fixture
@@ -42,11 +42,13 @@ def add_provider_key(user):
     """Store a ProviderKey with `status`, without a provider call. Pass `key` to queue replies."""
     numbers = count(1)
 
-    def add(owner=user, provider="openai", key=None, label="", status=ProviderKeyStatus.OK):
+    def add_provider_key(
+        owner=user, provider="openai", key=None, label="", status=ProviderKeyStatus.OK
+    ):
         key = key or f"dev-test-key-{next(numbers):04}"
         provider_key = provider_keys.create_provider_key(owner.id, provider, label, key)
         provider_key.status = status
         db.session.commit()
         return provider_key
 
-    return add
+    return add_provider_key

@@ -54,11 +54,13 @@ def linked_chat(chat, client):
 
 @pytest.fixture
 def record_event(user):
-    def record(title="Order filled", event=NotificationEvent.ORDER_FILLED, body="Body", **options):
+    def record_event(
+        title="Order filled", event=NotificationEvent.ORDER_FILLED, body="Body", **options
+    ):
         record_notification(user.id, event, title, body, **options)
         db.session.commit()
 
-    return record
+    return record_event
 
 
 def list_titles(client):

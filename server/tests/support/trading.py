@@ -90,13 +90,13 @@ def create_trader(client, standins, create_bot, add_provider_key):
     standins.providers.configure_defaults(text=build_reply(), latency_ms=0)
     api_keys = (f"dev-trader-key-{number}" for number in range(100))
 
-    def create(address=None, **settings):
+    def create_trader(address=None, **settings):
         api_key = next(api_keys)
         key_setting = {"provider_key_id": add_provider_key(key=api_key).id}
         bot = create_bot(**TRADING_SETTINGS | key_setting | settings)
         return Trader(client, standins, bot, api_key, address)
 
-    return create
+    return create_trader
 
 
 @pytest.fixture
@@ -109,7 +109,7 @@ def during_model_call(monkeypatch):
     """Run a callback once, after the next model reply has arrived and before it is used."""
     generate_text = steps.generate_text
 
-    def register(callback):
+    def register_callback(callback):
         def generate_then_call(*args):
             monkeypatch.setattr(steps, "generate_text", generate_text)
             generation = generate_text(*args)
@@ -118,4 +118,4 @@ def during_model_call(monkeypatch):
 
         monkeypatch.setattr(steps, "generate_text", generate_then_call)
 
-    return register
+    return register_callback

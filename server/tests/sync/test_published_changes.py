@@ -40,12 +40,12 @@ REQUESTS = [
 def record_resources(user, published_changes):
     """Run an action and return the resources that it published to the owner's room."""
 
-    def record(run_action):
+    def record_resources(run_action):
         published_changes.clear()
         run_action()
         return {resource for room, resource, _ in published_changes if room == f"user:{user.id}"}
 
-    return record
+    return record_resources
 
 
 @pytest.mark.parametrize(("method", "path", "body", "expected_resource"), REQUESTS)

@@ -20,12 +20,12 @@ def second_api_url(stack):
 
 @pytest.fixture
 def create_owner(stack):
-    def create():
+    def create_owner():
         owner = Owner(stack)
         owner.sign_in()
         return owner
 
-    return create
+    return create_owner
 
 
 @pytest.fixture

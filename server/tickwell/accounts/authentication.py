@@ -20,7 +20,7 @@ def require_sign_in(view: View) -> View:
     """Answer 401 without a valid session token. Place it directly below the route decorator."""
 
     @wraps(view)
-    def authenticate(*args: Any, **kwargs: Any) -> Any:
+    def authenticate_request(*args: Any, **kwargs: Any) -> Any:
         token = request.authorization.token if request.authorization else None
         session = resume_session(token) if token else None
         if session is None:
@@ -28,19 +28,19 @@ def require_sign_in(view: View) -> View:
         g.user_session = session
         return view(*args, **kwargs)
 
-    return Blueprint.doc(security=[{"sessionToken": []}])(authenticate)
+    return Blueprint.doc(security=[{"sessionToken": []}])(authenticate_request)
 
 
 def limit_outbound_calls(view: View) -> View:
     """Apply OUTBOUND_RATE_LIMIT per user and route. Place it below `require_sign_in`."""
 
     @wraps(view)
-    def limit(*args: Any, **kwargs: Any) -> Any:
+    def apply_limit(*args: Any, **kwargs: Any) -> Any:
         rate_limit = get_settings().outbound_rate_limit
         with limiter.limit(rate_limit, key_func=lambda: get_current_user().id):
             return view(*args, **kwargs)
 
-    return limit
+    return apply_limit
 
 
 def get_current_session() -> UserSession:

@@ -90,7 +90,7 @@ def resume_bot(bot_id: str, device: Device) -> None:
 
 
 def should_hold(bot: Bot, lease: Lease, device: Device) -> bool:
-    """A claim would void the cycle in progress, so it is not advised until that has ended."""
+    """A claim would invalidate the cycle in progress, so it is not advised until that has ended."""
     if lease.device_id == device.id:
         return True
     return leases.may_claim(bot, lease, device) and not has_cycle_in_progress(bot)
@@ -115,7 +115,7 @@ def compute_heartbeat_delay(device: Device, rows: list[tuple[Bot, Lease]]) -> ti
 
 
 def compute_transfer_time(bot: Bot, lease: Lease, device: Device) -> datetime | None:
-    """Return when the lease can next pass to or from `device`, if the heartbeats go on as now."""
+    """Return when the lease can next pass to or from `device`, if the heartbeats are unchanged."""
     host = db.session.get_one(Device, bot.host_device_id)
     if lease.device_id != host.id:
         return presence.compute_handback_time(host)

@@ -69,7 +69,7 @@ def move_bot(bot: Bot, host: Host) -> None:
     device_id = host.device.id if host.device else None
     lease = find_lease(bot.id)
     if lease is not None and bot.host_device_id == lease.device_id == device_id:
-        # A new token would void the cycle in progress for no reason.
+        # A new token would invalidate the cycle in progress for no reason.
         lease.has_server_cover = host.has_server_cover
         return
     assign_host(bot, host)
@@ -118,7 +118,7 @@ def claim_lease(bot_id: str, device: Device) -> Lease:
 
 
 def release_lease(bot_id: str, device: Device, token: int | None) -> None:
-    """Give up the lease, if `device` holds it and `token`, where given, is current.
+    """Release the lease, if `device` holds it and `token`, where given, is current.
 
     A host leaves it vacant, so that its backup or the server need not wait for the timeout.
     """

@@ -22,7 +22,7 @@ from tickwell.results.periods import Period
 MAX_SEARCH_LENGTH = 80
 
 
-def create_choice(choices: Any, default: str) -> LowercaseToken:
+def create_query_choice(choices: Any, default: str) -> LowercaseToken:
     is_choice = validate.OneOf([*map(str, choices)], error="Choose from {choices}")
     return LowercaseToken(load_default=str(default), validate=is_choice)
 
@@ -32,7 +32,7 @@ class PeriodQuerySchema(Schema):
 
 
 class RankedPeriodQuerySchema(Schema):
-    period = create_choice(RANKED_PERIODS, Period.MONTH)
+    period = create_query_choice(RANKED_PERIODS, Period.MONTH)
 
     @pre_load
     def discard_empty_values(self, data: Any, **kwargs: Any) -> dict[str, Any]:
@@ -41,7 +41,7 @@ class RankedPeriodQuerySchema(Schema):
 
 
 class LeaderboardQuerySchema(PageQuerySchema, RankedPeriodQuerySchema):
-    sort = create_choice(Sort, Sort.ROI)
+    sort = create_query_choice(Sort, Sort.ROI)
     search = Token(
         load_default="",
         validate=validate.Length(max=MAX_SEARCH_LENGTH, error="Search with up to {max} characters"),

@@ -101,10 +101,15 @@ def test_every_sign_in_ends(client, create_client, user):
     assert second_client.get("/me").status_code == 401
 
 
-def test_position_keeps_its_stop_and_is_reported(active_trader):
+def test_open_position_is_reported(active_trader):
     [note] = active_trader.client.delete("/me").json["notes"]
 
     assert "BTC is still open. Its stop stays at the exchange." in note
+
+
+def test_open_position_keeps_its_stop(active_trader):
+    assert active_trader.client.delete("/me").status_code == 200
+
     open_orders = active_trader.get_account()["openOrders"]
     assert {(order["coin"], order["reduceOnly"]) for order in open_orders} == {("BTC", True)}
 
