@@ -47,26 +47,29 @@ const { values: options, positionals } = parseArgs({
   }
 });
 
-/** Returns the files in the order of `storyIds`. A problem is printed and sets the exit status. */
-const captureStories = async (browser, url, storyIds, variants) => {
+/** Returns each story's files, in the order of `storyIds`. A problem is printed and sets the exit status. */
+const captureStories = async (browser, url, storyIds, { width, themes }) => {
   const filesByStory = [];
   const queue = storyIds.entries();
   const runJob = async () => {
-    const captureStory = await createStoryCapturer(browser, {
+    const { captureStory, close } = await createStoryCapturer(browser, {
       url,
+      width,
       height: Number(options.height),
       fontScale: Number(options['font-scale']),
       outputDirectory: OUTPUT_DIRECTORY
     });
     for (const [index, storyId] of queue) {
-      const { files, problems } = await captureStory(storyId, variants);
+      const { files, problems } = await captureStory(storyId, themes);
       filesByStory[index] = files;
-      for (const problem of problems) console.error(`${storyId}: ${problem}`);
+      for (const problem of problems)
+        console.error(`${storyId} at ${width} px: ${problem}`);
       if (problems.length > 0) process.exitCode = 1;
     }
+    await close();
   };
   await Promise.all(Array.from({ length: Number(options.jobs) }, runJob));
-  return filesByStory.flat();
+  return filesByStory;
 };
 
 const writeContactSheets = async (browser, files) => {
@@ -92,12 +95,16 @@ const writeCaptures = async (browser, url) => {
     url,
     new RegExp(positionals[0] ?? '', 'i')
   );
-  const variants = options.widths
-    .split(',')
-    .flatMap(width =>
-      options.themes.split(',').map(theme => ({ width: Number(width), theme }))
+  const themes = options.themes.split(',');
+  // Each width renders the stories anew, because a resize would lose what their `play` opened.
+  const filesByWidth = [];
+  for (const width of options.widths.split(',').map(Number))
+    filesByWidth.push(
+      await captureStories(browser, url, storyIds, { width, themes })
     );
-  const files = await captureStories(browser, url, storyIds, variants);
+  const files = storyIds.flatMap((_, index) =>
+    filesByWidth.flatMap(filesByStory => filesByStory[index])
+  );
   console.log(
     `${files.length} captures of ${storyIds.length} stories in ${OUTPUT_DIRECTORY}`
   );
@@ -106,10 +113,15 @@ const writeCaptures = async (browser, url) => {
 
 const writeDocsImages = async (browser, url) => {
   fs.mkdirSync(DOCS_IMAGE_DIRECTORY, { recursive: true });
-  for (const [fileName, { storyIds, variant }] of Object.entries(DOCS_IMAGES)) {
+  for (const [fileName, { storyIds, width, theme }] of Object.entries(
+    DOCS_IMAGES
+  )) {
     const outputFile = path.join(DOCS_IMAGE_DIRECTORY, fileName);
-    const files = await captureStories(browser, url, storyIds, [variant]);
-    await composeSheet(browser, files, { outputFile });
+    const filesByStory = await captureStories(browser, url, storyIds, {
+      width,
+      themes: [theme]
+    });
+    await composeSheet(browser, filesByStory.flat(), { outputFile });
     console.log(outputFile);
   }
 };

@@ -7,16 +7,19 @@ import {
 
 export default { title: 'Welcome' };
 
-export const Accepted = createStory(WelcomeScreen, {
+const createWelcomeStory = options =>
+  createStory(WelcomeScreen, { hasSidebar: false, ...options });
+
+export const Accepted = createWelcomeStory({
   isSignedIn: false,
   preferences: { isRiskAccepted: true }
 });
-export const NotAccepted = createStory(WelcomeScreen, {
+export const NotAccepted = createWelcomeStory({
   isSignedIn: false,
   play: pressButton('Sign in with e-mail')
 });
-export const SignedIn = createStory(WelcomeScreen);
-export const Failed = createStory(WelcomeScreen, {
+export const SignedIn = createWelcomeStory();
+export const Failed = createWelcomeStory({
   preferences: { isRiskAccepted: true },
   replies: { 'PATCH /me': serverErrorReply },
   play: pressButton(/Continue/)

@@ -23,12 +23,12 @@ const SAFE_AREA_METRICS = {
   insets: { top: 0, right: 0, bottom: 0, left: 0 }
 };
 
-const TabFrame = ({ tab, children }) => {
+const TabFrame = ({ tab, hasSidebar, children }) => {
   const isWide = useIsWide();
   const tabProps = { tabs: TABS, activeName: tab, onSelect: () => {} };
   return (
     <View className={isWide ? 'flex-1 flex-row' : 'flex-1'}>
-      {isWide && <Sidebar {...tabProps} />}
+      {isWide && hasSidebar && <Sidebar {...tabProps} />}
       <View className="flex-1">{children}</View>
       {!isWide && tab && <TabBar {...tabProps} />}
     </View>
@@ -50,6 +50,7 @@ const describeNavigation = ({ type, payload }) => {
  * @param {object} [options.replies] See `mockApi`.
  * @param {object} [options.params] Route parameters.
  * @param {string} [options.tab] Draws the tab bar with this tab selected.
+ * @param {boolean} [options.hasSidebar] False for a screen that fills a wide window.
  * @param {boolean} [options.isSignedIn]
  * @param {boolean} [options.isOffline] Shows the offline state over the data from `replies`.
  * @param {object} [options.preferences] Values for the preferences store.
@@ -62,6 +63,7 @@ export const createHarness = (
     replies = {},
     params,
     tab,
+    hasSidebar = true,
     isSignedIn = true,
     isOffline = false,
     preferences,
@@ -104,7 +106,7 @@ export const createHarness = (
           navigations.push(describeNavigation(action))
         }
       >
-        <TabFrame tab={tab}>
+        <TabFrame tab={tab} hasSidebar={hasSidebar}>
           <Stack.Navigator screenOptions={{ headerShown: false }}>
             <Stack.Screen
               name="Subject"

@@ -1,7 +1,8 @@
 /** The pictures in docs/images/, by file name. Each is one row of stories. */
 const DOCS_IMAGES = {
   'phone-light.png': {
-    variant: { width: 390, theme: 'light' },
+    width: 390,
+    theme: 'light',
     storyIds: [
       'trade--default',
       'bot-detail--running',
@@ -10,7 +11,8 @@ const DOCS_IMAGES = {
     ]
   },
   'phone-dark.png': {
-    variant: { width: 390, theme: 'dark' },
+    width: 390,
+    theme: 'dark',
     storyIds: [
       'editor--prompt',
       'risk-tab--saved',
@@ -19,7 +21,8 @@ const DOCS_IMAGES = {
     ]
   },
   'wide.png': {
-    variant: { width: 1440, theme: 'light' },
+    width: 1440,
+    theme: 'light',
     storyIds: ['trade--on-computer']
   }
 };

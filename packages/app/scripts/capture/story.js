@@ -38,17 +38,18 @@ const listViolations = async page => {
 };
 
 /**
- * Opens Storybook's preview in a new browser profile and returns `captureStory(storyId, variants)`.
- * That renders a story once, screenshots it in each `{width, theme}`, and resolves to
- * `{files, problems}`. The layout is checked in each variant.
- * axe checks the first and the last variant: by default, both layouts and themes.
+ * Opens Storybook's preview in a new browser profile. `captureStory(storyId, themes)` renders a story
+ * once, screenshots and checks it in each theme, and resolves to `{files, problems}`.
  */
 const createStoryCapturer = async (
   browser,
-  { url, height, fontScale, outputDirectory }
+  { url, width, height, fontScale, outputDirectory }
 ) => {
   const problems = new Set();
-  const page = await browser.newPage({ reducedMotion: 'reduce' });
+  const page = await browser.newPage({
+    viewport: { width, height },
+    reducedMotion: 'reduce'
+  });
   page.setDefaultTimeout(STORY_TIMEOUT_MS);
   page.on('pageerror', error => problems.add(`exception: ${error.message}`));
   page.on('console', message => {
@@ -61,14 +62,11 @@ const createStoryCapturer = async (
 
   const fileSuffix = fontScale === 1 ? '' : `-x${fontScale}`;
 
-  return async (storyId, variants) => {
+  const captureStory = async (storyId, themes) => {
     const files = [];
-    for (const variant of variants) {
-      const { width, theme } = variant;
-      const isFirst = variant === variants[0];
-      await page.setViewportSize({ width, height });
+    for (const theme of themes) {
       await page.emulateMedia({ colorScheme: theme });
-      if (isFirst) await showStory(page, storyId);
+      if (theme === themes[0]) await showStory(page, storyId);
       await waitForStableLayout(page);
 
       const file = path.join(
@@ -78,20 +76,22 @@ const createStoryCapturer = async (
       await page.screenshot({ path: file, animations: 'disabled' });
       files.push(file);
 
-      for (const problem of await page.evaluate(() =>
+      const layoutProblems = await page.evaluate(() =>
         window.listLayoutProblems()
-      ))
-        problems.add(`layout at ${width} px: ${problem}`);
-
-      if (isFirst || variant === variants.at(-1))
-        for (const violation of await listViolations(page))
-          problems.add(violation);
+      );
+      for (const problem of [
+        ...layoutProblems,
+        ...(await listViolations(page))
+      ])
+        problems.add(problem);
     }
 
     const result = { files, problems: [...problems] };
     problems.clear();
     return result;
   };
+
+  return { captureStory, close: () => page.close() };
 };
 
 module.exports = { createStoryCapturer };

@@ -4,7 +4,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useHasLargeText } from './useHasLargeText';
-import { mergeClasses } from '../theme/classes';
+import { mergeClasses, ROW_STATE_CLASSES } from '../theme/classes';
 
 /**
  * `left`, `badge` (beside the title), `detail` and `right` take elements; `value` is text before the
@@ -35,8 +35,7 @@ export const ListRow = ({
     <Container
       className={mergeClasses(
         'min-h-12 flex-row items-center gap-2.5 px-3.5 py-3',
-        onPress &&
-          'hover:bg-background web:hover:brightness-100 active:bg-fill active:opacity-100',
+        onPress && ROW_STATE_CLASSES,
         className
       )}
       {...(onPress && { onPress })}

@@ -60,6 +60,7 @@ export const ScreenHeader = ({
             aria-level={1}
             variant={isLarge ? 'title' : 'heading'}
             numberOfLines={1}
+            allowFontScaling={!isLarge}
           >
             {title}
           </Text>

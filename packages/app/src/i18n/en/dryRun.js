@@ -38,6 +38,7 @@ export const dryRun = {
   addModel: 'Add a model',
   addModelHelp: 'It answers on the same market data',
   chooseModelHelp: 'It becomes this bot’s model and answers once',
+  needsKey: 'The models come with your AI key, so add one first.',
   modelLimit: 'You can compare {{count}} models. Remove one to add another.',
   useModel: 'Use this model',
   useModelLabel: 'Use this model: {{name}}',

@@ -8,6 +8,12 @@ const getRunLabelKey = ({ isRunning, cards }) => {
   return cards.length > 0 ? 'dryRun.runAgain' : 'dryRun.run';
 };
 
+const Reason = ({ text }) => (
+  <Text variant="caption" tone="secondary" className="flex-1 self-center">
+    {text}
+  </Text>
+);
+
 /** The children of an action bar. */
 export const DryRunActions = ({ dryRun }) => {
   const { t } = useTranslation();
@@ -15,12 +21,17 @@ export const DryRunActions = ({ dryRun }) => {
 
   if (!dryRun.hasModel)
     return (
-      <Button
-        label={t('modelChoice.choose')}
-        disabled={!dryRun.keysQuery.data?.length}
-        className="flex-1"
-        onPress={openPicker}
-      />
+      <>
+        {dryRun.keysQuery.data?.length === 0 && (
+          <Reason text={t('dryRun.needsKey')} />
+        )}
+        <Button
+          label={t('modelChoice.choose')}
+          disabled={!dryRun.keysQuery.data?.length}
+          className="flex-1 px-2"
+          onPress={openPicker}
+        />
+      </>
     );
 
   return (
@@ -36,9 +47,7 @@ export const DryRunActions = ({ dryRun }) => {
         />
       )}
       {!dryRun.canAddModel && !dryRun.compareVersion && (
-        <Text variant="caption" tone="secondary" className="flex-1 self-center">
-          {t('dryRun.modelLimit', { count: MAX_MODEL_COUNT })}
-        </Text>
+        <Reason text={t('dryRun.modelLimit', { count: MAX_MODEL_COUNT })} />
       )}
       <Button
         icon={dryRun.cards.length > 0 ? 'refresh-cw' : 'play'}

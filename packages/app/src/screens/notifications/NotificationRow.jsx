@@ -4,13 +4,14 @@ import { View } from 'react-native';
 import { EVENT_APPEARANCES } from './events';
 import { Badge, IconCircle, Text, Touchable } from '../../components';
 import { formatDateTime } from '../../format';
+import { mergeClasses, ROW_STATE_CLASSES } from '../../theme/classes';
 
 export const NotificationRow = ({ notification, isNew, onPress }) => {
   const { t } = useTranslation();
   const { event, title, body, createdAt } = notification;
   return (
     <Touchable
-      className="flex-row gap-3 px-3.5 py-3 hover:bg-background web:hover:brightness-100 active:bg-fill active:opacity-100"
+      className={mergeClasses('flex-row gap-3 px-3.5 py-3', ROW_STATE_CLASSES)}
       onPress={onPress}
     >
       <IconCircle icon="bell" {...EVENT_APPEARANCES[event]} size={36} />

@@ -34,6 +34,20 @@ export const CodeStep = ({ email, onBack }) => {
           onPress={submitCode}
         />
       }
+      otherActions={
+        <>
+          {' '}
+          {Boolean(email) && <ResendButton email={email} />}
+          <Button
+            variant="link"
+            size="medium"
+            label={t(
+              email ? 'signIn.inbox.changeEmail' : 'signIn.link.requestNew'
+            )}
+            onPress={onBack}
+          />
+        </>
+      }
       onBack={onBack}
     >
       <TextField
@@ -52,13 +66,6 @@ export const CodeStep = ({ email, onBack }) => {
           setError(null);
         }}
         onSubmitEditing={submitCode}
-      />
-      {Boolean(email) && <ResendButton email={email} />}
-      <Button
-        variant="link"
-        size="medium"
-        label={t(email ? 'signIn.inbox.changeEmail' : 'signIn.link.requestNew')}
-        onPress={onBack}
       />
     </SignInLayout>
   );

@@ -9,6 +9,7 @@ export const SignInLayout = ({
   heading,
   message,
   action,
+  otherActions,
   onBack,
   children
 }) => {
@@ -31,6 +32,7 @@ export const SignInLayout = ({
       </View>
       {children}
       {isWide && <View className="flex-row">{action}</View>}
+      {otherActions}
     </Screen>
   );
 };
