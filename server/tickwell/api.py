@@ -88,7 +88,7 @@ class NumberList(fields.List):
     def __init__(self, **options: Any) -> None:
         super().__init__(Number(), **options)
 
-    def _serialize(self, value: list[Decimal] | None, attr: Any, obj: Any, **kwargs: Any) -> Any:
+    def _serialize(self, value: Any, attr: Any, obj: Any, **kwargs: Any) -> Any:
         return None if value is None else list(map(float, value))
 
 
