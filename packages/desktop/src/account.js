@@ -31,7 +31,11 @@ export class Account extends EventEmitter {
 
   #watchBots({ apiUrl, token }) {
     const refreshBots = () => this.#refreshBots();
-    this.#pollTimer = setInterval(refreshBots, POLL_INTERVAL_MS);
+    this.#pollTimer = setInterval(() => {
+      refreshBots();
+      // socket.io does not reconnect by itself after the server has closed or refused the socket.
+      if (!this.#socket.active) this.#socket.connect();
+    }, POLL_INTERVAL_MS);
     this.#socket = io(apiUrl, { transports: ['websocket'], auth: { token } })
       .on('connect', refreshBots)
       .on(
