@@ -78,8 +78,8 @@ export const TradeWithBackup = createTradeStory({
   leases: { 'bot-3': { deviceId: 'phone' } }
 });
 export const TradeWithSilentHost = createTradeStory({
-  bots: [...HOSTED_BOTS].reverse(),
-  leases: { 'bot-3': SILENT }
+  bots: [buildListedBot(COMPUTER_HOST), ...HOSTED_BOTS.slice(1, 2)],
+  leases: { 'bot-1': SILENT }
 });
 export const BotWithSilentHost = createBotStory(COMPUTER_HOST, {
   leases: { 'bot-1': SILENT }
@@ -179,7 +179,10 @@ export const StartWithBatteryRestricted = createStory(BotWithBatteryMenu, {
   params: { botId: 'bot-1' },
   preferences: PREFERENCES,
   hostStatus: ON_ANDROID,
-  replies: buildBotReplies({ state: 'stopped' }, buildHostReplies())
+  replies: buildBotReplies(
+    { state: 'stopped' },
+    buildHostReplies({ bots: [buildListedBot({ state: 'stopped' })] })
+  )
 });
 export const SignOut = createStory(SettingsScreen, {
   tab: 'Settings',

@@ -16,7 +16,7 @@ import { useIsStartBlocked } from '../trade/controls/useIsStartBlocked';
 
 export const MAX_DASHBOARD_WIDTH = 1200;
 // Beside the sidebar and the bot list, a narrower window leaves room for one column only.
-const TWO_COLUMN_MIN_WINDOW_WIDTH = 1240;
+const TWO_COLUMN_MIN_WINDOW_WIDTH = 1280;
 
 export const BotDashboard = ({ botQuery }) => {
   const { t } = useTranslation();

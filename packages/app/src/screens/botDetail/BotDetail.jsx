@@ -4,8 +4,28 @@ import { BotDashboard, MAX_DASHBOARD_WIDTH } from './BotDashboard';
 import { ResultsSkeleton } from './results/ResultsLayout';
 import { useBot } from '../../api/bots';
 import { useDeletedBot } from '../../api/deletion';
-import { QueryState, Screen, useIsWide } from '../../components';
+import {
+  QueryState,
+  Screen,
+  Skeleton,
+  SkeletonGroup,
+  useIsWide
+} from '../../components';
 import { DeletedBotHistory } from '../settings/deletion/DeletedBotHistory';
+
+/** The right pane of the wide layout while the list of bots loads. */
+export const BotDetailSkeleton = () => (
+  <Screen
+    hasBack={false}
+    showsNetworkBanner={false}
+    maxWidth={MAX_DASHBOARD_WIDTH}
+  >
+    <SkeletonGroup>
+      <Skeleton className="h-11 w-56" />
+      <ResultsSkeleton />
+    </SkeletonGroup>
+  </Screen>
+);
 
 /** A bot that is loading, failed to load, or was deleted. A notification can link to the latter. */
 const UnavailableBot = ({ botId, query }) => {

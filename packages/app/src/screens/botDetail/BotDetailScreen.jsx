@@ -4,9 +4,10 @@ import { ListAndDetail } from '../trade/ListAndDetail';
 
 export const BotDetailScreen = ({ route }) => {
   const { botId } = route.params;
+  const detail = <BotDetail key={botId} botId={botId} />;
   return useIsWide() ? (
-    <ListAndDetail botId={botId} />
+    <ListAndDetail selectedBotId={botId}>{detail}</ListAndDetail>
   ) : (
-    <BotDetail key={botId} botId={botId} />
+    detail
   );
 };

@@ -27,8 +27,8 @@ export const BotSubtitle = ({ bot, isDetailed }) => {
 
   return (
     <>
-      {isDetailed && `${schedule} · `}
       <Countdown nextTickAt={bot.nextTickAt} />
+      {isDetailed && ` · ${schedule}`}
     </>
   );
 };

@@ -15,7 +15,7 @@ const ColumnTitles = ({ bots }) => {
     <View
       aria-hidden
       className={
-        isWide ? 'flex-row gap-4 p-3.5 pl-[174px]' : 'flex-row gap-2 p-3.5 pb-2'
+        isWide ? 'flex-row gap-4 p-3.5 pl-[174px]' : 'flex-row gap-1 p-3.5 pb-2'
       }
     >
       {bots.map((bot, index) => (
@@ -36,7 +36,7 @@ const ColumnTitles = ({ bots }) => {
 const ColumnCells = ({ cells }) => {
   const isWide = useIsWide();
   return (
-    <View className={isWide ? 'flex-1 flex-row gap-4' : 'flex-row gap-2'}>
+    <View className={isWide ? 'flex-1 flex-row gap-4' : 'flex-row gap-1'}>
       {cells.map(({ value, tone }, index) => (
         <Text
           key={index}

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import {
   describeHeadline,
@@ -14,19 +14,20 @@ import {
   Sparkline,
   Text,
   Touchable,
-  useHasLargeText,
-  useIsWide
+  useHasLargeText
 } from '../../components';
 import { useHasSparklineRoom } from '../../components/charts/useHasSparklineRoom';
+import { formatNumber } from '../../format';
 import { ROW_STATE_CLASSES } from '../../theme/classes';
 import { CaptionedFigure } from '../trade/CaptionedFigure';
 
+const TABLE_MIN_WINDOW_WIDTH = 1180;
 const LAST_HIGHLIGHTED_RANK = 3;
 
-/** The table's columns have fixed widths, which large text would not fit. */
+/** The table's columns have fixed widths, so large text or a narrower window leaves the name no room. */
 export const useHasTableLayout = () => {
   const hasLargeText = useHasLargeText();
-  return useIsWide() && !hasLargeText;
+  return useWindowDimensions().width >= TABLE_MIN_WINDOW_WIDTH && !hasLargeText;
 };
 
 export const Rank = ({ rank }) => (
@@ -52,7 +53,11 @@ const CompactFigures = ({ row, sort }) => {
 };
 
 const TableFigures = ({ row, sort }) => {
-  const measures = describeMeasures(row);
+  // The column's title names the unit.
+  const measures = {
+    ...describeMeasures(row),
+    trades: { text: formatNumber(row.trades) }
+  };
   return (
     <>
       <Sparkline values={row.sparkline} width={96} height={28} />

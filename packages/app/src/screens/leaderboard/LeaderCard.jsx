@@ -40,7 +40,7 @@ export const LeaderCard = ({ row, sort, onOpen }) => {
               <Text
                 weight="semibold"
                 numberOfLines={1}
-                className="shrink grow basis-32"
+                className={isWide ? 'max-w-[75%]' : 'shrink grow basis-32'}
               >
                 {row.botName}
               </Text>

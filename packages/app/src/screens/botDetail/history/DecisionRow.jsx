@@ -77,7 +77,12 @@ export const DecisionRow = ({
       aria-expanded={isRun ? isExpanded : undefined}
       onPress={() => onPress(decision)}
     >
-      <View className="flex-row flex-wrap items-center gap-x-1.5">
+      <View
+        className={mergeClasses(
+          'flex-row items-center gap-x-1.5',
+          !isRun && 'flex-wrap'
+        )}
+      >
         <Text weight="semibold" className="max-w-full shrink">
           {joinDetails([
             getDecisionTitle(decision, { isCollapsed: isRun }),

@@ -2,10 +2,31 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import { Chip, Divider, Tabs } from '../../../components';
+import { Chip, Divider, Tabs, useIsWide } from '../../../components';
 
 const TABS = ['decisions', 'closedTrades'];
 const FILTERS = ['all', 'trades', 'holds', 'trimmed', 'rejected', 'errors'];
+
+/** The filters scroll on a phone, and wrap in the wide layout, where a mouse cannot scroll sideways. */
+const FilterGroup = ({ children }) =>
+  useIsWide() ? (
+    <View
+      role="radiogroup"
+      className="flex-row flex-wrap gap-x-1.5 gap-y-2 pt-1"
+    >
+      {children}
+    </View>
+  ) : (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      className="-mb-1"
+    >
+      <View role="radiogroup" className="flex-row gap-1.5 py-1">
+        {children}
+      </View>
+    </ScrollView>
+  );
 
 export const HistoryControls = memo(function HistoryControls({
   tab,
@@ -29,24 +50,18 @@ export const HistoryControls = memo(function HistoryControls({
         />
       </View>
       {tab === 'decisions' && (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          className="-mb-1"
-        >
-          <View role="radiogroup" className="flex-row gap-1.5 py-1">
-            {FILTERS.map(value => (
-              <Chip
-                key={value}
-                role="radio"
-                label={t(`botDetail.history.filters.${value}`)}
-                isSelected={value === filter}
-                className="px-2.5"
-                onPress={() => onChangeFilter(value)}
-              />
-            ))}
-          </View>
-        </ScrollView>
+        <FilterGroup>
+          {FILTERS.map(value => (
+            <Chip
+              key={value}
+              role="radio"
+              label={t(`botDetail.history.filters.${value}`)}
+              isSelected={value === filter}
+              className="px-2.5"
+              onPress={() => onChangeFilter(value)}
+            />
+          ))}
+        </FilterGroup>
       )}
     </View>
   );
