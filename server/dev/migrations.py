@@ -8,7 +8,7 @@ import flask_migrate
 
 from dev.databases import create_temporary_database
 from dev.settings import build_command_settings, read_environment
-from tickwell.app import create_app
+from tickwell.migrate import create_app
 
 
 @contextmanager

@@ -128,7 +128,7 @@ class DevelopmentStack:
     def _migrate_database(self) -> None:
         create_database(self.environment["DATABASE_URL"])
         # A child process, because create_app rebinds the global extensions of a test process.
-        command = [sys.executable, "-m", "flask", "--app", "tickwell.wsgi:app", "db", "upgrade"]
+        command = [sys.executable, "-m", "flask", "--app", "tickwell.migrate", "db", "upgrade"]
         if subprocess.run(command, cwd=SERVER_DIRECTORY, env=self.environment).returncode:
             raise StackError("The migration failed. To discard the database, pass --fresh.")
 

@@ -1,6 +1,5 @@
 """The application factory."""
 
-from pathlib import Path
 from urllib.parse import urlsplit
 
 from flask import Flask, Response
@@ -20,7 +19,7 @@ from tickwell.credentials import routes as credential_routes
 from tickwell.decisions import routes as decision_routes
 from tickwell.errors import register_error_handlers
 from tickwell.exports import routes as export_routes
-from tickwell.extensions import db, limiter, migrate, socketio
+from tickwell.extensions import db, limiter, socketio
 from tickwell.hosts import routes as host_routes
 from tickwell.leaderboard import routes as leaderboard_routes
 from tickwell.market import routes as market_routes
@@ -57,7 +56,6 @@ MAX_BODY_BYTES = 512 * 1024
 REDIS_POOL_SIZE = 50
 # The second is how WebView2, on Windows, presents the first.
 DESKTOP_ORIGINS = ["app://localhost", "http://app.localhost"]
-MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 
 
 def create_app(settings: Settings) -> Flask:
@@ -79,7 +77,6 @@ def configure_storage(app: Flask, settings: Settings) -> None:
     db.init_app(app)
     with app.app_context():
         ping_idle_connections(db.engine)
-    migrate.init_app(app, db, directory=str(MIGRATIONS_DIRECTORY))
     pool = BlockingConnectionPool.from_url(
         settings.redis_url, max_connections=REDIS_POOL_SIZE, socket_timeout=5
     )

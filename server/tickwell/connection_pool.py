@@ -22,6 +22,9 @@ def build_engine_options(pool_size: int) -> dict[str, Any]:
         # Each statement sees the latest commit, which claims and locks rely on.
         "isolation_level": "READ COMMITTED",
         "pool_size": pool_size,
+        # An overflow connection is closed after each use, and PyMySQL loads the CA store to open
+        # one, which costs as much CPU as a whole cycle.
+        "max_overflow": 0,
         "pool_timeout": POOL_TIMEOUT_SECONDS,
         # The connection that was used last is the least likely to need a ping.
         "pool_use_lifo": True,

@@ -3,7 +3,6 @@
 from flask import current_app
 from flask_limiter import Limiter
 from flask_limiter.util import get_remote_address
-from flask_migrate import Migrate
 from flask_socketio import SocketIO
 from flask_sqlalchemy import SQLAlchemy
 from redis import Redis
@@ -12,7 +11,6 @@ from tickwell.database import Model
 
 # Objects stay readable after a commit, so code can release its connection before an outbound call.
 db = SQLAlchemy(metadata=Model.metadata, session_options={"expire_on_commit": False})
-migrate = Migrate()
 socketio = SocketIO()
 limiter = Limiter(key_func=get_remote_address)
 
