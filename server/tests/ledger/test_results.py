@@ -270,3 +270,13 @@ def test_deposit_that_equals_the_loss_of_a_bot_is_imported(account_driver, bot_d
     account_driver.run_sweep()
 
     assert bot_driver.get_ledger().transfers_usd == loss
+
+
+def test_sweep_finds_manual_trades_that_restore_size_and_entry_price(account_driver, bot_driver):
+    bot_driver.decide(open_long())
+    account_driver.trade_manually("-0.5")
+    account_driver.trade_manually("0.5")
+
+    account_driver.run_sweep()
+
+    assert bot_driver.get_trade().size == Decimal("0.5")

@@ -5,6 +5,7 @@ from decimal import Decimal
 import pytest
 
 from tests.support.trading import OPEN_BTC
+from tickwell.exchange.client import ExchangeClient
 from tickwell.extensions import db
 from tickwell.market.exchange_client import get_exchange_client
 
@@ -25,10 +26,6 @@ def test_short_stays_within_its_size_limit_after_a_price_rise(trader, during_mod
 
 
 def test_entry_costs_50_after_the_answer(frozen_clock, trader, during_model_call):
-    trader.start(OPEN_BTC)
-    frozen_clock.shift(1)
-    trader.run_tick(CLOSE_BTC)
-    frozen_clock.shift(1)
     exchange, initial_weights = trader.standins.exchange, []
 
     def record_weight_after_5_seconds():
@@ -37,9 +34,28 @@ def test_entry_costs_50_after_the_answer(frozen_clock, trader, during_model_call
 
     during_model_call(record_weight_after_5_seconds)
 
-    trader.run_tick({"action": "open_long", "symbol": "ETH"})
+    trader.start(OPEN_BTC)
 
     assert exchange.get_usage()["exchangeWeight"] - initial_weights[0] == 50
+
+
+def test_entry_leaves_after_six_commits(frozen_clock, trader, during_model_call, monkeypatch):
+    events, send_orders = [], ExchangeClient.send_orders
+
+    def record_commit(connection):
+        events.append("commit")
+        connection.commit()
+
+    def record_order(client, signed_body):
+        events.append("order")
+        return send_orders(client, signed_body)
+
+    monkeypatch.setattr(ExchangeClient, "send_orders", record_order)
+    during_model_call(lambda: monkeypatch.setattr(db.engine.dialect, "do_commit", record_commit))
+
+    trader.start(OPEN_BTC)
+
+    assert events.index("order") == 6
 
 
 def test_entry_is_refused_if_only_prices_from_before_the_answer_exist(trader, during_model_call):

@@ -33,6 +33,10 @@ class Transport:
         self._session = requests.Session()
         self._session.headers["Content-Type"] = "application/json"
         self._session.mount(self._base_url, HTTPAdapter(pool_maxsize=MAX_IDLE_CONNECTION_COUNT))
+        # The proxy and CA bundle variables are read once, instead of for each request.
+        options = self._session.merge_environment_settings(self._base_url, {}, None, None, None)
+        self._session.proxies, self._session.verify = options["proxies"], options["verify"]
+        self._session.trust_env = False
 
     def post_json(self, path: str, body: str, *, weight: int, is_priority: bool) -> Any:
         self.rate_limiter.acquire_weight(weight, is_priority=is_priority)

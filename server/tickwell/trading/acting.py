@@ -12,10 +12,7 @@ from tickwell.risk.decision_format import ActionType, ModelDecision
 from tickwell.risk.state import AccountState, MarketState
 from tickwell.trading import execution
 from tickwell.trading.budget import wait_for_budget
-from tickwell.trading.claims import (
-    advance_stage,
-    may_send_entry,
-)
+from tickwell.trading.claims import lock_claim, may_send_entry, set_stage
 from tickwell.trading.context.snapshot import Json, list_stale_symbols
 from tickwell.trading.outcomes import CycleFailedError
 from tickwell.trading.run_checks import require_same_run
@@ -45,7 +42,9 @@ def execute_answer(
         # A halt blocks only entries: an exit that the model has decided on still goes out.
         require_same_run(bot, decision, {BotState.RUNNING, BotState.HALTED_BY_LIMIT})
         plans = check_limits(decision, answer, bot.settings, state, market).plans
-        advance_stage(decision, DecisionStage.PLACING_ORDERS)
+        # The commit that precedes the first action stores the stage and the checks too.
+        lock_claim(decision)
+        set_stage(decision, DecisionStage.PLACING_ORDERS)
 
         results = execution.execute_plans(
             account, bot, decision.id, plans, market, may_enter=lambda: may_send_entry(decision)

@@ -5,6 +5,7 @@ import pytest
 from tests.support.execution import build_action, open_long, open_short, rest_long
 from tickwell.credentials.exchange_connections import find_connection
 from tickwell.ledger.models import OrderStatus, TradeStatus
+from tickwell.trading.execution.allowance import MAX_ESTIMATE_AGE, SWEEP_ESTIMATE_AGE
 
 
 def test_entry_fills_with_a_confirmed_stop(account_driver, bot_driver):
@@ -136,11 +137,23 @@ def test_owners_position_or_resting_order_makes_a_symbol_unavailable(
 
 def test_entry_leaves_the_last_actions_of_the_allowance_for_exits(account_driver, bot_driver):
     account_driver.exchange.update_account(account_driver.address, remaining_action_count=20)
+    account_driver.advance_clock(MAX_ESTIMATE_AGE.total_seconds())
 
     [result] = bot_driver.decide(open_long())
 
     assert result.outcome == "skipped"
     assert account_driver.exchange.list_actions() == []
+
+
+def test_sweep_reads_the_allowance_before_an_entry_has_to(account_driver, bot_driver):
+    account_driver.advance_clock(SWEEP_ESTIMATE_AGE.total_seconds())
+    account_driver.run_sweep()
+    account_driver.advance_clock((MAX_ESTIMATE_AGE - SWEEP_ESTIMATE_AGE).total_seconds())
+    initial_count = account_driver.count_requests("userRateLimit")
+
+    bot_driver.decide(open_long())
+
+    assert account_driver.count_requests("userRateLimit") == initial_count
 
 
 def test_revoked_api_wallet_fails_the_entry_and_marks_the_connection(

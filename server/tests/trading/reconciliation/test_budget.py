@@ -31,16 +31,30 @@ def test_close_costs_32(account_driver, bot_driver):
 
 
 def test_entry_costs_28_and_20_for_the_owners_open_orders(account_driver, bot_driver):
-    bot_driver.decide(open_long())
-    bot_driver.decide(build_action("close"))
-
     assert measure_weight(account_driver, lambda: bot_driver.decide(open_long())) == 48
 
 
-def test_sweep_with_a_position_costs_64(account_driver, bot_driver):
+def test_sweep_with_a_position_costs_24(account_driver, bot_driver):
     bot_driver.decide(open_long())
 
-    assert measure_weight(account_driver, account_driver.run_sweep) == 64
+    assert measure_weight(account_driver, account_driver.run_sweep) == 24
+
+
+def test_sweep_after_a_close_costs_42(account_driver, bot_driver):
+    bot_driver.decide(open_long())
+    bot_driver.decide(build_action("close"))
+
+    assert measure_weight(account_driver, account_driver.run_sweep) == 42
+
+
+def test_funding_does_not_make_a_sweep_read_fills(account_driver, bot_driver):
+    bot_driver.decide(open_long())
+    account_driver.exchange.charge_funding(account_driver.address)
+    initial_count = account_driver.count_requests("userFillsByTime")
+
+    account_driver.run_sweep()
+
+    assert account_driver.count_requests("userFillsByTime") == initial_count
 
 
 def test_sweep_without_trades_costs_2(account_driver, bot_driver):

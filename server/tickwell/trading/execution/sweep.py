@@ -1,6 +1,9 @@
-"""The hourly read of everything that an account's state does not reveal."""
+"""The periodic read of everything that an account's state does not reveal.
 
-from datetime import timedelta
+A list costs ten times the weight of the state, so it is read only if it can have changed.
+"""
+
+from datetime import datetime, timedelta
 from decimal import Decimal
 
 from sqlalchemy import exists, or_, select
@@ -8,12 +11,14 @@ from sqlalchemy import exists, or_, select
 from tickwell.bots.models import Bot
 from tickwell.database import utc_now
 from tickwell.errors import ApiError
+from tickwell.exchange.timestamps import EPOCH
 from tickwell.extensions import db
 from tickwell.ledger.cash_flows import apply_funding, apply_transfers
 from tickwell.ledger.daily_loss import get_day_start
-from tickwell.ledger.models import Ledger, Trade, TradeStatus
+from tickwell.ledger.models import Ledger, Order, OrderStatus, Trade, TradeStatus
 from tickwell.ledger.queries import get_current_ledger, has_active_trades
 from tickwell.ledger.valuation import record_equity_point
+from tickwell.trading.execution.allowance import SWEEP_ESTIMATE_AGE, refresh_allowance
 from tickwell.trading.execution.lock import LockedAccount
 from tickwell.trading.execution.observation import import_fills, update_trades
 from tickwell.trading.execution.order_status import read_open_orders
@@ -41,13 +46,11 @@ def sweep_account(account: LockedAccount) -> None:
     account.is_urgent = False
     if account.trades:
         schedule_retry(account)
-    import_fills(account)
-    if has_traded_since_last_sweep(account):
-        import_funding(account)
-        if not row.open_orders_read_at or utc_now() - row.open_orders_read_at >= SWEEP_INTERVAL:
-            read_open_orders(account)
-    row.funding_cursor = account.state.read_at - CURSOR_OVERLAP
+    import_fills_and_funding(account)
+    if should_read_open_orders(account):
+        read_open_orders(account)
     import_transfers(account)
+    refresh_allowance(account, SWEEP_ESTIMATE_AGE)
 
     # Synchronization schedules the next sweep if the account is still in use.
     row.next_sweep_at = None
@@ -55,11 +58,34 @@ def sweep_account(account: LockedAccount) -> None:
     synchronize_account(account)
 
 
-def import_funding(account: LockedAccount) -> None:
+def import_fills_and_funding(account: LockedAccount) -> None:
     row, read_at = account.row, account.state.read_at
-    payments = account.prepare_read().fetch_funding(account.address, row.funding_cursor or read_at)
+    since = row.funding_cursor or read_at
+    payments = []
+    if has_traded_since(account, since):
+        payments = account.prepare_read().fetch_funding(account.address, since)
     # The bots' quantities are known up to `read_at`; the next sweep gets later payments.
-    apply_funding(row, [payment for payment in payments if payment.paid_at <= read_at])
+    payments = [payment for payment in payments if payment.paid_at <= read_at]
+
+    # Manual trades that leave a position's size and entry price as they were still cost fees.
+    new_funding_usd = sum(p.amount_usd for p in payments if p.paid_at > since + CURSOR_OVERLAP)
+    if has_base_equity_changed(account, get_base_equity(account) - new_funding_usd):
+        import_fills(account)
+    apply_funding(row, payments)
+    row.funding_cursor = read_at - CURSOR_OVERLAP
+
+
+def should_read_open_orders(account: LockedAccount) -> bool:
+    """Whether an order that was taken for cancelled or rejected awaits confirmation."""
+    read_at = account.row.open_orders_read_at or EPOCH
+    if utc_now() - read_at < SWEEP_INTERVAL:
+        return False
+    has_ended_order = exists().where(
+        Order.account_id == account.row.id,
+        Order.finished_at >= read_at - CURSOR_OVERLAP,
+        Order.status != OrderStatus.FILLED,
+    )
+    return bool(db.session.scalar(select(has_ended_order)))
 
 
 def import_transfers(account: LockedAccount) -> None:
@@ -68,11 +94,11 @@ def import_transfers(account: LockedAccount) -> None:
     Without such a change, the transfers since the cursor are none or add up to zero.
     """
     row, read_at = account.row, account.state.read_at
-    base_equity_usd = row.equity_usd - sum(ledger.pnl_usd for ledger in account.ledgers)
+    base_equity_usd = get_base_equity(account)
     if row.transfers_cursor is None:
         row.base_equity_usd, row.transfers_cursor = base_equity_usd, read_at - CURSOR_OVERLAP
         return
-    if abs(base_equity_usd - row.base_equity_usd) >= EQUITY_TOLERANCE_USD:
+    if has_base_equity_changed(account, base_equity_usd):
         row.base_equity_usd, row.base_equity_changed_at = base_equity_usd, read_at
     if row.base_equity_changed_at and row.base_equity_changed_at >= row.transfers_cursor:
         transfers = account.prepare_read().fetch_transfers(account.address, row.transfers_cursor)
@@ -80,8 +106,16 @@ def import_transfers(account: LockedAccount) -> None:
         row.transfers_cursor = read_at - CURSOR_OVERLAP
 
 
-def has_traded_since_last_sweep(account: LockedAccount) -> bool:
-    since = account.row.funding_cursor or account.state.read_at
+def get_base_equity(account: LockedAccount) -> Decimal:
+    """Return the account's equity less its bots' PnL."""
+    return account.row.equity_usd - sum(ledger.pnl_usd for ledger in account.ledgers)
+
+
+def has_base_equity_changed(account: LockedAccount, base_equity_usd: Decimal) -> bool:
+    return abs(base_equity_usd - account.row.base_equity_usd) >= EQUITY_TOLERANCE_USD
+
+
+def has_traded_since(account: LockedAccount, since: datetime) -> bool:
     is_recent = or_(Trade.status == TradeStatus.OPEN, Trade.closed_at >= since)
     has_recent_trade = exists().where(Trade.account_id == account.row.id, is_recent)
     return bool(account.trades or db.session.scalar(select(has_recent_trade)))

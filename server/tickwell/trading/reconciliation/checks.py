@@ -19,7 +19,7 @@ logger = logging.getLogger(__name__)
 LOCK_WAIT_SECONDS = 0.5
 # A routine read that has found no request budget for this long takes it from the reserve.
 MAX_STATE_AGE = STATE_READ_INTERVAL + timedelta(seconds=30)
-# A sweep costs up to 84, and must leave the 100 that a cycle waits for.
+# A sweep rarely costs more than 84, and must leave the 100 that a cycle waits for.
 SWEEP_SPARE_WEIGHT = 184
 # The weight of a peak counts for this long.
 SWEEP_POSTPONEMENT = timedelta(minutes=1)
