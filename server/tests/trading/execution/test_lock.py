@@ -2,6 +2,7 @@ from concurrent.futures import ThreadPoolExecutor
 from contextlib import suppress
 
 import pytest
+from sqlalchemy import select
 
 from tests.support.execution import open_long
 from tickwell.extensions import db
@@ -98,3 +99,15 @@ def test_error_discards_uncommitted_changes_of_the_account(app):
         raise ZeroDivisionError
 
     assert acquire_lock(ADDRESS, wait_seconds=0).row.equity_usd == 0
+
+
+def test_process_that_lost_the_lock_runs_no_further_statement(app, frozen_clock):
+    results = []
+
+    with suppress(AccountBusyError), lock_account(ADDRESS):
+        frozen_clock.shift(2 * LOCK_LIFETIME)
+        with app.app_context():
+            acquire_lock(ADDRESS, wait_seconds=0)
+        results.append(db.session.scalar(select(1)))
+
+    assert results == []

@@ -10,7 +10,7 @@ from contextlib import contextmanager, suppress
 from datetime import timedelta
 from typing import Any
 
-from sqlalchemy import ColumnElement, bindparam, event, or_, select, update
+from sqlalchemy import ColumnElement, Connection, bindparam, event, or_, select, update
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import Session, SessionTransaction
 
@@ -32,7 +32,9 @@ LOCK_LIFETIME = timedelta(seconds=7)
 RENEWAL_INTERVAL = timedelta(seconds=1)
 DEFAULT_WAIT_SECONDS = 20.0
 POLL_INTERVAL_SECONDS = 0.05
+# Keys of `Session.info`.
 HAS_CONNECTION_KEY = "has_connection"
+LOCKED_ACCOUNT_KEY = "locked_account"
 
 IS_GIVEN_ACCOUNT = (TradingAccount.address == bindparam("account_address")) & (
     TradingAccount.network == bindparam("account_network")
@@ -116,16 +118,27 @@ class LockedAccount:
         with suppress(AccountBusyError):
             self._commit_if_held(FREE_LOCK_VALUES)
 
+    def confirm_after_stall(self, connection: Connection) -> None:
+        """Begin a late transaction with the lock, or its writes could deadlock the next holder."""
+        if utc_now() - self._renewed_at >= LOCK_LIFETIME / 2:
+            self._update_if_held(connection, {"lock_expires_at": utc_now() + LOCK_LIFETIME})
+
     def _get_changed_values(self) -> dict[str, Any]:
         values = get_column_values(self.row)
         return {name: value for name, value in values.items() if value != self._stored_values[name]}
 
     def _commit_if_held(self, values: dict[str, Any]) -> None:
-        parameters = {"account_id": self.row.id, "token": self.row.lock_token, **values}
-        if not db.session.connection().execute(UPDATE_HELD_ACCOUNT, parameters).rowcount:
+        try:
+            self._update_if_held(db.session.connection(), values)
+        except AccountBusyError:
             db.session.rollback()
-            raise AccountBusyError
+            raise
         db.session.commit()
+
+    def _update_if_held(self, connection: Connection, values: dict[str, Any]) -> None:
+        parameters = {"account_id": self.row.id, "token": self.row.lock_token, **values}
+        if not connection.execute(UPDATE_HELD_ACCOUNT, parameters).rowcount:
+            raise AccountBusyError
 
 
 @contextmanager
@@ -134,12 +147,15 @@ def lock_account(
 ) -> Iterator[LockedAccount]:
     """Hold the lock of `address`. It commits on entry and exit, and is not reentrant."""
     account = acquire_lock(address, wait_seconds)
+    db.session.info[LOCKED_ACCOUNT_KEY] = account
     try:
         yield account
         account.release()
     except Exception:
         account.roll_back_and_release()
         raise
+    finally:
+        del db.session.info[LOCKED_ACCOUNT_KEY]
 
 
 def is_account_at(address: str) -> ColumnElement[bool]:
@@ -190,11 +206,13 @@ def get_client(is_priority: bool) -> ExchangeClient:
 
 
 @event.listens_for(db.session, "after_begin")
-def record_connection_checkout(session: Session, *_: Any) -> None:
+def handle_connection_checkout(session: Session, _: Any, connection: Connection) -> None:
     session.info[HAS_CONNECTION_KEY] = True
+    if account := session.info.get(LOCKED_ACCOUNT_KEY):
+        account.confirm_after_stall(connection)
 
 
 @event.listens_for(db.session, "after_transaction_end")
-def record_connection_release(session: Session, transaction: SessionTransaction) -> None:
+def handle_connection_release(session: Session, transaction: SessionTransaction) -> None:
     if transaction.parent is None:
         session.info.pop(HAS_CONNECTION_KEY, None)
