@@ -60,7 +60,7 @@ def test_hold_cycle_sends_a_fixed_number_of_statements(trader, count_statements,
 
     counts = count_statements(run_cycle, *decision_ids)
 
-    assert counts == {"SELECT": 17, "UPDATE": 6, "INSERT": 3, "COMMIT": 7}
+    assert counts == {"SELECT": 16, "UPDATE": 6, "INSERT": 3, "COMMIT": 6}
 
 
 def test_dispatcher_reads_and_commits_once_for_a_batch(

@@ -1,6 +1,6 @@
 """An owner's one exchange connection. Stopping bots around a change is the caller's job."""
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from tickwell.accounts.models import User
 from tickwell.credentials.checks import REVOKED_WALLET_CHECK, describe_failures
@@ -13,10 +13,15 @@ from tickwell.exchange.signing import derive_address
 from tickwell.extensions import db
 from tickwell.market.exchange_client import get_exchange_client
 
+SELECT_CONNECTION = (
+    select(ExchangeConnection)
+    .where(ExchangeConnection.user_id == bindparam("user_id"))
+    .execution_options(populate_existing=True)
+)
+
 
 def find_connection(user_id: str) -> ExchangeConnection | None:
-    query = select(ExchangeConnection).filter_by(user_id=user_id)
-    return db.session.scalar(query.execution_options(populate_existing=True))
+    return db.session.scalar(SELECT_CONNECTION, {"user_id": user_id})
 
 
 def get_connection(user_id: str) -> ExchangeConnection:

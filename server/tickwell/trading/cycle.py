@@ -1,9 +1,11 @@
 """One decision of a running bot, from its claimed tick to its orders."""
 
 from celery import shared_task
+from sqlalchemy import bindparam, select
 
 from tickwell.bots.models import Bot, BotState
 from tickwell.extensions import db
+from tickwell.ledger.models import Ledger
 from tickwell.observability.cycles import record_cycle_start
 from tickwell.trading import execution
 from tickwell.trading.acting import execute_answer
@@ -16,17 +18,23 @@ from tickwell.trading.run_checks import require_same_run
 from tickwell.trading.steps import ask_model, parse_answer
 from tickwell.trading.stopping import finish_stop
 
+SELECT_BOT_AND_ADDRESS = (
+    select(Bot, Ledger.address)
+    .outerjoin(Ledger, (Ledger.bot_id == Bot.id) & Ledger.closed_at.is_(None))
+    .where(Bot.id == bindparam("bot_id"))
+)
+
 
 @shared_task
 def run_cycle(decision_id: str) -> None:
     decision = take_queued_decision(decision_id)
     if decision is None:
         return
+    bot, address = db.session.execute(SELECT_BOT_AND_ADDRESS, {"bot_id": decision.bot_id}).one()
+    db.session.commit()
     record_cycle_start(decision)
-    bot = db.session.get_one(Bot, decision.bot_id)
 
     with record_outcome(decision):
-        address = execution.get_bot_address(bot)
         if address is None:
             raise LookupError(f"bot_id={bot.id} is running without a ledger")
         wait_for_budget()

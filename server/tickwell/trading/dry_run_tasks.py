@@ -23,6 +23,7 @@ from tickwell.trading.steps import ask_model, check_limits, parse_answer
 def prepare_dry_run(settings_by_decision_id: dict[str, dict[str, Any]]) -> None:
     """Take one snapshot, and let every variant's model answer it at the same time."""
     decisions = [row for row in map(take_queued_decision, settings_by_decision_id) if row]
+    db.session.commit()
     if not decisions:
         return
     first = decisions[0]

@@ -1,7 +1,9 @@
 """The market sections of the user text. What settings select but a snapshot lacks is MISSING."""
 
 import math
+from collections.abc import Callable
 from datetime import UTC, datetime, timedelta
+from functools import lru_cache
 
 from tickwell.bots.settings import BotSettings
 from tickwell.market.indicator_catalog import INDICATORS, expand_indicators
@@ -68,12 +70,12 @@ def _render_series(
     if series is None or series["candles"] is None:
         return [f"## {title}: {MISSING}"]
     candle_count = math.ceil(get_candle_count(settings) * detail.candle_pct / 100)
-    columns = {name: values[-candle_count:] for name, values in series["candles"].items()}
+    columns = {name: tuple(values[-candle_count:]) for name, values in series["candles"].items()}
     price_names = ("open", "high", "low", "close") if detail.has_opens else ("high", "low", "close")
     lines = [
         f"## {title}: {_describe_candles(series, columns['openTime'])}",
-        *(f"{name} {','.join(map(format_number, columns[name]))}" for name in price_names),
-        f"volume {','.join(map(format_magnitude, columns['volume']))}",
+        *(f"{name} {_format_column(format_number, columns[name])}" for name in price_names),
+        f"volume {_format_column(format_magnitude, columns['volume'])}",
     ]
     lines_by_indicator = {
         (i["name"], tuple(i["periods"])): i["lines"] for i in series["indicators"]
@@ -84,7 +86,13 @@ def _render_series(
     return lines
 
 
-def _describe_candles(series: Json, open_times: list[int]) -> str:
+@lru_cache(maxsize=1024)
+def _format_column(format_value: Callable[[float], str], values: tuple[float, ...]) -> str:
+    """Cached, because all bots of a market see the same columns until the next candle closes."""
+    return ",".join(map(format_value, values))
+
+
+def _describe_candles(series: Json, open_times: tuple[int, ...]) -> str:
     duration = TIMEFRAMES[series["timeframe"]]
     first_open, last_open = (datetime.fromtimestamp(open_times[index], UTC) for index in (0, -1))
     description = f"{len(open_times)} candles to {format_time(last_open + duration)}"

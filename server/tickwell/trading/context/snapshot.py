@@ -3,6 +3,7 @@
 from collections.abc import Callable
 from datetime import datetime
 from decimal import Decimal
+from functools import lru_cache
 from typing import Any
 
 from tickwell.bots.settings import BotSettings
@@ -186,22 +187,28 @@ def _build_series(timeframe: str, series: CandleSeries | None, settings: BotSett
     status = _get_series_status(series)
     if series is None or status == "missing":
         return {"timeframe": timeframe, "status": status, "candles": None, "indicators": []}
-    columns = series.rows[-get_candle_count(settings) :].T.tolist()
     return {
         "timeframe": timeframe,
         "status": status,
-        "candles": {
-            "openTime": [int(seconds) for seconds in columns[candles.OPEN_TIME]],
-            "open": [to_number(price) for price in columns[candles.OPEN]],
-            "high": [to_number(price) for price in columns[candles.HIGH]],
-            "low": [to_number(price) for price in columns[candles.LOW]],
-            "close": [to_number(price) for price in columns[candles.CLOSE]],
-            "volume": [round_significant(volume, 3) for volume in columns[candles.VOLUME]],
-        },
+        "candles": _build_candles(series, get_candle_count(settings)),
         "indicators": [
             _build_indicator(series, name, periods)
             for name, periods in expand_indicators(settings.indicators, settings.indicator_periods)
         ],
+    }
+
+
+@lru_cache(maxsize=128)
+def _build_candles(series: CandleSeries, candle_count: int) -> Json:
+    """Cached for each version of a series, so snapshots share the result and must not modify it."""
+    columns = series.rows[-candle_count:].T.tolist()
+    return {
+        "openTime": [int(seconds) for seconds in columns[candles.OPEN_TIME]],
+        "open": [to_number(price) for price in columns[candles.OPEN]],
+        "high": [to_number(price) for price in columns[candles.HIGH]],
+        "low": [to_number(price) for price in columns[candles.LOW]],
+        "close": [to_number(price) for price in columns[candles.CLOSE]],
+        "volume": [round_significant(volume, 3) for volume in columns[candles.VOLUME]],
     }
 
 
