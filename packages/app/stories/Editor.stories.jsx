@@ -6,8 +6,10 @@ import {
   errorReply,
   networkErrorReply,
   pendingReply,
+  pressButton,
   serverErrorReply
 } from '../testing/createStory';
+import { createDryRunOptions, TRIMMED_ANSWER } from '../testing/dryRunFixtures';
 import {
   buildSavedBot,
   createEditorServer,
@@ -177,4 +179,10 @@ export const ContextOffline = createEditorStory({
   bot,
   tab: 'context',
   isOffline: true
+});
+
+/** Only a wide window has the panel. */
+export const DryRunPanel = createStory(EditorScreen, {
+  ...createDryRunOptions({ answers: [TRIMMED_ANSWER] }),
+  play: pressButton('Dry run')
 });

@@ -107,6 +107,7 @@ export const Select = ({
         statusBarTranslucent
         dropdownStyle={{
           ...frameStyle,
+          borderColor: colors.primary,
           height:
             Math.min(options.length, MAX_VISIBLE_ROW_COUNT) *
               ROW_STYLE.minHeight +

@@ -4,7 +4,8 @@ import { PROVIDERS } from './providers';
 import { fetchAffectedBots } from '../../api/affectedBots';
 import { useDeleteProviderKey } from '../../api/providerKeys';
 import { useConfirm } from '../../components';
-import { showErrorToast, showToast } from '../../store/toast';
+import { showToast } from '../../store/toast';
+import { useSingleFlight } from '../trade/controls/useSingleFlight';
 
 export const useDeleteKey = ({ id, label, provider }) => {
   const { t } = useTranslation();
@@ -35,15 +36,11 @@ export const useDeleteKey = ({ id, label, provider }) => {
     });
   };
 
-  const deleteKey = async () => {
-    try {
-      if (!(await confirmDeletion())) return;
-      await deletion.mutateAsync(id);
-      showToast(t('aiKeys.remove.done'));
-    } catch (error) {
-      showErrorToast(error);
-    }
-  };
+  const deleteKey = useSingleFlight(async () => {
+    if (!(await confirmDeletion())) return;
+    await deletion.mutateAsync(id);
+    showToast(t('aiKeys.remove.done'));
+  });
 
   return { deleteKey, isDeleting: deletion.isPending };
 };

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { fetchAffectedBots } from '../../api/affectedBots';
 import { useDeleteExchangeConnection } from '../../api/exchangeConnection';
 import { useConfirm } from '../../components';
-import { showErrorToast, showToast } from '../../store/toast';
+import { showToast } from '../../store/toast';
+import { useSingleFlight } from '../trade/controls/useSingleFlight';
 
 /** `remainingNotes` describe what the last disconnect left open at the exchange. */
 export const useDisconnect = () => {
@@ -28,15 +29,11 @@ export const useDisconnect = () => {
     });
   };
 
-  const disconnectExchange = async () => {
-    try {
-      if (!(await confirmDisconnect())) return;
-      await deletion.mutateAsync();
-      showToast(t('exchange.disconnect.done'));
-    } catch (error) {
-      showErrorToast(error);
-    }
-  };
+  const disconnectExchange = useSingleFlight(async () => {
+    if (!(await confirmDisconnect())) return;
+    await deletion.mutateAsync();
+    showToast(t('exchange.disconnect.done'));
+  });
 
   return {
     disconnectExchange,

@@ -57,6 +57,14 @@ export const RiskTab = ({ botId }) => {
     <>
       <DataAge query={connectionQuery} />
       <RiskSummary account={account} figures={figures} />
+      {connectionQuery.isLoadingError && (
+        <Banner
+          tone="warning"
+          message={connectionQuery.error.reason}
+          actionLabel={t('common.retry')}
+          onAction={() => connectionQuery.refetch()}
+        />
+      )}
       <PresetPicker values={values} />
       <ChoiceField
         name="frequencyMin"

@@ -8,6 +8,7 @@ import { useBotVersion, useVersionResults } from '../../../api/bots';
 import {
   Button,
   Card,
+  DataAge,
   QueryState,
   Screen,
   SegmentedControl,
@@ -31,11 +32,8 @@ import { toFormValues } from '../form/formValues';
 
 const DIFF_SKELETON = <SkeletonParagraphs />;
 
-const VersionResult = ({ botId, versionNumber }) => {
+const VersionResult = ({ result }) => {
   const { t } = useTranslation();
-  const result = useVersionResults(botId).data?.find(
-    item => item.version === versionNumber
-  );
   return (
     <Card className="flex-row flex-wrap justify-between gap-3">
       <Stat
@@ -148,6 +146,7 @@ const VersionActions = ({ botId, version, store }) => {
 export const VersionDetail = ({ botId, versionNumber }) => {
   const { t } = useTranslation();
   const query = useBotVersion(botId, versionNumber);
+  const resultsQuery = useVersionResults(botId);
   const { store } = useDraft(botId);
   const [baseline, setBaseline] = useState('previous');
   const version = query.data;
@@ -169,6 +168,7 @@ export const VersionDetail = ({ botId, versionNumber }) => {
       subtitle={
         version && `${version.name} · ${formatDateTime(version.createdAt)}`
       }
+      onRefresh={resultsQuery.refetch}
       footer={
         version && store && <VersionActions {...{ botId, version, store }} />
       }
@@ -185,7 +185,12 @@ export const VersionDetail = ({ botId, versionNumber }) => {
       >
         {() => (
           <>
-            <VersionResult {...{ botId, versionNumber }} />
+            <DataAge query={resultsQuery} />
+            <VersionResult
+              result={resultsQuery.data?.find(
+                item => item.version === versionNumber
+              )}
+            />
             {store && (
               <SegmentedControl
                 label={t('versions.baseline')}
