@@ -27,7 +27,7 @@ start_mysql() {
   local server=("$MYSQL_DIRECTORY/bin/mysqld" --no-defaults --user="$(id --user --name)"
     --datadir="$SERVICES_DIRECTORY/mysql" --innodb-flush-method=nosync --skip-innodb-doublewrite
     --innodb-flush-log-at-trx-commit=0 --skip-innodb-file-per-table --skip-log-bin
-    --skip-performance-schema)
+    --skip-performance-schema --tmpdir="$SERVICES_DIRECTORY")
   "${server[@]}" --initialize-insecure
   "${server[@]}" --bind-address=127.0.0.1 --port="$port" --socket="$SERVICES_DIRECTORY/mysql.sock" \
     --skip-mysqlx --innodb-buffer-pool-size=512M --max-connections=500 \

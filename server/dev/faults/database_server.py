@@ -21,6 +21,8 @@ def create_database_server(directory: Path, port: int) -> ManagedProcess:
     environment = read_environment()
     executable = find_executable(environment)
     arguments = ["--no-defaults", f"--user={getpass.getuser()}", f"--datadir={directory}/data"]
+    # A starting server deletes the temporary tables of every other server in its `tmpdir`.
+    arguments += [f"--tmpdir={directory}"]
     version = subprocess.run([executable, "--version"], capture_output=True, text=True).stdout
     if "MariaDB" in version:
         initialize = ["mariadb-install-db", *arguments, "--auth-root-authentication-method=normal"]
