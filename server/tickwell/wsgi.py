@@ -10,3 +10,5 @@ celery = app.extensions["celery"]
 
 # A full collection would otherwise scan every imported module, which pauses a request for 100 ms.
 gc.freeze()
+# At the default of 700, one large response causes several collections.
+gc.set_threshold(20_000)

@@ -5,9 +5,10 @@ from dataclasses import dataclass, field
 from datetime import datetime, timedelta
 from decimal import Decimal
 from itertools import accumulate, pairwise
+from typing import Any
 
 from sqlalchemy import and_, false, func, select
-from sqlalchemy.orm import defer, load_only
+from sqlalchemy.orm import load_only
 
 from tickwell.accounts.models import User
 from tickwell.bots.models import Bot
@@ -29,11 +30,14 @@ COARSE_SPANS_MINUTES = (360, 1440)
 SPARKLINE_POINT_COUNT = 32
 CHART_POINT_COUNT = 120
 
+# A decision's columns by name. It is faster to load and to dump than an ORM object.
+DecisionRow = dict[str, Any]
+
 
 @dataclass(frozen=True)
 class BotOverview:
     bot_id: str
-    last_decision: Decision | None
+    last_decision: DecisionRow | None
     daily_loss: DailyLoss | None = None
     open_position_count: int = 0
     sparkline: list[Decimal] = field(default_factory=list)
@@ -71,7 +75,7 @@ def get_overview(user: User) -> Overview:
 
 def summarize_bot(
     bot: Bot,
-    last_decision: Decision | None,
+    last_decision: DecisionRow | None,
     valuation: Valuation | None,
     histories: dict[str, History],
 ) -> BotOverview:
@@ -116,7 +120,7 @@ def combine_histories(histories: list[History]) -> History:
     return list(zip(times, accumulate(changes[at] for at in times), strict=True))
 
 
-def get_last_decisions(bots: list[Bot]) -> dict[str | None, Decision]:
+def get_last_decisions(bots: list[Bot]) -> dict[str, DecisionRow]:
     # Grouping by the index's prefix lets MySQL read one index entry per bot.
     latest = (
         select(Decision.bot_id, Decision.dry_run, func.max(Decision.at).label("at"))
@@ -124,16 +128,15 @@ def get_last_decisions(bots: list[Bot]) -> dict[str | None, Decision]:
         .group_by(Decision.bot_id, Decision.dry_run)
         .subquery()
     )
-    query = select(Decision).join(
+    columns = [column for column in Decision.__table__.columns if column.name != "checks"]
+    query = select(*columns).join(
         latest,
         (Decision.bot_id == latest.c.bot_id)
         & (Decision.dry_run == latest.c.dry_run)
         & (Decision.at == latest.c.at),
     )
-    decisions = db.session.scalars(
-        query.where(Decision.dry_run == false()).options(defer(Decision.checks))
-    )
-    return {decision.bot_id: decision for decision in decisions}
+    rows = db.session.execute(query.where(Decision.dry_run == false()))
+    return {row.bot_id: row._asdict() for row in rows}
 
 
 def get_account_equity(user: User, valuations: list[Valuation]) -> Decimal | None:
