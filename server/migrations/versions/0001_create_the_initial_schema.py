@@ -99,6 +99,8 @@ def upgrade() -> None:
         sa.Column("fills_cursor", mysql.DATETIME(fsp=6), nullable=True),
         sa.Column("funding_cursor", mysql.DATETIME(fsp=6), nullable=True),
         sa.Column("transfers_cursor", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("base_equity_usd", sa.Numeric(precision=30, scale=12), nullable=False),
+        sa.Column("base_equity_changed_at", mysql.DATETIME(fsp=6), nullable=True),
         sa.Column("remaining_action_count", sa.BigInteger(), nullable=False),
         sa.Column("action_allowance_read_at", mysql.DATETIME(fsp=6), nullable=True),
         sa.Column("next_check_at", mysql.DATETIME(fsp=6), nullable=True),
@@ -107,6 +109,12 @@ def upgrade() -> None:
         sa.UniqueConstraint("address", "network", name=op.f("uq_trading_accounts_address_network")),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        op.f("ix_trading_accounts_lock_expires_at"),
+        "trading_accounts",
+        ["lock_expires_at"],
+        unique=False,
     )
     op.create_index(
         op.f("ix_trading_accounts_next_check_at"),
@@ -469,6 +477,9 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_bin",
     )
     op.create_index(
+        op.f("ix_bots_is_public_deleted_at"), "bots", ["is_public", "deleted_at"], unique=False
+    )
+    op.create_index(
         op.f("ix_bots_state_next_tick_at"), "bots", ["state", "next_tick_at"], unique=False
     )
     op.create_table(
@@ -513,6 +524,7 @@ def upgrade() -> None:
         "session_sockets",
         sa.Column("socket_id", sa.String(length=64), nullable=False),
         sa.Column("session_id", sa.String(length=32), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.ForeignKeyConstraint(
             ["session_id"],
             ["user_sessions.id"],
@@ -789,17 +801,39 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_bin",
     )
     op.create_table(
-        "decision_snapshots",
+        "decision_replies",
         sa.Column("decision_id", sa.String(length=32), nullable=False),
+        sa.Column("compressed_output", mysql.MEDIUMBLOB(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["decision_id"],
+            ["decisions.id"],
+            name=op.f("fk_decision_replies_decision_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("decision_id", name=op.f("pk_decision_replies")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
+        "decision_snapshots",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("decision_id", sa.String(length=32), nullable=False),
+        sa.Column("base_id", sa.BigInteger(), nullable=True),
         sa.Column("compressed_input", mysql.MEDIUMBLOB(), nullable=False),
-        sa.Column("compressed_output", mysql.MEDIUMBLOB(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["base_id"],
+            ["decision_snapshots.id"],
+            name=op.f("fk_decision_snapshots_base_id"),
+            ondelete="CASCADE",
+        ),
         sa.ForeignKeyConstraint(
             ["decision_id"],
             ["decisions.id"],
             name=op.f("fk_decision_snapshots_decision_id"),
             ondelete="CASCADE",
         ),
-        sa.PrimaryKeyConstraint("decision_id", name=op.f("pk_decision_snapshots")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_decision_snapshots")),
+        sa.UniqueConstraint("decision_id", name=op.f("uq_decision_snapshots_decision_id")),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_bin",
     )
@@ -828,9 +862,9 @@ def upgrade() -> None:
         op.f("ix_equity_points_ledger_id_at"), "equity_points", ["ledger_id", "at"], unique=False
     )
     op.create_index(
-        op.f("ix_equity_points_ledger_id_span_minutes_at"),
+        op.f("ix_equity_points_ledger_id_span_minutes_at_pnl_usd"),
         "equity_points",
-        ["ledger_id", "span_minutes", "at"],
+        ["ledger_id", "span_minutes", "at", "pnl_usd"],
         unique=False,
     )
     op.create_table(
@@ -1106,6 +1140,7 @@ def downgrade() -> None:
     op.drop_table("trades")
     op.drop_table("equity_points")
     op.drop_table("decision_snapshots")
+    op.drop_table("decision_replies")
     op.drop_table("model_usage")
     op.drop_table("ledgers")
     op.drop_table("leases")

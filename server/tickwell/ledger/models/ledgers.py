@@ -103,7 +103,8 @@ class EquityPoint(Model):
     __tablename__ = "equity_points"
     __table_args__ = (
         Index(None, "ledger_id", "at"),
-        Index(None, "ledger_id", "span_minutes", "at"),
+        # With pnl_usd, the sparklines are read from the index alone.
+        Index(None, "ledger_id", "span_minutes", "at", "pnl_usd"),
         TABLE_OPTIONS,
     )
 
