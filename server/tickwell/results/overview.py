@@ -29,6 +29,15 @@ FINE_HISTORY_AGE = timedelta(hours=12)
 COARSE_SPANS_MINUTES = (360, 1440)
 SPARKLINE_POINT_COUNT = 32
 CHART_POINT_COUNT = 120
+LAST_DECISION_COLUMNS = (
+    Decision.id,
+    Decision.bot_id,
+    Decision.at,
+    Decision.event,
+    Decision.symbol,
+    Decision.kind,
+    Decision.action,
+)
 
 # A decision's columns by name. It is faster to load and to dump than an ORM object.
 DecisionRow = dict[str, Any]
@@ -128,8 +137,7 @@ def get_last_decisions(bots: list[Bot]) -> dict[str, DecisionRow]:
         .group_by(Decision.bot_id, Decision.dry_run)
         .subquery()
     )
-    columns = [column for column in Decision.__table__.columns if column.name != "checks"]
-    query = select(*columns).join(
+    query = select(*LAST_DECISION_COLUMNS).join(
         latest,
         (Decision.bot_id == latest.c.bot_id)
         & (Decision.dry_run == latest.c.dry_run)

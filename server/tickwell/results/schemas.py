@@ -111,8 +111,10 @@ class ExposureSchema(Schema):
 
 
 class LastDecisionSchema(DecisionSchema):
+    """What the title of a decision is made of."""
+
     class Meta:
-        exclude = ("orders", "checks", "fees_usd")
+        fields = ("id", "at", "event", "symbol", "kind", "action")
 
 
 class BotOverviewSchema(Schema):
