@@ -1,11 +1,13 @@
 from concurrent.futures import ThreadPoolExecutor
-from contextlib import suppress
+from contextlib import contextmanager, suppress
 
 import pytest
-from sqlalchemy import select
+from sqlalchemy import event, select, update
 
 from tests.support.execution import open_long
+from tickwell.database import utc_now
 from tickwell.extensions import db
+from tickwell.ledger.models import TradingAccount
 from tickwell.trading.execution import AccountBusyError, lock_account
 from tickwell.trading.execution.lock import LOCK_LIFETIME, RENEWAL_INTERVAL, acquire_lock
 from tickwell.trading.execution.order_status import EXPIRY_MARGIN
@@ -111,3 +113,69 @@ def test_process_that_lost_the_lock_runs_no_further_statement(app, frozen_clock)
         results.append(db.session.scalar(select(1)))
 
     assert results == []
+
+
+@contextmanager
+def stall_in_transaction(account_driver):
+    """Yield a holder that has written its ledger, while the next one writes the account's row."""
+    with suppress(AccountBusyError), lock_account(account_driver.address) as account:
+        account.ledgers[0].fees_usd += 1
+        db.session.flush()
+        account_driver.clock.shift(2 * LOCK_LIFETIME)
+        with db.engine.begin() as next_holder:
+            next_holder.execute(update(TradingAccount).values(lock_token="next"))
+            yield account
+
+
+def test_holder_that_stalled_in_a_transaction_does_not_wait_to_commit(account_driver, bot_driver):
+    with stall_in_transaction(account_driver) as account, pytest.raises(AccountBusyError):
+        account.commit()
+
+
+def test_holder_that_stalled_in_a_transaction_writes_no_more(account_driver, bot_driver):
+    with stall_in_transaction(account_driver) as account:
+        account.ledgers[0].fees_usd += 1
+
+        with pytest.raises(AccountBusyError):
+            db.session.flush()
+
+
+def test_slow_request_keeps_a_lock_that_nobody_took(account_driver, bot_driver):
+    with lock_account(account_driver.address) as account:
+        account_driver.clock.shift(2 * LOCK_LIFETIME)
+        account.ledgers[0].fees_usd += 1
+        db.session.flush()
+
+    assert bot_driver.get_ledger().fees_usd == 1
+
+
+@contextmanager
+def delay_checkouts(clock):
+    def wait_for_pool(*_):
+        clock.shift(2 * LOCK_LIFETIME)
+
+    event.listen(db.engine, "checkout", wait_for_pool)
+    try:
+        yield
+    finally:
+        event.remove(db.engine, "checkout", wait_for_pool)
+
+
+def read_lock_expiry():
+    with db.engine.connect() as connection:
+        return connection.scalar(select(TradingAccount.lock_expires_at))
+
+
+def test_wait_for_a_connection_does_not_shorten_a_new_lock(app, frozen_clock):
+    with delay_checkouts(frozen_clock):
+        acquire_lock(ADDRESS, wait_seconds=0)
+
+    assert read_lock_expiry() == utc_now() + LOCK_LIFETIME
+
+
+def test_wait_for_a_connection_does_not_shorten_a_renewal(app, frozen_clock):
+    with lock_account(ADDRESS) as account:
+        with delay_checkouts(frozen_clock):
+            account.commit()
+
+        assert read_lock_expiry() == utc_now() + LOCK_LIFETIME

@@ -3,13 +3,16 @@ from decimal import Decimal
 
 import pytest
 from celery.signals import worker_ready
+from sqlalchemy import update
 
 from tests.support.execution import build_action, kill_process, open_long, rest_long
 from tickwell.bots.models import BotState
 from tickwell.database import utc_now
 from tickwell.extensions import db, get_redis
+from tickwell.ledger.models import TradingAccount
 from tickwell.trading.cycle import run_cycle
-from tickwell.trading.execution.lock import LOCK_LIFETIME, lock_account
+from tickwell.trading.execution import triggers
+from tickwell.trading.execution.lock import LOCK_LIFETIME, is_account_at, lock_account
 from tickwell.trading.reconciliation import price_watch, schedule, tasks
 from tickwell.worker import DEFAULT_QUEUE, PROTECTION_QUEUE
 
@@ -101,6 +104,37 @@ def test_stop_that_was_lost_in_a_crash_is_replaced_by_the_first_check(account_dr
     account_driver.run_beat(LOCK_LIFETIME.seconds + 1)
 
     assert account_driver.list_triggers() == [(1, 1_900)]
+
+
+def test_stop_is_replaced_after_an_error_in_the_cycle_that_found_it_missing(
+    account_driver, bot_driver
+):
+    bot_driver.decide(open_long())
+    account_driver.exchange.cancel_order(
+        account_driver.address, account_driver.list_orders("stop")[0]["oid"]
+    )
+    with pytest.MonkeyPatch.context() as patch:
+        patch.setattr(triggers, "place_stop", lambda *_: 1 / 0)
+        with pytest.raises(ZeroDivisionError):
+            bot_driver.read_view()
+
+    account_driver.run_beat(2)
+
+    assert account_driver.list_triggers() == [(1, 1_900)]
+
+
+def test_open_transaction_on_one_account_delays_no_check_of_another(app):
+    stalled_address, other_address = "0x" + "1" * 40, "0x" + "2" * 40
+    for address in (stalled_address, other_address):
+        with lock_account(address) as account:
+            account.row.next_check_at = utc_now()
+
+    with db.engine.begin() as stalled_process:
+        stalled_process.execute(
+            update(TradingAccount).where(is_account_at(stalled_address)).values(last_nonce=1)
+        )
+
+        assert schedule.claim_due_addresses() == [other_address]
 
 
 def test_worker_start_spreads_its_checks_and_begins_with_trades(account_driver, bot_driver):

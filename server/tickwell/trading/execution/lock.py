@@ -2,12 +2,15 @@
 
 The holder commits only together with an UPDATE that checks its token, so a process that has lost
 the lock writes nothing. A lock that expires marks a crash, and makes its account due for a check.
+
+A stalled holder must not wait for the next one while it has rows locked, or the two deadlock. So a
+transaction that begins late renews the lock first, and one that outlasts the lock is abandoned.
 """
 
 import time
 from collections.abc import Iterator
 from contextlib import contextmanager, suppress
-from datetime import timedelta
+from datetime import datetime, timedelta
 from typing import Any
 
 from sqlalchemy import ColumnElement, Connection, bindparam, event, or_, select, update
@@ -66,7 +69,7 @@ class LockedAccount:
     # The exchange's answer at the last observation.
     state: AccountState
 
-    def __init__(self, row: TradingAccount) -> None:
+    def __init__(self, row: TradingAccount, locked_at: datetime) -> None:
         # The UPDATE that checks the lock writes this row's changes, so the session must not.
         db.session.expunge(row)
         self.row = row
@@ -78,7 +81,7 @@ class LockedAccount:
         # Whether reads may use the request budget that is reserved for stops and closes.
         self.is_urgent = False
         self._stored_values = get_column_values(row)
-        self._renewed_at = utc_now()
+        self._renewed_at = locked_at
 
     def list_active_trades(self, bot_id: str | None = None) -> list[Trade]:
         return [t for t in self.trades if t.is_active and bot_id in (None, t.bot_id)]
@@ -86,11 +89,15 @@ class LockedAccount:
     def find_ledger(self, bot_id: str) -> Ledger | None:
         return next((ledger for ledger in self.ledgers if ledger.bot_id == bot_id), None)
 
-    def prepare_read(self, *, is_priority: bool | None = None) -> ExchangeClient:
-        """Return a client for one read, first committing if that frees a database connection."""
+    def renew_if_due(self) -> None:
+        """Call before a read. It also commits if that frees a database connection."""
         is_renewal_due = utc_now() - self._renewed_at >= RENEWAL_INTERVAL
         if is_renewal_due or db.session.info.get(HAS_CONNECTION_KEY):
             self.commit()
+
+    def prepare_read(self, *, is_priority: bool | None = None) -> ExchangeClient:
+        """Return a client for one read."""
+        self.renew_if_due()
         return get_client(self.is_urgent if is_priority is None else is_priority)
 
     def prepare_action(self, *, is_priority: bool) -> ExchangeClient:
@@ -104,9 +111,7 @@ class LockedAccount:
 
     def commit(self) -> None:
         """Renew the lock and commit. If the lock was lost, roll back and raise instead."""
-        self._renewed_at = utc_now()
-        lock_values = {"lock_expires_at": self._renewed_at + LOCK_LIFETIME}
-        self._commit_if_held(self._get_changed_values() | lock_values)
+        self._commit_if_held(self._get_changed_values())
         self._stored_values = get_column_values(self.row)
 
     def release(self) -> None:
@@ -114,14 +119,19 @@ class LockedAccount:
         self._commit_if_held(self._get_changed_values() | FREE_LOCK_VALUES)
 
     def roll_back_and_release(self) -> None:
+        """Discard all changes except the time of the next check, which retries the work."""
         db.session.rollback()
+        values = {k: v for k, v in self._get_changed_values().items() if k == "next_check_at"}
         with suppress(AccountBusyError):
-            self._commit_if_held(FREE_LOCK_VALUES)
+            self._commit_if_held(values | FREE_LOCK_VALUES)
 
-    def confirm_after_stall(self, connection: Connection) -> None:
-        """Begin a late transaction with the lock, or its writes could deadlock the next holder."""
+    def renew_after_stall(self, connection: Connection) -> None:
         if utc_now() - self._renewed_at >= LOCK_LIFETIME / 2:
-            self._update_if_held(connection, {"lock_expires_at": utc_now() + LOCK_LIFETIME})
+            self._update_if_held(connection, {})
+
+    def require_unexpired_lock(self) -> None:
+        if utc_now() - self._renewed_at >= LOCK_LIFETIME:
+            raise AccountBusyError
 
     def _get_changed_values(self) -> dict[str, Any]:
         values = get_column_values(self.row)
@@ -129,16 +139,22 @@ class LockedAccount:
 
     def _commit_if_held(self, values: dict[str, Any]) -> None:
         try:
-            self._update_if_held(db.session.connection(), values)
+            connection = db.session.connection()
+            self.require_unexpired_lock()
+            self._update_if_held(connection, values)
         except AccountBusyError:
             db.session.rollback()
             raise
         db.session.commit()
 
     def _update_if_held(self, connection: Connection, values: dict[str, Any]) -> None:
-        parameters = {"account_id": self.row.id, "token": self.row.lock_token, **values}
+        """Write `values`, and renew the lock unless they free it."""
+        now = utc_now()
+        key = {"account_id": self.row.id, "token": self.row.lock_token}
+        parameters = key | {"lock_expires_at": now + LOCK_LIFETIME} | values
         if not connection.execute(UPDATE_HELD_ACCOUNT, parameters).rowcount:
             raise AccountBusyError
+        self._renewed_at = now
 
 
 @contextmanager
@@ -177,11 +193,13 @@ def acquire_lock(address: str, wait_seconds: float) -> LockedAccount:
 
 def try_lock(address: str) -> LockedAccount | None:
     """Return None if the account is locked or does not exist."""
+    # The wait for a connection must not count toward the lock's lifetime.
+    connection = db.session.connection()
     now, account = utc_now(), None
     key = {"account_address": address, "account_network": get_settings().exchange_network}
     values = {"now": now, "lock_token": generate_id(), "lock_expires_at": now + LOCK_LIFETIME}
-    if db.session.connection().execute(UPDATE_FREE_ACCOUNT, key | values).rowcount:
-        account = LockedAccount(db.session.scalars(SELECT_ACCOUNT, key).one())
+    if connection.execute(UPDATE_FREE_ACCOUNT, key | values).rowcount:
+        account = LockedAccount(db.session.scalars(SELECT_ACCOUNT, key).one(), now)
     db.session.commit()
     return account
 
@@ -209,7 +227,15 @@ def get_client(is_priority: bool) -> ExchangeClient:
 def handle_connection_checkout(session: Session, _: Any, connection: Connection) -> None:
     session.info[HAS_CONNECTION_KEY] = True
     if account := session.info.get(LOCKED_ACCOUNT_KEY):
-        account.confirm_after_stall(connection)
+        account.renew_after_stall(connection)
+
+
+@event.listens_for(db.session, "before_flush")
+def handle_flush(session: Session, *_: Any) -> None:
+    account = session.info.get(LOCKED_ACCOUNT_KEY)
+    # A flush without a connection begins a transaction, which `renew_after_stall` covers.
+    if account and session.info.get(HAS_CONNECTION_KEY):
+        account.require_unexpired_lock()
 
 
 @event.listens_for(db.session, "after_transaction_end")

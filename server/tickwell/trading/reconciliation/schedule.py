@@ -1,9 +1,9 @@
 """Selects accounts by their stored check times, so that a lost task is only a delay."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Sequence
 from datetime import datetime, timedelta
 
-from sqlalchemy import ColumnElement, delete, exists, or_, select, update
+from sqlalchemy import ColumnElement, Row, delete, exists, or_, select, update
 
 from tickwell.config import get_settings
 from tickwell.database import generate_id, utc_now
@@ -31,14 +31,27 @@ def claim_due_addresses() -> list[str]:
         .where(or_(is_due, has_crashed_holder), is_on_current_network())
         .order_by(TradingAccount.next_check_at)
     ).all()
-    claim_addresses(addresses)
-    return list(addresses)
+    claimed_addresses = claim_addresses(addresses)
+    return [address for address in addresses if address in claimed_addresses]
 
 
-def claim_addresses(addresses: Collection[str]) -> None:
-    # One row for each transaction, because lock holders update these rows concurrently.
-    for address in addresses:
-        set_check_time(address, utc_now() + CLAIM_LIFETIME)
+def claim_addresses(addresses: Collection[str]) -> set[str]:
+    """Return the claimed addresses: all except those whose row is in an open transaction.
+
+    A wait for the transaction of a stalled process would delay the checks of every account.
+    """
+    rows: Sequence[Row[str, str]] = []
+    if addresses:
+        rows = db.session.execute(
+            select(TradingAccount.id, TradingAccount.address)
+            .where(TradingAccount.address.in_(addresses), is_on_current_network())
+            .with_for_update(skip_locked=True)
+        ).all()
+    if rows:
+        statement = update(TradingAccount).where(TradingAccount.id.in_([row.id for row in rows]))
+        db.session.connection().execute(statement.values(next_check_at=utc_now() + CLAIM_LIFETIME))
+    db.session.commit()
+    return {row.address for row in rows}
 
 
 def set_check_time(address: str, check_at: datetime, *conditions: ColumnElement[bool]) -> None:
