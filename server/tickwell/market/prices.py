@@ -17,8 +17,6 @@ from tickwell.market.shared_cache import MAX_WAIT_WITH_COPY_SECONDS, SharedCache
 
 REFRESH_INTERVAL = timedelta(seconds=10)
 STALE_AGE = timedelta(seconds=30)
-# A mid price this close to the last mark price, as a fraction of it, stands for the current one.
-MID_PRICE_TOLERANCE = Decimal("0.001")
 
 
 class PricesUnavailableError(NotSentError):
@@ -35,22 +33,23 @@ def get_market_snapshot(max_age: timedelta = REFRESH_INTERVAL) -> MarketSnapshot
     )
 
 
-def fetch_current_prices(symbols: Collection[str]) -> MarketSnapshot:
-    """Like get_market_snapshot, with the prices of `symbols` requested after this call began.
-
-    Mid prices cost a tenth of mark prices, so those are read only if the two disagree.
-    """
+def fetch_new_market_snapshot() -> MarketSnapshot:
+    """Like get_market_snapshot, with prices that were requested after this call began."""
     requested_at = utc_now()
-    if markets := _fetch_markets_at_mid_prices(symbols):
-        return MarketSnapshot(markets, requested_at)
     return _get_snapshot(
         lambda snapshot: snapshot.fetched_at >= requested_at, DEFAULT_TIMEOUT_SECONDS
     )
 
 
-def _fetch_markets_at_mid_prices(symbols: Collection[str]) -> dict[str, Market] | None:
-    """Return None unless the shared copy confirms the mid price of each listed one of `symbols`."""
-    client = get_exchange_client()
+def fetch_snapshot_at_mid_prices(
+    symbols: Collection[str], tolerance_pct: Decimal
+) -> MarketSnapshot | None:
+    """Return the shared snapshot with new mid prices as the mark prices of `symbols`.
+
+    They cost a tenth of new mark prices. Returns None unless each is within `tolerance_pct` of a
+    shared mark price that is not stale.
+    """
+    client, requested_at = get_exchange_client(), utc_now()
     snapshot = _cache.read_value(client.network)
     if snapshot is None or is_snapshot_stale(snapshot):
         return None
@@ -61,10 +60,10 @@ def _fetch_markets_at_mid_prices(symbols: Collection[str]) -> dict[str, Market] 
     markets = dict(snapshot.markets)
     for symbol in markets.keys() & symbols:
         mark_price, mid_price = markets[symbol].mark_price, mid_prices.get(symbol)
-        if mid_price is None or abs(mid_price - mark_price) > mark_price * MID_PRICE_TOLERANCE:
+        if mid_price is None or abs(mid_price - mark_price) > mark_price * tolerance_pct / 100:
             return None
         markets[symbol] = replace(markets[symbol], mark_price=mid_price)
-    return markets
+    return MarketSnapshot(markets, requested_at)
 
 
 def _get_snapshot(
