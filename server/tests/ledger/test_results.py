@@ -11,6 +11,7 @@ from tickwell.exchange.client import ExchangeClient
 from tickwell.extensions import db
 from tickwell.ledger.models import EquityPoint, Ledger, TradingAccount
 from tickwell.results.valuation import calculate_roi_pct
+from tickwell.trading.reconciliation.checks import check_account
 
 CLOSE = build_action("close")
 
@@ -151,6 +152,21 @@ def test_funding_is_prorated_after_a_manual_addition(account_driver, bot_driver)
     account_driver.run_sweep()
 
     assert bot_driver.get_ledger().funding_usd == -2
+
+
+def test_funding_is_booked_after_a_sweep_that_missed_the_fill(account_driver, bot_driver):
+    bot_driver.decide(rest_long())
+    account_driver.fill_entry()
+    # The unrealized gain equals the maker fee, so equity does not reveal the fill.
+    account_driver.set_price("1900.285")
+    charge_funding(account_driver, "0.001")
+    account_driver.advance_clock(3_600)
+    account_driver.exchange.add_fault("serverError", request_type="userFillsByTime")
+    check_account(account_driver.address)
+
+    account_driver.run_sweep()
+
+    assert round(bot_driver.get_ledger().funding_usd, 1) == Decimal("-1.9")
 
 
 def test_funding_imported_after_the_close_can_turn_a_win_into_a_loss(account_driver, bot_driver):

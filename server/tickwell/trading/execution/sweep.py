@@ -22,6 +22,7 @@ from tickwell.trading.execution.allowance import SWEEP_ESTIMATE_AGE, refresh_all
 from tickwell.trading.execution.lock import LockedAccount
 from tickwell.trading.execution.observation import import_fills, update_trades
 from tickwell.trading.execution.order_status import read_open_orders
+from tickwell.trading.execution.positions import has_missing_fills
 from tickwell.trading.execution.synchronization import (
     SLOW_RETRY_DELAY,
     STATE_READ_INTERVAL,
@@ -71,6 +72,9 @@ def import_fills_and_funding(account: LockedAccount) -> None:
     new_funding_usd = sum(p.amount_usd for p in payments if p.paid_at > since + CURSOR_OVERLAP)
     if has_base_equity_changed(account, get_base_equity(account) - new_funding_usd):
         import_fills(account)
+    if any(has_missing_fills(trade, account.state) for trade in account.list_active_trades()):
+        # A trade's share of a payment follows from its fills, so a later sweep books it.
+        return
     apply_funding(row, payments)
     row.funding_cursor = read_at - CURSOR_OVERLAP
 
