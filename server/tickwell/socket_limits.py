@@ -54,11 +54,12 @@ class SocketLimitMiddleware:
 
 def list_unauthenticated_connections() -> set[str]:
     """Return the Engine.IO ids of this process's connections that have no admitted socket."""
-    server = socketio.server
+    manager = socketio.server.manager
     return {
         connection_id
-        for connection_id in list(server.eio.sockets)
-        if server.manager.sid_from_eio_sid(connection_id, "/") is None
+        for connection_id in list(socketio.server.eio.sockets)
+        # A socket has an id while its attempt is checked, but is not connected yet.
+        if not manager.is_connected(manager.sid_from_eio_sid(connection_id, "/"), "/")
     }
 
 

@@ -6,9 +6,12 @@ from itertools import count
 
 import pytest
 import websocket
+from socketio import Manager
 
 from dev.stack_client import Owner
 from tickwell.accounts.sockets import MAX_SOCKETS_PER_USER
+from tickwell.extensions import socketio
+from tickwell.socket_limits import list_unauthenticated_connections
 
 ALLOWED_COUNT = MAX_SOCKETS_PER_USER + 2
 TIMEOUT_SECONDS = 60
@@ -96,6 +99,16 @@ def test_attempt_over_the_limit_of_a_session_is_refused(open_connection, owner):
     assert json.loads(packet.removeprefix(CONNECT_ERROR))["data"] == {"code": "rate_limited"}
 
 
+def test_attempts_with_an_ended_session_are_limited_too(open_connection, owner):
+    owner.api.call("DELETE", "/auth/session")
+    connection = open_connection()
+
+    packets = [send_token(connection, owner) for _ in range(ALLOWED_COUNT + 1)]
+
+    codes = [json.loads(packet.removeprefix(CONNECT_ERROR))["data"]["code"] for packet in packets]
+    assert codes == ["signed_out"] * ALLOWED_COUNT + ["rate_limited"]
+
+
 def test_socket_over_the_limit_of_a_user_closes_only_the_oldest(open_connection, owner):
     connections = open_sockets(open_connection, owner, MAX_SOCKETS_PER_USER + 1)
 
@@ -112,3 +125,14 @@ def test_only_a_connection_without_a_session_times_out(open_connection, owner):
 
     owner.api.call("POST", "/devices", {"kind": "phone", "name": "Phone"})
     assert receive_packet(authenticated).startswith(EVENT)
+
+
+def test_connection_in_the_middle_of_an_attempt_has_no_session(app, monkeypatch):
+    manager = Manager()
+    manager.set_server(socketio.server)
+    monkeypatch.setattr(socketio.server, "manager", manager)
+    monkeypatch.setattr(socketio.server.eio, "sockets", {"connection": None})
+
+    manager.pre_connect("connection", "/")
+
+    assert list_unauthenticated_connections() == {"connection"}

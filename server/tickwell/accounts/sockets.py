@@ -7,7 +7,7 @@ from flask_socketio import ConnectionRefusedError, join_room
 from sqlalchemy import delete, select
 
 from tickwell.accounts.models import SessionSocket, UserSession
-from tickwell.accounts.sessions import resume_session
+from tickwell.accounts.sessions import decode_session_id, resume_session
 from tickwell.errors import HTTP_ERRORS
 from tickwell.extensions import db, socketio
 from tickwell.live import get_user_room
@@ -22,13 +22,15 @@ def get_socket_id() -> str:
 
 def handle_connect(auth: Any = None) -> None:
     token = auth.get("token") if isinstance(auth, dict) else None
+    session_id = decode_session_id(token) if isinstance(token, str) else None
+    # One connection can carry any number of attempts, which the limit per address does not see.
+    # They are counted before the database is read, so also for a session that has ended.
+    if session_id and not consume_socket_allowance(f"session:{session_id}"):
+        code, reason = HTTP_ERRORS[429]
+        raise ConnectionRefusedError(reason, {"code": code})
     session = resume_session(token) if isinstance(token, str) else None
     if session is None:
         raise ConnectionRefusedError("Sign in to continue.", {"code": "signed_out"})
-    # One connection can carry any number of attempts, which the limit per address does not see.
-    if not consume_socket_allowance(f"session:{session.id}"):
-        code, reason = HTTP_ERRORS[429]
-        raise ConnectionRefusedError(reason, {"code": code})
     db.session.add(SessionSocket(socket_id=get_socket_id(), session_id=session.id))
     db.session.commit()
     join_room(get_user_room(session.user_id))
