@@ -1,4 +1,4 @@
-/* global document, getComputedStyle, NodeFilter, Range */
+/* global document, getComputedStyle, Node, NodeFilter, Range */
 import { readNativeProp } from './readNativeProp';
 
 const MIN_TARGET_SIZE = 44;
@@ -31,7 +31,7 @@ const listVisibleElements = selector =>
 const describeElement = element =>
   `"${(element.ariaLabel ?? element.textContent).slice(0, 50)}"`;
 
-const measureTarget = element => {
+const measurePhoneTarget = element => {
   const { width, height } = element.getBoundingClientRect();
   const hitSlop = readNativeProp(element, 'hitSlop') ?? 0;
   const getSlop = side =>
@@ -42,18 +42,33 @@ const measureTarget = element => {
   };
 };
 
+// Touchable's pseudo-element stands in for `hitSlop`.
+const measureBrowserTarget = element => {
+  const { width, height } = element.getBoundingClientRect();
+  const hitArea = getComputedStyle(element, '::before');
+  return {
+    width: Math.max(width, parseFloat(hitArea.width) || 0),
+    height: Math.max(height, parseFloat(hitArea.height) || 0)
+  };
+};
+
 const isInsideText = element => element.parentElement.closest(TEXT_SELECTOR);
 
 // WCAG exempts a link inside a sentence.
 const listSmallTargets = () =>
   listVisibleElements(CONTROL_SELECTOR)
     .filter(element => !isInsideText(element))
-    .flatMap(element => {
-      const { width, height } = measureTarget(element);
-      return Math.min(width, height) + TOLERANCE < MIN_TARGET_SIZE
-        ? `target ${describeElement(element)} is ${Math.round(width)}x${Math.round(height)}, under ${MIN_TARGET_SIZE}`
-        : [];
-    });
+    .flatMap(element =>
+      [measurePhoneTarget(element), measureBrowserTarget(element)]
+        .filter(
+          ({ width, height }) =>
+            Math.min(width, height) + TOLERANCE < MIN_TARGET_SIZE
+        )
+        .map(
+          ({ width, height }) =>
+            `target ${describeElement(element)} is ${Math.round(width)}x${Math.round(height)}, under ${MIN_TARGET_SIZE}`
+        )
+    );
 
 /** The pixels by which `element` passes the side of the page, or of a frame or clipping view around it. */
 const measureOverflow = element => {
@@ -100,15 +115,24 @@ const listBrokenWords = element => {
   return brokenWords;
 };
 
+// A browser shows such a string, but on a phone it is an error.
+const listStringsOutsideText = () =>
+  [...document.querySelectorAll('[data-testid=story] div')]
+    .filter(element => !element.closest(TEXT_SELECTOR))
+    .flatMap(element => [...element.childNodes])
+    .filter(node => node.nodeType === Node.TEXT_NODE)
+    .map(node => `the string "${node.data}" is outside Text`);
+
 const listPageOverflows = () => {
   const { scrollWidth, clientWidth } = document.documentElement;
   return scrollWidth > clientWidth ? [`page is ${scrollWidth} px wide`] : [];
 };
 
-/** Describes each touch target that is too small, horizontal overflow and word in too narrow a column. */
+/** Describes each small touch target, horizontal overflow, string outside Text and broken word. */
 export const listLayoutProblems = () => [
   ...listSmallTargets(),
   ...listOverflows(),
   ...listPageOverflows(),
+  ...listStringsOutsideText(),
   ...listVisibleElements(TEXT_SELECTOR).flatMap(listBrokenWords)
 ];

@@ -12,7 +12,8 @@ const { listStoryIds, serveStorybook } = require('./capture/storybook');
 const USAGE = `Usage: npm run capture -- [filter] [options]
 Screenshots stories into captures/ at the repository root. Exits with status 1
 after a serious axe violation, a console error or warning, a touch target under
-44 px, a horizontal overflow or a word that breaks across lines.
+44 px, a horizontal overflow, a string outside Text or a word that breaks
+across lines.
   filter             Regular expression for story ids, such as "settings--"
   --url <address>    A running Storybook (default: a fresh build)
   --widths <list>    Default: 320,390,1440

@@ -36,7 +36,6 @@ export const CodeStep = ({ email, onBack }) => {
       }
       otherActions={
         <>
-          {' '}
           {Boolean(email) && <ResendButton email={email} />}
           <Button
             variant="link"
