@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
-import { BackHandler, DeviceEventEmitter, Platform } from 'react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { Screen } from './Screen';
+import { pressAndroidBack, testOnAndroid } from '../../testing/androidBack';
 import { renderScreen } from '../../testing/renderScreen';
 import { showToast } from '../store/toast';
 
@@ -25,14 +26,11 @@ test('a toast appears above the open keyboard', () => {
   expect(style.bottom).toBeGreaterThan(KEYBOARD_HEIGHT);
 });
 
-const testOnAndroid = Platform.OS === 'android' ? test : test.skip;
-
-testOnAndroid('the back button calls the screen’s onBack', () => {
-  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+testOnAndroid('the back button calls the screen’s onBack', async () => {
   const onBack = jest.fn();
   renderScreen(() => <Screen title="Check your inbox" onBack={onBack} />);
 
-  addListener.mock.calls.forEach(([, handleBack]) => handleBack());
+  await pressAndroidBack();
 
   expect(onBack).toHaveBeenCalledTimes(1);
 });

@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 
 import { LeaderboardScreen } from './LeaderboardScreen';
+import { pressAndroidBack, testOnAndroid } from '../../../testing/androidBack';
 import {
   buildRow,
   leaderboardReplies,
@@ -72,6 +73,17 @@ test('a search result is not presented as No. 1', async () => {
 
   await screen.findByText('Quiet Momentum');
   expect(screen.queryByText('No. 1')).toBeNull();
+});
+
+testOnAndroid('the back button closes the search', async () => {
+  renderLeaderboard();
+  await screen.findByText('Quiet Momentum');
+  await press('button', 'Search');
+  expect(screen.getByPlaceholderText(/Search bots/)).toBeOnTheScreen();
+
+  await pressAndroidBack();
+
+  expect(screen.queryByPlaceholderText(/Search bots/)).toBeNull();
 });
 
 test('a bot with large deposits is labelled', async () => {
