@@ -1,16 +1,8 @@
 import { Text as SvgText } from 'react-native-svg';
 
-import { formatDate, formatTime } from '../../format';
+import { listTimeLabels } from './timeLabels';
 import tokens from '../../theme/tokens.json';
 import { useTheme } from '../../theme/useTheme';
-
-const TWO_DAYS_MS = 2 * 24 * 60 * 60 * 1000;
-const TIME_LABELS = [
-  { fraction: 0, anchor: 'start' },
-  { fraction: 1 / 3, anchor: 'middle' },
-  { fraction: 2 / 3, anchor: 'middle' },
-  { fraction: 1, anchor: 'end' }
-];
 
 export const ChartAxes = ({ layout: { x, y, right, bottom, ticks } }) => {
   const { colors } = useTheme();
@@ -20,10 +12,6 @@ export const ChartAxes = ({ layout: { x, y, right, bottom, ticks } }) => {
     fontSize: tokens.typeScale.caption.size
   };
   const [start, end] = x.domain().map(Number);
-  const formatTimeLabel =
-    end - start > TWO_DAYS_MS
-      ? time => formatDate(time).split(',')[0]
-      : formatTime;
 
   return (
     <>
@@ -32,7 +20,7 @@ export const ChartAxes = ({ layout: { x, y, right, bottom, ticks } }) => {
           {label}
         </SvgText>
       ))}
-      {TIME_LABELS.map(({ fraction, anchor }) => (
+      {listTimeLabels(start, end).map(({ fraction, anchor, text }) => (
         <SvgText
           key={fraction}
           x={right * fraction}
@@ -40,7 +28,7 @@ export const ChartAxes = ({ layout: { x, y, right, bottom, ticks } }) => {
           textAnchor={anchor}
           {...textProps}
         >
-          {formatTimeLabel(start + (end - start) * fraction)}
+          {text}
         </SvgText>
       ))}
     </>

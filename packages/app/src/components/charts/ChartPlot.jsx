@@ -6,6 +6,8 @@ import { ChartAxes } from './ChartAxes';
 import { findNearestPoint, toEpochMs } from './chartLayout';
 import { useTheme } from '../../theme/useTheme';
 
+const MAX_DOT_RADIUS = 6;
+
 export const ChartPlot = ({
   layout,
   width,
@@ -20,7 +22,11 @@ export const ChartPlot = ({
   const [firstLine] = lines;
   const hasFill = lines.length === 1;
   const fillColor = colors[firstLine.tone];
-  const getCenter = ({ time, value }) => ({ cx: x(time), cy: y(value) });
+  // The line starts at the left edge, which would clip a dot on its first point.
+  const getCenter = ({ time, value }) => ({
+    cx: Math.max(x(time), MAX_DOT_RADIUS),
+    cy: y(value)
+  });
   const cursorX = cursorPoints && x(cursorPoints[0].time);
   const visibleMarkers = markers.filter(
     ({ at }) => toEpochMs(at) >= x.domain()[0]

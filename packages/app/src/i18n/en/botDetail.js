@@ -84,8 +84,8 @@ export const botDetail = {
     short: 'Short {{leverage}}x',
     entry: 'Entry {{price}}',
     stop: 'Stop {{price}}',
-    takeProfit: 'Target {{price}}',
-    liquidation: 'Liquidation {{price}}',
+    takeProfit: 'Target\u00A0{{price}}',
+    liquidation: 'Liquidation\u00A0{{price}}',
     resting: '{{size}} waiting to fill',
     unconfirmedStop:
       'The exchange has not confirmed this stop yet. Tickwell closes the position if it cannot place one.',

@@ -49,7 +49,7 @@ export const common = {
     minutes: '{{count}} min',
     hours: '{{count}} h',
     days_one: '{{count}} day',
-    days_other: '{{count}} days',
+    days_other: '{{count, number}} days',
     today: 'Today {{time}}',
     yesterday: 'Yesterday {{time}}'
   }

@@ -3,7 +3,7 @@ export const deletion = {
     long: 'Long {{size}}',
     short: 'Short {{size}}',
     pending: '{{symbol}} entry order',
-    protected: 'Entry {{entryPrice}} · Stop {{stopPrice}}',
+    protected: 'Entry {{entryPrice}} · Stop\u00A0{{stopPrice}}',
     unprotected: 'Entry {{entryPrice}} · No confirmed stop',
     unfilled: 'Not filled yet. It will be cancelled.',
     notClosed:
