@@ -51,7 +51,7 @@ export const MARKETS = [
   sizeDecimals: 4
 }));
 
-export const PREVIEW = {
+const PREVIEW = {
   modelInput: `You manage a perpetual futures account.\n\nOWNER'S STRATEGY\n${TREND_PROMPT}\n\nBTC 15m candles, oldest to newest\n97310,97455,97288,97402,118\n97402,97731,97390,97709,164`,
   estimatedInputTokens: 2060,
   estimatedOutputTokens: 200,

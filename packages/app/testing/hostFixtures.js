@@ -34,7 +34,7 @@ export const PHONE_HOST = { hostType: 'client', hostDeviceId: 'phone' };
 export const COMPUTER_HOST = { hostType: 'computer', hostDeviceId: 'computer' };
 
 /** The lease of `bot`, held by its host unless `overrides` says otherwise. */
-export const buildLease = (bot, overrides) => ({
+const buildLease = (bot, overrides) => ({
   botId: bot.id,
   isOnServer: !bot.hostDeviceId,
   deviceId: bot.hostDeviceId ?? null,

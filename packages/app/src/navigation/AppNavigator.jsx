@@ -15,6 +15,7 @@ import { SignInGuard } from './SignInGuard';
 import { TabBar } from './TabBar';
 import { createOpenAction } from './actions';
 import { createLinking } from './linking';
+import { joinDetails } from '../format';
 import { ROUTES } from './routes';
 import { isTab, TABS } from './tabs';
 import { useNavigationTheme } from './useNavigationTheme';
@@ -112,8 +113,7 @@ export const AppNavigator = () => {
       theme={theme}
       linking={linking}
       documentTitle={{
-        formatter: options =>
-          [options?.title, t('common.appName')].filter(Boolean).join(' · ')
+        formatter: options => joinDetails([options?.title, t('common.appName')])
       }}
     >
       <Stack.Navigator

@@ -5,7 +5,7 @@ import { fetchAffectedBots } from '../../api/affectedBots';
 import { useDeleteProviderKey } from '../../api/providerKeys';
 import { useConfirm } from '../../components';
 import { showToast } from '../../store/toast';
-import { useSingleFlight } from '../trade/controls/useSingleFlight';
+import { useSingleFlight } from '../useSingleFlight';
 
 export const useDeleteKey = ({ id, label, provider }) => {
   const { t } = useTranslation();

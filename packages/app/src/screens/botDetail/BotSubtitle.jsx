@@ -1,7 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { formatCountdown, formatDuration, useNow } from '../../format';
-import { joinDetails } from '../decision/describeDecision';
+import {
+  formatCountdown,
+  formatDuration,
+  joinDetails,
+  useNow
+} from '../../format';
 import { usePlacement } from '../hosts/usePlacement';
 
 // A component of its own, so that only this text renders each second.

@@ -8,7 +8,7 @@ import { useOpenRoute } from '../../navigation/actions';
 import { showToast } from '../../store/toast';
 import { useExportOptions } from '../csvExport/useExportOptions';
 import { useOpenDryRun } from '../dryRun/useOpenDryRun';
-import { useSingleFlight } from '../trade/controls/useSingleFlight';
+import { useSingleFlight } from '../useSingleFlight';
 
 const useDuplicateBot = bot => {
   const { t } = useTranslation();

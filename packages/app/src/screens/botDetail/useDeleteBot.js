@@ -6,7 +6,7 @@ import { useConfirm } from '../../components';
 import { useOpenRoute } from '../../navigation/actions';
 import { showToast } from '../../store/toast';
 import { describeTrades } from '../settings/deletion/describeTrades';
-import { useSingleFlight } from '../trade/controls/useSingleFlight';
+import { useSingleFlight } from '../useSingleFlight';
 
 /** The server refuses a bot that holds a position, so the confirmation offers to close it first. */
 export const useDeleteBot = ({ id, name, state }) => {

@@ -14,9 +14,8 @@ import {
   Sheet,
   Text
 } from '../../components';
-import { formatSignedPercent } from '../../format';
+import { formatSignedPercent, joinDetails } from '../../format';
 import { useIsSignedIn } from '../../store/session';
-import { joinDetails } from '../decision/describeDecision';
 import { MAX_SEARCH_LENGTH, useSearchText } from '../leaderboard/useSearchText';
 
 /** `choices` are `{id, name, detail}`. */

@@ -15,9 +15,9 @@ import {
 import {
   formatCompactUsd,
   formatNumber,
-  formatSignedPercent
+  formatSignedPercent,
+  joinDetails
 } from '../../format';
-import { joinDetails } from '../decision/describeDecision';
 import { formatPnl } from '../leaderboard/describeRow';
 
 const formatTick = value => `${formatNumber(value)}%`;

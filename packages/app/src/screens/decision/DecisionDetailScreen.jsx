@@ -1,11 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { DecisionReport } from './DecisionReport';
-import {
-  getDecisionBadge,
-  getDecisionTitle,
-  joinDetails
-} from './describeDecision';
+import { getDecisionBadge, getDecisionTitle } from './describeDecision';
 import { useDecision } from '../../api/decisions';
 import { useDeletedBot } from '../../api/deletion';
 import {
@@ -19,7 +15,7 @@ import {
   SkeletonRows,
   Spinner
 } from '../../components';
-import { formatDateTime } from '../../format';
+import { formatDateTime, joinDetails } from '../../format';
 import { useOpenRoute } from '../../navigation/actions';
 import { useOpenDryRun } from '../dryRun/useOpenDryRun';
 

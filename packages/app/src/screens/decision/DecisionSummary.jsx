@@ -1,10 +1,10 @@
 import {
   describeModelCall,
   describeProposedAction,
-  getDecisionDescription,
-  joinDetails
+  getDecisionDescription
 } from './describeDecision';
 import { Card, Text } from '../../components';
+import { joinDetails } from '../../format';
 
 /** The model's own words: its summary, and its reason for each action. */
 export const DecisionSummary = ({ decision }) => {

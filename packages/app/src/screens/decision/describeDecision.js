@@ -4,7 +4,8 @@ import {
   formatShortUsd,
   formatSignedUsd,
   formatSize,
-  formatUsd
+  formatUsd,
+  joinDetails
 } from '../../format';
 import { i18n } from '../../i18n';
 
@@ -45,8 +46,6 @@ const BADGE_TONES = {
   unconfirmed: 'warning',
   notPlaced: 'warning'
 };
-
-export const joinDetails = details => details.filter(Boolean).join(' · ');
 
 /** The first action that reached the exchange, or else the first that passed the limits. */
 const findMainAction = ({ action: actions }) =>

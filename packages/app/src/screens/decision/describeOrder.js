@@ -1,5 +1,4 @@
-import { joinDetails } from './describeDecision';
-import { formatPrice, formatSize, formatUsd } from '../../format';
+import { formatPrice, formatSize, formatUsd, joinDetails } from '../../format';
 import { i18n } from '../../i18n';
 
 const isTriggerOrder = ({ role }) => role === 'stop' || role === 'takeProfit';

@@ -5,7 +5,7 @@ import { SwitchRow, Text } from '../../components';
 import { canBeBackup } from '../hosts/hostOptions';
 import { useThisDevice } from '../hosts/usePlacement';
 import { usePreparePhone } from '../hosts/usePreparePhone';
-import { useSingleFlight } from '../trade/controls/useSingleFlight';
+import { useSingleFlight } from '../useSingleFlight';
 
 export const hasBackupRow = (device, thisDevice) =>
   device.kind === 'computer' &&

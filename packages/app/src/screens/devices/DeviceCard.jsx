@@ -6,8 +6,7 @@ import { HostCard } from './HostCard';
 import { RenameSheet } from './RenameSheet';
 import { useConfirmRemoval } from './useConfirmRemoval';
 import { Badge, IconButton, useActionMenu } from '../../components';
-import { formatRelativeTime, useNow } from '../../format';
-import { joinDetails } from '../decision/describeDecision';
+import { formatRelativeTime, joinDetails, useNow } from '../../format';
 import { DEVICE_ICONS } from '../hosts/placement';
 import { useThisDevice } from '../hosts/usePlacement';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useRemoveDevice } from '../../api/devices';
 import { useActionMenu } from '../../components';
 import { showToast } from '../../store/toast';
-import { useSingleFlight } from '../trade/controls/useSingleFlight';
+import { useSingleFlight } from '../useSingleFlight';
 
 /** Returns a function that asks what happens to the device's bots, then removes it. */
 export const useConfirmRemoval = ({ id, name }, count) => {

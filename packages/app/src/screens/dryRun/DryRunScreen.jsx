@@ -11,7 +11,7 @@ import { useDryRun } from './useDryRun';
 import { useOpeningRequest } from './useOpenDryRun';
 import { NEW_BOT_ID } from '../../api/drafts';
 import { Badge, Screen, Skeleton, SkeletonParagraphs } from '../../components';
-import { joinDetails } from '../decision/describeDecision';
+import { joinDetails } from '../../format';
 import { PendingDraft } from '../editor/PendingDraft';
 import { getEditedFields } from '../editor/draft/draftState';
 import { useDraft } from '../editor/draft/useDraft';

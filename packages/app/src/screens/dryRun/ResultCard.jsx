@@ -15,6 +15,7 @@ import {
   Touchable,
   useHasLargeText
 } from '../../components';
+import { joinDetails } from '../../format';
 import { mergeClasses } from '../../theme/classes';
 import { DecisionReport } from '../decision/DecisionReport';
 import {
@@ -22,8 +23,7 @@ import {
   describePlannedAction,
   describeProposedAction,
   getDecisionBadge,
-  getDecisionTitle,
-  joinDetails
+  getDecisionTitle
 } from '../decision/describeDecision';
 
 const listOutcomeLines = (decision, t) => {

@@ -4,7 +4,7 @@ import { fetchAffectedBots } from '../../api/affectedBots';
 import { useDeleteExchangeConnection } from '../../api/exchangeConnection';
 import { useConfirm } from '../../components';
 import { showToast } from '../../store/toast';
-import { useSingleFlight } from '../trade/controls/useSingleFlight';
+import { useSingleFlight } from '../useSingleFlight';
 
 /** `remainingNotes` describe what the last disconnect left open at the exchange. */
 export const useDisconnect = () => {

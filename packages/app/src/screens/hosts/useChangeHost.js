@@ -5,7 +5,7 @@ import { usePreparePhone } from './usePreparePhone';
 import { useMoveBot, useUpdateDevice } from '../../api/devices';
 import { playSuccessHaptic } from '../../platform/haptics';
 import { showToast } from '../../store/toast';
-import { useSingleFlight } from '../trade/controls/useSingleFlight';
+import { useSingleFlight } from '../useSingleFlight';
 
 /** `changeHost({host, addsThisBackup?})` moves a running bot, and sets the host of the next Start. */
 export const useChangeHost = bot => {

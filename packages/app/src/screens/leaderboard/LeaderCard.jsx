@@ -15,7 +15,7 @@ import {
   Text,
   useIsWide
 } from '../../components';
-import { joinDetails } from '../decision/describeDecision';
+import { joinDetails } from '../../format';
 
 export const LeaderCard = ({ row, sort, onOpen }) => {
   const { t } = useTranslation();

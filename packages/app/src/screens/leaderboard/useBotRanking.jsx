@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { BotRow, TableHeader, useHasTableLayout } from './BotRow';
 import { LeaderCard } from './LeaderCard';
-import { loadNextPage, NextPageStatus } from './NextPageStatus';
+import { InfiniteQueryFooter, loadNextPage } from '../InfiniteQueryFooter';
 import { NoPublicBots } from './NoPublicBots';
 import { useLeaderboard } from '../../api/arena';
 import {
@@ -55,7 +55,7 @@ const RankingFooter = ({ query }) => {
   if (!query.data?.length) return null;
   return (
     <>
-      <NextPageStatus query={query} />
+      <InfiniteQueryFooter query={query} />
       <View className="gap-1.5 px-1 pt-3">
         {query.data.some(row => row.hasLargeDeposits) && (
           <Text variant="caption" tone="secondary">

@@ -10,9 +10,8 @@ import {
   SkeletonRows,
   Text
 } from '../../components';
-import { formatSignedPercent } from '../../format';
+import { formatSignedPercent, joinDetails } from '../../format';
 import { describeSignedValue } from '../../theme/classes';
-import { joinDetails } from '../decision/describeDecision';
 import { CaptionedFigure } from '../trade/CaptionedFigure';
 
 const ModelRow = ({ row, rank, onPress }) => {

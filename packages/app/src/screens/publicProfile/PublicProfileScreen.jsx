@@ -18,11 +18,11 @@ import {
   SectionHeader,
   useIsWide
 } from '../../components';
+import { joinDetails } from '../../format';
 import { useOpenRoute } from '../../navigation/actions';
 import { HistoryScreen } from '../botDetail/history/HistoryScreen';
 import { PositionRow } from '../botDetail/positions/PositionRow';
 import { ResultsSkeleton } from '../botDetail/results/ResultsLayout';
-import { joinDetails } from '../decision/describeDecision';
 
 const Profile = ({ query }) => {
   const { t } = useTranslation();

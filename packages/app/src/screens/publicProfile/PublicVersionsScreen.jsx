@@ -12,11 +12,10 @@ import {
   SegmentedControl,
   Sheet
 } from '../../components';
-import { formatDateTime } from '../../format';
-import { joinDetails } from '../decision/describeDecision';
+import { formatDateTime, joinDetails } from '../../format';
+import { InfiniteQueryFooter, loadNextPage } from '../InfiniteQueryFooter';
 import { findChangedFields } from '../editor/form/formValues';
 import { VersionChanges } from '../editor/versions/VersionChanges';
-import { loadNextPage, NextPageStatus } from '../leaderboard/NextPageStatus';
 
 const VIEWS = ['changes', 'settings'];
 
@@ -84,7 +83,7 @@ export const PublicVersionsScreen = ({ route: { params } }) => {
         data: versions,
         keyExtractor: ({ version }) => String(version),
         renderItem,
-        ListFooterComponent: <NextPageStatus query={query} />,
+        ListFooterComponent: <InfiniteQueryFooter query={query} />,
         onEndReached: () => loadNextPage(query)
       }}
       onRefresh={query.refetch}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useStopAll } from './controls/useStopAll';
 import { Banner } from '../../components';
-import { joinDetails } from '../decision/describeDecision';
+import { joinDetails } from '../../format';
 import { DEVICE_ICONS } from '../hosts/placement';
 import { usePlacementLookup, useThisDevice } from '../hosts/usePlacement';
 

@@ -15,9 +15,14 @@ import {
   useHasLargeText
 } from '../../components';
 import { useHasSparklineRoom } from '../../components/charts/useHasSparklineRoom';
-import { formatRelativeTime, formatSignedShortUsd, useNow } from '../../format';
+import {
+  formatRelativeTime,
+  formatSignedShortUsd,
+  joinDetails,
+  useNow
+} from '../../format';
 import { describeSignedValue } from '../../theme/classes';
-import { getDecisionTitle, joinDetails } from '../decision/describeDecision';
+import { getDecisionTitle } from '../decision/describeDecision';
 import { SilentHostBanner } from '../hosts/SilentHostBanner';
 
 // A component of its own, so that only this text renders as time passes.

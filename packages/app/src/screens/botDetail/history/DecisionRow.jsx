@@ -9,15 +9,14 @@ import {
   Touchable,
   useHasLargeText
 } from '../../../components';
-import { formatDate, formatTime } from '../../../format';
+import { formatDate, formatTime, joinDetails } from '../../../format';
 import { mergeClasses, ROW_STATE_CLASSES } from '../../../theme/classes';
 import {
   describeRealizedPnl,
   getDecisionBadge,
   getDecisionDescription,
   getDecisionIcon,
-  getDecisionTitle,
-  joinDetails
+  getDecisionTitle
 } from '../../decision/describeDecision';
 
 const RowTime = ({ at, isInline }) => {

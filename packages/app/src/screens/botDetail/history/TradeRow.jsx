@@ -9,8 +9,12 @@ import {
   Text,
   useHasLargeText
 } from '../../../components';
-import { formatDateTime, formatDuration, formatPrice } from '../../../format';
-import { joinDetails } from '../../decision/describeDecision';
+import {
+  formatDateTime,
+  formatDuration,
+  formatPrice,
+  joinDetails
+} from '../../../format';
 
 const SIDE_ICONS = {
   long: { icon: 'arrow-up-right', tone: 'gain' },

@@ -9,8 +9,12 @@ import {
   Text,
   useHasLargeText
 } from '../../../components';
-import { formatPrice, formatSize, formatUsd } from '../../../format';
-import { joinDetails } from '../../decision/describeDecision';
+import {
+  formatPrice,
+  formatSize,
+  formatUsd,
+  joinDetails
+} from '../../../format';
 
 /** An open position, or an entry order that has not filled yet. `action` is a small Button. */
 export const PositionRow = ({ position, action }) => {

@@ -5,7 +5,7 @@ import { useConfirm } from '../../../components';
 import { formatSignedUsd, formatSize } from '../../../format';
 import { playImpactHaptic } from '../../../platform/haptics';
 import { showToast } from '../../../store/toast';
-import { useSingleFlight } from '../../trade/controls/useSingleFlight';
+import { useSingleFlight } from '../../useSingleFlight';
 
 const describeConfirmation = (
   { trade: { symbol, size, status }, unrealizedPnlUsd },

@@ -15,9 +15,9 @@ import {
   formatPrice,
   formatSignedUsd,
   formatSize,
-  formatUsd
+  formatUsd,
+  joinDetails
 } from '../../../format';
-import { joinDetails } from '../describeDecision';
 
 const formatAccountStats = account => ({
   equity: formatUsd(account.equityUsd),

@@ -13,8 +13,8 @@ import {
   Text,
   Touchable
 } from '../../../components';
-import { formatDateTime, formatNumber } from '../../../format';
-import { loadNextPage, NextPageStatus } from '../../leaderboard/NextPageStatus';
+import { formatDateTime, formatNumber, joinDetails } from '../../../format';
+import { InfiniteQueryFooter, loadNextPage } from '../../InfiniteQueryFooter';
 import { findChangedFields } from '../form/formValues';
 
 const VersionRow = ({
@@ -66,10 +66,9 @@ const VersionRow = ({
           </Text>
         )}
         <Text variant="caption" tone="secondary">
-          {[formatDateTime(version.createdAt), ...counts].join(' · ')}
+          {joinDetails([formatDateTime(version.createdAt), ...counts])}
         </Text>
       </View>
-
       <Icon name="chevron-right" tone="secondary" />
     </Touchable>
   );
@@ -104,7 +103,7 @@ export const VersionList = ({ botId, onOpen }) => {
         renderItem,
         keyExtractor: item => String(item.version),
         onEndReached: () => loadNextPage(query),
-        ListFooterComponent: <NextPageStatus query={query} />
+        ListFooterComponent: <InfiniteQueryFooter query={query} />
       }}
       onRefresh={() => Promise.all([query.refetch(), resultsQuery.refetch()])}
     >

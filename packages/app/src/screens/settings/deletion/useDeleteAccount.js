@@ -6,7 +6,7 @@ import { deleteAccount } from '../../../api/account';
 import { useStopAllMutation } from '../../../api/botControls';
 import { fetchOpenTrades } from '../../../api/deletion';
 import { useActionMenu } from '../../../components';
-import { useSingleFlight } from '../../trade/controls/useSingleFlight';
+import { useSingleFlight } from '../../useSingleFlight';
 
 /** `remainingNotes` is null until the account is deleted, and then lists what stays open. */
 export const useDeleteAccount = () => {

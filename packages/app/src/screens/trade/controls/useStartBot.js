@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { useSingleFlight } from './useSingleFlight';
 import { useStartMutation } from '../../../api/botControls';
 import { useActionMenu } from '../../../components';
 import { useOpenRoute } from '../../../navigation/actions';
 import { playErrorHaptic, playSuccessHaptic } from '../../../platform/haptics';
 import { useStartHost } from '../../hosts/useStartHost';
+import { useSingleFlight } from '../../useSingleFlight';
 
 /** The route on which the owner can resolve a refusal, as `[name, params]`. */
 const findFixRoute = (errorCode, botId) =>

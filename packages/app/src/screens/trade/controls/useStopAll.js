@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { useSingleFlight } from './useSingleFlight';
 import { useStopAllMutation } from '../../../api/botControls';
 import { useActionMenu } from '../../../components';
 import { playImpactHaptic } from '../../../platform/haptics';
 import { showToast } from '../../../store/toast';
+import { useSingleFlight } from '../../useSingleFlight';
 
 export const useStopAll = () => {
   const { t } = useTranslation();

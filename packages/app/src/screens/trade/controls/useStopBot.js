@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { useSingleFlight } from './useSingleFlight';
 import { useStopMutation } from '../../../api/botControls';
 import { useActionMenu } from '../../../components';
 import { playImpactHaptic } from '../../../platform/haptics';
+import { useSingleFlight } from '../../useSingleFlight';
 
 /** `positionCount` is undefined while unknown: Stop never waits for another request. */
 export const useStopBot = (bot, positionCount) => {

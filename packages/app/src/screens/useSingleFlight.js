@@ -1,6 +1,6 @@
-import { playErrorHaptic } from '../../../platform/haptics';
-import { showErrorToast } from '../../../store/toast';
-import { useDoubleTapGuard } from '../../useDoubleTapGuard';
+import { useDoubleTapGuard } from './useDoubleTapGuard';
+import { playErrorHaptic } from '../platform/haptics';
+import { showErrorToast } from '../store/toast';
 
 const reportError = error => {
   playErrorHaptic();

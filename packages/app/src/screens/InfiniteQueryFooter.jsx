@@ -1,4 +1,4 @@
-import { NextPageStatus as PagedListStatus } from '../../components';
+import { NextPageStatus } from '../components';
 
 /** For the `onEndReached` of an infinite query's list. After a failure, only Retry loads more. */
 export const loadNextPage = query => {
@@ -6,8 +6,9 @@ export const loadNextPage = query => {
     query.fetchNextPage({ cancelRefetch: !query.isFetchingNextPage });
 };
 
-export const NextPageStatus = ({ query }) => (
-  <PagedListStatus
+/** NextPageStatus for a list that `useInfiniteQuery` loads. */
+export const InfiniteQueryFooter = ({ query }) => (
+  <NextPageStatus
     pagedList={{
       hasMore: query.hasNextPage,
       isLoadingMore: query.isFetchingNextPage,

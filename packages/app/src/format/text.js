@@ -1,0 +1,2 @@
+/** Market · $97,412: the truthy `details`, on one line. */
+export const joinDetails = details => details.filter(Boolean).join(' · ');
