@@ -52,7 +52,12 @@ module.exports = defineConfig([
   {
     // React Native provides these too.
     languageOptions: {
-      globals: { AbortController: false, URL: false, URLSearchParams: false }
+      globals: {
+        AbortController: false,
+        performance: false,
+        URL: false,
+        URLSearchParams: false
+      }
     },
     rules: {
       // The resolver does not read `exports`, the only entry that these packages declare.
