@@ -7,8 +7,9 @@ from typing import Any, Self
 
 import socketio
 
-from dev.processes import ManagedProcess, find_free_port, is_port_open
-from dev.stack import LOOPBACK, DevelopmentStack
+from dev.ports import LOOPBACK, is_port_open, reserve_port
+from dev.processes import ManagedProcess
+from dev.stack import DevelopmentStack
 from dev.stack_client import JsonClient
 
 TIMEOUT_SECONDS = 30
@@ -54,7 +55,7 @@ class LiveSocket:
 @contextmanager
 def run_second_api(stack: DevelopmentStack) -> Iterator[str]:
     """Yield the URL of another API process, which shares only MySQL and Redis with the first."""
-    port = find_free_port()
+    port = reserve_port()
     api_url = f"http://{LOOPBACK}:{port}"
     command = [
         f"--bind={LOOPBACK}:{port}" if argument.startswith("--bind=") else argument

@@ -8,7 +8,8 @@ from redis import Redis, RedisError
 from sqlalchemy import NullPool, create_engine, make_url
 from sqlalchemy.exc import ArgumentError, OperationalError
 
-from dev.processes import StackError, is_port_open
+from dev.ports import is_port_open
+from dev.processes import StackError
 
 # Interfaces of containers, virtual machines and VPNs, which a phone cannot reach.
 VIRTUAL_INTERFACE_PREFIXES = ("docker", "br-", "bridge", "veth", "virbr", "vmnet", "tun", "utun")

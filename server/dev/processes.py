@@ -1,7 +1,6 @@
 """Child processes of the development stack."""
 
 import contextlib
-import socket
 import subprocess
 import time
 from collections.abc import Callable, Mapping, Sequence
@@ -31,16 +30,6 @@ def wait_until(get_result: Callable[[], Result], timeout_seconds: float = 60) ->
             raise TimeoutError(f"{get_result.__qualname__} was falsy for {timeout_seconds} s")
         time.sleep(POLL_INTERVAL_SECONDS)
     return result
-
-
-def find_free_port() -> int:
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        return listener.getsockname()[1]
-
-
-def is_port_open(port: int) -> bool:
-    with socket.socket() as client:
-        return client.connect_ex(("127.0.0.1", port)) == 0
 
 
 @dataclass

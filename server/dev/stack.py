@@ -15,13 +15,13 @@ import requests
 from sqlalchemy import make_url
 
 from dev.databases import create_database, drop_database, replace_database_name
+from dev.ports import LOOPBACK, is_port_open, reserve_port
 from dev.prerequisites import check_mysql, check_ports_free, check_redis
-from dev.processes import SERVER_DIRECTORY, ManagedProcess, StackError, find_free_port, is_port_open
+from dev.processes import SERVER_DIRECTORY, ManagedProcess, StackError
 from dev.settings import read_environment
 from dev.standins.environment import build_environment
 from tickwell.worker import DEFAULT_QUEUE, PROTECTION_QUEUE
 
-LOOPBACK = "127.0.0.1"
 WORKER_CONCURRENCY = 500
 PROTECTION_CONCURRENCY = 100
 EXCHANGE_STATE_DIRECTORY = SERVER_DIRECTORY / ".exchange-state"
@@ -31,9 +31,9 @@ EXCHANGE_STATE_DIRECTORY = SERVER_DIRECTORY / ".exchange-state"
 class StackOptions:
     """The defaults give a loopback-only stack on free ports."""
 
-    api_port: int = field(default_factory=find_free_port)
-    standins_port: int = field(default_factory=find_free_port)
-    smtp_port: int = field(default_factory=find_free_port)
+    api_port: int = field(default_factory=reserve_port)
+    standins_port: int = field(default_factory=reserve_port)
+    smtp_port: int = field(default_factory=reserve_port)
     web_port: int = 8081
     # This machine's address for phones. When set, the API and stand-ins listen on all interfaces.
     lan_address: str | None = None
@@ -64,7 +64,7 @@ class DevelopmentStack:
         self.api_url = f"http://{LOOPBACK}:{options.api_port}"
         self.standins_url = f"http://{LOOPBACK}:{options.standins_port}"
         self.processes: dict[str, ManagedProcess] = {}
-        self._redis_port = find_free_port()
+        self._redis_port = reserve_port()
         self._cleanup = ExitStack()
         self.environment = self._build_environment()
 

@@ -6,10 +6,10 @@ import subprocess
 from collections.abc import Mapping
 from pathlib import Path
 
+from dev.ports import LOOPBACK
 from dev.prerequisites import check_mysql
 from dev.processes import ManagedProcess, StackError
 from dev.settings import read_environment
-from dev.stack import LOOPBACK
 
 
 def build_database_url(port: int) -> str:

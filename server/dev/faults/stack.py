@@ -9,7 +9,8 @@ import psutil
 from redis import Redis
 
 from dev.faults.database_server import build_database_url, create_database_server
-from dev.processes import ManagedProcess, find_free_port
+from dev.ports import reserve_port
+from dev.processes import ManagedProcess
 from dev.stack import DevelopmentStack, StackOptions
 from dev.standins import Standins
 from dev.standins.environment import build_environment
@@ -25,7 +26,7 @@ class FaultStack(DevelopmentStack):
     def __init__(self, standins: Standins, worker_count: int, log_directory: Path) -> None:
         self._standins = standins
         self._log_directory = log_directory
-        self._mysql_port = find_free_port()
+        self._mysql_port = reserve_port()
         self._restarts: dict[str, Future[None]] = {}
         self._executor = ThreadPoolExecutor(max_workers=8)
         overrides = {

@@ -7,7 +7,7 @@ from flask import Flask, request
 from werkzeug.middleware.dispatcher import DispatcherMiddleware
 
 from dev.faults.stack import SENDER_NAMES
-from dev.stack import LOOPBACK
+from dev.ports import LOOPBACK
 from dev.standins import Standins
 from dev.standins.exchange.gateway import Call
 

@@ -5,7 +5,8 @@ from dataclasses import fields
 
 import pytest
 
-from dev.processes import StackError, find_free_port
+from dev.ports import reserve_port
+from dev.processes import StackError
 from dev.settings import SECRETS
 from dev.stack import DevelopmentStack, StackOptions
 from tickwell.config import Settings
@@ -41,7 +42,7 @@ def test_configured_secret_is_replaced_with_the_development_one(monkeypatch, nam
 
 
 def test_unreachable_mysql_gets_one_line_without_the_password():
-    database_url = f"mysql+pymysql://root:hunter2@127.0.0.1:{find_free_port()}/tickwell"
+    database_url = f"mysql+pymysql://root:hunter2@127.0.0.1:{reserve_port()}/tickwell"
 
     message = get_start_error(overrides={"DATABASE_URL": database_url})
 
@@ -51,7 +52,7 @@ def test_unreachable_mysql_gets_one_line_without_the_password():
 
 
 def test_unreachable_redis_gets_one_line():
-    message = get_start_error(overrides={"REDIS_URL": f"redis://127.0.0.1:{find_free_port()}/0"})
+    message = get_start_error(overrides={"REDIS_URL": f"redis://127.0.0.1:{reserve_port()}/0"})
 
     assert message.startswith("Start Redis or set REDIS_URL")
     assert "\n" not in message

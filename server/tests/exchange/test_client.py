@@ -3,7 +3,7 @@ from decimal import Decimal
 
 import pytest
 
-from dev.processes import find_free_port
+from dev.ports import reserve_port
 from tests.exchange.rows import ADDRESS, build_fill_row
 from tickwell.exchange import errors
 from tickwell.exchange.client import PAGE_SIZES, ExchangeClient
@@ -95,7 +95,7 @@ def test_timeout_leaves_the_outcome_unknown(server, rate_limiter):
 
 
 def test_refused_connection_is_not_sent(rate_limiter):
-    transport = Transport(f"http://127.0.0.1:{find_free_port()}", rate_limiter)
+    transport = Transport(f"http://127.0.0.1:{reserve_port()}", rate_limiter)
 
     with pytest.raises(errors.NotSentError):
         ExchangeClient(transport, "mainnet").send_orders(ENTRY_WITH_STOP)

@@ -5,7 +5,7 @@ import pytest
 import time_machine
 from redis import Redis
 
-from dev.processes import find_free_port
+from dev.ports import reserve_port
 from tickwell.exchange.errors import NotSentError, RateLimitedError
 from tickwell.exchange.rate_limiter import BACKOFF_SECONDS, PRIORITY_BACKOFF_SECONDS, RateLimiter
 
@@ -18,7 +18,7 @@ def clock():
 
 @pytest.fixture
 def disconnected_limiter():
-    return RateLimiter(Redis("127.0.0.1", find_free_port(), retry=None), "test", 1200)
+    return RateLimiter(Redis("127.0.0.1", reserve_port(), retry=None), "test", 1200)
 
 
 def try_acquire(rate_limiter, weight, is_priority=False):

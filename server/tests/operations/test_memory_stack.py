@@ -9,7 +9,8 @@ import pytest
 from sqlalchemy import Column, MetaData, Numeric, Table, create_engine, select
 
 import dev.memory  # noqa: F401  It registers the dialect.
-from dev.processes import ManagedProcess, find_free_port, wait_until
+from dev.ports import reserve_port
+from dev.processes import ManagedProcess, wait_until
 from dev.seed import TEST_LOGIN_EMAIL
 from dev.stack import DevelopmentStack, StackOptions
 from dev.stack_client import Owner
@@ -30,8 +31,8 @@ def owner(log_path):
     command = f"{sys.executable} -m dev --memory"
     command += f" --api-port {options.api_port} --standins-port {options.standins_port}"
     environment = os.environ | {
-        "DATABASE_URL": f"mysql+pymysql://root@127.0.0.1:{find_free_port()}/tickwell",
-        "REDIS_URL": f"redis://127.0.0.1:{find_free_port()}/0",
+        "DATABASE_URL": f"mysql+pymysql://root@127.0.0.1:{reserve_port()}/tickwell",
+        "REDIS_URL": f"redis://127.0.0.1:{reserve_port()}/0",
     }
     process = ManagedProcess(
         "memory",

@@ -11,7 +11,8 @@ from celery import Celery
 
 from dev.databases import create_temporary_database
 from dev.live_client import LiveSocket
-from dev.processes import SERVER_DIRECTORY, ManagedProcess, find_free_port, is_port_open, wait_until
+from dev.ports import is_port_open, reserve_port
+from dev.processes import SERVER_DIRECTORY, ManagedProcess, wait_until
 from dev.settings import DEFAULTS, read_environment
 from dev.stack import DevelopmentStack, StackOptions
 from dev.stack_client import Owner
@@ -72,7 +73,7 @@ def stack(tmp_path_factory):
         options = StackOptions(
             has_private_redis=True,
             has_protection_worker=True,
-            web_port=find_free_port(),
+            web_port=reserve_port(),
             overrides=overrides,
         )
         with ProductionStack(options, tmp_path_factory.mktemp("production")) as stack:

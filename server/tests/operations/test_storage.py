@@ -8,7 +8,7 @@ import pytest
 from redis import Redis
 from sqlalchemy import create_engine
 
-from dev.processes import find_free_port
+from dev.ports import reserve_port
 from tickwell.app import REDIS_POOL_SIZE
 from tickwell.database import utc_now
 from tickwell.extensions import db, get_redis, socketio
@@ -24,7 +24,7 @@ UNAVAILABLE = {
 
 @pytest.mark.parametrize("path", ["/health", "/bots"])
 def test_a_database_outage_is_a_503(client, monkeypatch, path):
-    engine = create_engine(f"mysql+pymysql://root@127.0.0.1:{find_free_port()}/tickwell")
+    engine = create_engine(f"mysql+pymysql://root@127.0.0.1:{reserve_port()}/tickwell")
     monkeypatch.setitem(db.engines, None, engine)
 
     response = client.get(path)

@@ -8,7 +8,7 @@ import pytest
 from celery.signals import task_prerun
 from flask import request_finished
 
-from dev.processes import find_free_port
+from dev.ports import reserve_port
 from tests.security.description import OPERATIONS, build_request, send_request
 from tests.security.storage import DatabaseSnapshot
 from tests.support.trading import RESTING_ETH, Trader
@@ -89,7 +89,7 @@ def trigger_failures(account, standins, override_settings):
         json={"accountAddress": wallet_key, "apiWalletPrivateKey": wallet_key},
     )
     client.post("/provider-keys", json={"provider": account.api_key, "key": account.api_key})
-    override_settings(telegram_url=f"http://127.0.0.1:{find_free_port()}")
+    override_settings(telegram_url=f"http://127.0.0.1:{reserve_port()}")
     client.post("/messenger/test")
 
 

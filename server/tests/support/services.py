@@ -9,7 +9,7 @@ from redis.backoff import ConstantBackoff
 from redis.retry import Retry
 
 from dev.databases import create_temporary_database
-from dev.processes import find_free_port
+from dev.ports import reserve_port
 from dev.standins import start_standins
 
 DEFAULT_DATABASE_URL = "mysql+pymysql://root@127.0.0.1:3306/tickwell"
@@ -24,7 +24,7 @@ def database_url():
 
 @pytest.fixture(scope="session")
 def redis_url():
-    port = find_free_port()
+    port = reserve_port()
     command = ["redis-server", "--bind", "127.0.0.1", "--port", str(port), "--save", ""]
     with subprocess.Popen(command, stdout=subprocess.DEVNULL) as process:
         Redis("127.0.0.1", port, retry=Retry(ConstantBackoff(0.05), 200)).ping()
