@@ -84,6 +84,7 @@ export const botDetail = {
     short: 'Short {{leverage}}x',
     entry: 'Entry {{price}}',
     stop: 'Stop {{price}}',
+    value: 'Value\u00A0{{amount}}',
     takeProfit: 'Target\u00A0{{price}}',
     liquidation: 'Liquidation\u00A0{{price}}',
     resting: '{{size}} waiting to fill',

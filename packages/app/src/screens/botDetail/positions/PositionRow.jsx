@@ -62,9 +62,6 @@ export const PositionRow = ({ position, action }) => {
             {describePrice('stop', trade.stopPrice)}
           </Text>
         </View>
-        <Text variant="small" tone="secondary">
-          {formatUsd(position.notionalUsd, { decimals: 0 })}
-        </Text>
       </View>
       <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
         <Text
@@ -78,6 +75,9 @@ export const PositionRow = ({ position, action }) => {
               t('botDetail.positions.resting', {
                 size: formatSize(restingSize, trade.symbol)
               }),
+            t('botDetail.positions.value', {
+              amount: formatUsd(position.notionalUsd, { decimals: 0 })
+            }),
             describePrice('takeProfit', trade.takeProfitPrice),
             describePrice('liquidation', trade.liquidationPrice)
           ])}
