@@ -7,9 +7,11 @@ import { SettingsScreen } from '../src/screens/settings/SettingsScreen';
 import { TradeScreen } from '../src/screens/trade/TradeScreen';
 import { connectedAccountReplies } from '../testing/accountFixtures';
 import {
+  buildBotHistory,
   buildBotReplies,
   buildListedBot,
   buildOverview,
+  buildOverviewHistory,
   buildSummary
 } from '../testing/botDetailFixtures';
 import {
@@ -52,6 +54,9 @@ const createTradeStory = (hosts, options) =>
           HOSTED_BOTS.map(({ id }) =>
             buildSummary({ botId: id, openPositionCount: 0 })
           )
+        ),
+        'GET /overview/history': buildOverviewHistory(
+          HOSTED_BOTS.map(({ id }) => buildBotHistory(id))
         ),
         ...buildHostReplies(hosts)
       }

@@ -1,10 +1,12 @@
 import { TradeScreen } from '../src/screens/trade/TradeScreen';
 import { newAccountReplies } from '../testing/accountFixtures';
 import {
+  buildBotHistory,
   buildBotReplies,
   buildDailyLoss,
   buildListedBot,
   buildOverview,
+  buildOverviewHistory,
   buildPage,
   buildSummary
 } from '../testing/botDetailFixtures';
@@ -50,7 +52,6 @@ const SUMMARIES = [
     botId: 'bot-3',
     todayPnlUsd: -50.4,
     openPositionCount: 0,
-    sparkline: buildSeries(100, 0, 24),
     dailyLoss: buildDailyLoss({ isReached: true })
   })
 ];
@@ -64,6 +65,11 @@ const createTradeStory = (replies, options) =>
       {
         'GET /bots': buildPage(BOTS),
         'GET /overview': buildOverview(SUMMARIES),
+        'GET /overview/history': buildOverviewHistory([
+          buildBotHistory('bot-1'),
+          buildBotHistory('bot-2'),
+          buildBotHistory('bot-3', buildSeries(100, 0, 24))
+        ]),
         ...replies
       }
     ),

@@ -44,7 +44,6 @@ export const buildSummary = overrides => ({
   todayPnlUsd: 84.2,
   dailyLoss: buildDailyLoss(),
   openPositionCount: 1,
-  sparkline: buildSeries(0, 100, 24),
   lastDecision: buildDecision(),
   ...overrides
 });
@@ -59,6 +58,15 @@ export const buildPoints = (pnlUsd, dayCount) =>
 export const buildOverview = (bots = [buildSummary()]) => ({
   accountEquityUsd: 12486.55,
   todayPnlUsd: 46.55,
+  bots
+});
+
+export const buildBotHistory = (
+  botId,
+  sparkline = buildSeries(0, 100, 24)
+) => ({ botId, sparkline });
+
+export const buildOverviewHistory = (bots = [buildBotHistory('bot-1')]) => ({
   points: bots.length > 0 ? buildPoints(310, 7) : [],
   bots
 });
@@ -142,6 +150,7 @@ export const buildBotReplies = (botOverrides, replies) => {
     ...connectedAccountReplies,
     'GET /bots': buildPage([bot]),
     'GET /overview': buildOverview(),
+    'GET /overview/history': buildOverviewHistory(),
     'GET /bots/bot-1': bot,
     'GET /bots/bot-1/stats': buildStats(),
     'GET /bots/bot-1/equity': {

@@ -81,3 +81,15 @@ def test_overview_leaves_out_dry_runs(trader):
     decision = trader.start()
     trader.client.post(f"{trader.url}/dry-run")
     assert trader.client.get("/overview").json["bots"][0]["lastDecision"]["id"] == decision["id"]
+
+
+def test_overview_chart_ends_at_the_sum_of_every_bot(winning_trader, create_trader):
+    create_trader()
+    points = winning_trader.client.get("/overview/history").json["points"]
+    assert points[-1]["pnlUsd"] == pytest.approx(PNL_USD, abs=1e-5)
+
+
+def test_sparkline_ends_at_the_current_pnl(winning_trader):
+    [bot] = winning_trader.client.get("/overview/history").json["bots"]
+    assert winning_trader.url == f"/bots/{bot['botId']}"
+    assert bot["sparkline"][-1] == pytest.approx(PNL_USD, abs=1e-5)

@@ -4,7 +4,7 @@ from tickwell.bots.models import Bot
 from tickwell.bots.service import get_owned_bot
 from tickwell.ledger.schemas import TradeSchema
 from tickwell.paging import Page
-from tickwell.results import equity, overview, positions, schemas, stats
+from tickwell.results import equity, overview, overview_history, positions, schemas, stats
 from tickwell.results.periods import Period
 
 blueprint = Blueprint("results", __name__)
@@ -20,6 +20,14 @@ def get_readable_bot(bot_id: str) -> Bot:
 def get_overview() -> overview.Overview:
     """Get the account's equity and each bot's day."""
     return overview.get_overview(get_current_user())
+
+
+@blueprint.route("/overview/history")
+@require_sign_in
+@blueprint.response(200, schemas.OverviewHistorySchema)
+def get_overview_history() -> overview_history.OverviewHistory:
+    """Get the past 7 days' PnL of each bot that has run, and their sum."""
+    return overview_history.get_overview_history(get_current_user())
 
 
 @blueprint.route("/bots/<bot_id>/stats")

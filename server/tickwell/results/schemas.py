@@ -122,16 +122,24 @@ class BotOverviewSchema(Schema):
     today_pnl_usd = Number(required=True)
     daily_loss = fields.Nested(DailyLossSchema, required=True, allow_none=True)
     open_position_count = fields.Integer(required=True)
-    sparkline = NumberList(required=True)
     last_decision = fields.Nested(LastDecisionSchema, required=True, allow_none=True)
 
 
 class OverviewSchema(Schema):
     account_equity_usd = Number(required=True, allow_none=True)
     today_pnl_usd = Number(required=True)
+    bots = fields.List(fields.Nested(BotOverviewSchema), required=True)
+
+
+class BotHistorySchema(Schema):
+    bot_id = fields.String(required=True)
+    sparkline = NumberList(required=True)
+
+
+class OverviewHistorySchema(Schema):
     points = fields.List(
         fields.Nested(PnlPointSchema),
         required=True,
         metadata={"description": "The bots' combined PnL over the past 7 days."},
     )
-    bots = fields.List(fields.Nested(BotOverviewSchema), required=True)
+    bots = fields.List(fields.Nested(BotHistorySchema), required=True)

@@ -25,6 +25,16 @@ export const useOverview = options =>
     ...options
   });
 
+// Not refetched for each decision: a hold changes no line of a 7-day chart.
+export const useOverviewHistory = options =>
+  useQuery({
+    queryKey: ['overviewHistory'],
+    queryFn: ({ signal }) => api.get('/overview/history', { signal }),
+    refetchInterval: PRICE_POLL_INTERVAL_MS,
+    meta: { resources: ['fill', 'exchangeConnection'] },
+    ...options
+  });
+
 /** Without `ledgerId`, these hooks read the ledger of the current exchange account. */
 export const useBotStats = (botId, ledgerId) =>
   useResultQuery({ botId, name: 'stats', params: { ledgerId } });

@@ -30,9 +30,10 @@ const PnlChart = ({ points }) => {
 };
 
 /** The account's equity and the bots' combined result. Renders nothing without an exchange account. */
-export const AccountSummary = ({ query, hasChart }) => {
+export const AccountSummary = ({ query, historyQuery, hasChart }) => {
   const { t } = useTranslation();
   const overview = query.data;
+  const points = historyQuery.data?.points ?? [];
 
   if (query.isPending) {
     return (
@@ -70,9 +71,10 @@ export const AccountSummary = ({ query, hasChart }) => {
           </Text>
         )}
       </View>
-      {hasChart && overview.points.length > 1 && (
-        <PnlChart points={overview.points} />
+      {hasChart && historyQuery.isPending && overview.bots.length > 0 && (
+        <Skeleton className="h-[76px]" />
       )}
+      {hasChart && points.length > 1 && <PnlChart points={points} />}
     </>
   );
 };

@@ -42,13 +42,19 @@ const ActivityText = ({ bot, summary, isBlocked }) => {
 };
 
 /** `summary` is the bot's entry in the overview, if that has loaded. */
-export const BotCard = ({ bot, summary, isSelected, onOpen }) => {
+export const BotCard = ({
+  bot,
+  summary,
+  sparkline = [],
+  isSelected,
+  onOpen
+}) => {
   const { t } = useTranslation();
   const hasLargeText = useHasLargeText();
   const isBlocked = useIsStartBlocked(summary?.dailyLoss);
   const hasResults = Boolean(summary) && bot.state !== 'draft';
   const hasSparkline =
-    useHasSparklineRoom() && hasResults && summary.sparkline.length > 1;
+    useHasSparklineRoom() && hasResults && sparkline.length > 1;
   const todayPnl = hasResults && (
     <CaptionedFigure
       {...describeSignedValue(summary.todayPnlUsd, formatSignedShortUsd)}
@@ -84,7 +90,7 @@ export const BotCard = ({ bot, summary, isSelected, onOpen }) => {
             </Text>
             {hasLargeText && todayPnl}
           </View>
-          {hasSparkline && <Sparkline values={summary.sparkline} />}
+          {hasSparkline && <Sparkline values={sparkline} />}
           {!hasLargeText && todayPnl}
         </Touchable>
         <View

@@ -7,7 +7,7 @@ import { ActivityBanner } from './ActivityBanner';
 import { BotCard } from './BotCard';
 import { useBots } from '../../api/bots';
 import { useExchangeConnection } from '../../api/exchangeConnection';
-import { useOverview } from '../../api/results';
+import { useOverview, useOverviewHistory } from '../../api/results';
 import {
   Button,
   Card,
@@ -61,8 +61,11 @@ export const BotList = ({ selectedBotId }) => {
   const openRoute = useOpenRoute();
   const botsQuery = useBots();
   // The list stays mounted under other screens, where rendering its cards would interrupt scrolling.
-  const overviewQuery = useOverview({ subscribed: useIsFocused() });
-  const summaries = overviewQuery.data?.bots ?? [];
+  const isFocused = useIsFocused();
+  const overviewQuery = useOverview({ subscribed: isFocused });
+  const historyQuery = useOverviewHistory({ subscribed: isFocused });
+  const findEntry = (query, bot) =>
+    query.data?.bots.find(({ botId }) => botId === bot.id);
   const newBotProps = {
     icon: 'plus',
     label: t('trade.newBot'),
@@ -77,7 +80,8 @@ export const BotList = ({ selectedBotId }) => {
   const renderBot = ({ item: bot }) => (
     <BotCard
       bot={bot}
-      summary={summaries.find(({ botId }) => botId === bot.id)}
+      summary={findEntry(overviewQuery, bot)}
+      sparkline={findEntry(historyQuery, bot)?.sparkline}
       isSelected={bot.id === selectedBotId}
       onOpen={() => openRoute('BotDetail', { botId: bot.id })}
     />
@@ -111,11 +115,19 @@ export const BotList = ({ selectedBotId }) => {
         windowSize: 5
       }}
       onRefresh={() =>
-        Promise.all([botsQuery.refetch(), overviewQuery.refetch()])
+        Promise.all([
+          botsQuery.refetch(),
+          overviewQuery.refetch(),
+          historyQuery.refetch()
+        ])
       }
     >
       {!botsQuery.isLoadingError && (
-        <AccountSummary query={overviewQuery} hasChart={!isWide} />
+        <AccountSummary
+          query={overviewQuery}
+          historyQuery={historyQuery}
+          hasChart={!isWide}
+        />
       )}
       <WalletExpiryBanner />
       <SetupProgressCard />
@@ -127,7 +139,10 @@ export const BotList = ({ selectedBotId }) => {
       >
         {bots =>
           bots.length > 0 ? (
-            <ActivityBanner bots={bots} summaries={summaries} />
+            <ActivityBanner
+              bots={bots}
+              summaries={overviewQuery.data?.bots ?? []}
+            />
           ) : (
             <EmptyState
               icon="activity"

@@ -51,6 +51,12 @@ test("a card shows the bot's last decision", async () => {
   ).toBeOnTheScreen();
 });
 
+test("today's figures show while the chart's history loads", async () => {
+  renderTrade('running', { 'GET /overview/history': pendingReply });
+
+  expect(await screen.findByText('+$84.20')).toBeOnTheScreen();
+});
+
 test('a card opens its bot', async () => {
   const { navigations } = renderTrade('running');
 
