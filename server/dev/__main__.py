@@ -24,8 +24,9 @@ SUPERVISION_INTERVAL_SECONDS = 0.5
 
 def handle_stop_signal(signal_number: int, frame: object) -> None:
     # A second signal must not interrupt the shutdown and leave processes behind.
+    # With SIG_IGN, Python would print an error for one that is already pending.
     for stop_signal in STOP_SIGNALS:
-        signal.signal(stop_signal, signal.SIG_IGN)
+        signal.signal(stop_signal, lambda *_: None)
     raise KeyboardInterrupt
 
 

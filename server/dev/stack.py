@@ -166,7 +166,10 @@ class DevelopmentStack:
             ManagedProcess(
                 "standins", standins, environment, lambda: is_port_open(options.standins_port)
             ),
-            ManagedProcess("api", api, environment, self._is_api_healthy),
+            # gunicorn's gevent worker answers SIGINT with a traceback.
+            ManagedProcess(
+                "api", api, environment, self._is_api_healthy, has_own_process_group=True
+            ),
         ]
         processes += self._define_workers(celery)
         return [*processes, ManagedProcess("beat", beat, environment)]
