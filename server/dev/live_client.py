@@ -7,9 +7,9 @@ from typing import Any, Self
 
 import socketio
 
-from dev.ports import LOOPBACK, is_port_open, reserve_port
+from dev.ports import LOOPBACK, reserve_port
 from dev.processes import ManagedProcess
-from dev.stack import DevelopmentStack
+from dev.stack import DevelopmentStack, is_api_healthy
 from dev.stack_client import JsonClient
 
 TIMEOUT_SECONDS = 30
@@ -61,11 +61,9 @@ def run_second_api(stack: DevelopmentStack) -> Iterator[str]:
         f"--bind={LOOPBACK}:{port}" if argument.startswith("--bind=") else argument
         for argument in stack.processes["api"].command
     ]
-    process = ManagedProcess("api2", command, stack.environment, lambda: is_port_open(port))
+    process = ManagedProcess("api2", command, stack.environment, lambda: is_api_healthy(api_url))
     try:
         process.start()
-        # gunicorn listens before its worker has loaded the application.
-        JsonClient(api_url).call("GET", "/health")
         yield api_url
     finally:
         process.stop()

@@ -153,6 +153,7 @@ class DevelopmentStack:
         api += [f"{self.entry_module}:app"]
         beat = [*celery, "beat", f"--schedule={state_directory}/beat"]
 
+        is_healthy = partial(is_api_healthy, self.api_url)
         processes = []
         if options.has_private_redis:
             # Redis must outlive the worker, which needs it to shut down.
@@ -167,9 +168,7 @@ class DevelopmentStack:
                 "standins", standins, environment, lambda: is_port_open(options.standins_port)
             ),
             # gunicorn's gevent worker answers SIGINT with a traceback.
-            ManagedProcess(
-                "api", api, environment, self._is_api_healthy, has_own_process_group=True
-            ),
+            ManagedProcess("api", api, environment, is_healthy, has_own_process_group=True),
         ]
         processes += self._define_workers(celery)
         return [*processes, ManagedProcess("beat", beat, environment)]
@@ -189,8 +188,10 @@ class DevelopmentStack:
             define_worker("protection", PROTECTION_CONCURRENCY, f"--queues={PROTECTION_QUEUE}"),
         ]
 
-    def _is_api_healthy(self) -> bool:
-        try:
-            return requests.get(f"{self.api_url}/health", timeout=5).ok
-        except requests.RequestException:
-            return False
+
+def is_api_healthy(api_url: str) -> bool:
+    """An open port is not enough: gunicorn listens before its worker has loaded the application."""
+    try:
+        return requests.get(f"{api_url}/health", timeout=5).ok
+    except requests.RequestException:
+        return False
